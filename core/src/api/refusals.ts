@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+/** Every reason the backend gives for saying no, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  invalid_request: 400,
+  not_found: 404,
+  too_large: 413,
+  too_many_requests: 429,
+  internal: 500,
+  unavailable: 503,
+
+  // Accounts and context
+  sign_in_required: 401,
+  session_expired: 401,
+  household_suspended: 403,
+  other_equipment: 403,
+
+  // Playback
+  channel_not_allowed: 403,
+
+  // Recordings
+  program_ended: 422,
+
+  // Reminders
+  switch_conflict: 409,
+
+  // Film and Series
+  not_entitled: 403,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+/** Some refusals add fields of their own, such as the programs in a conflict. */
+export const RefusalBody = z
+  .looseObject({ code: z.string(), message: z.string() })
+  .meta({ id: 'Refusal' });
+export type RefusalBody = z.infer<typeof RefusalBody>;
