@@ -1,0 +1,61 @@
+import type { IncomingMessage, RequestListener } from 'node:http';
+import type { Duplex } from 'node:stream';
+import type { Route } from '@afterglow/core/api/route';
+import { channelsFeature } from './channels/feature';
+import { startLineup } from './channels/lineup';
+import { startAdmission } from './context/admission';
+import { contextFeature } from './context/feature';
+import { listenForAnnouncements } from './platform/announcements';
+import type { Feature, Outside, Platform } from './platform/feature';
+import { healthRoute } from './platform/health';
+import { createApi } from './platform/http/api';
+import { imageRoute } from './platform/images';
+import { startJobs } from './platform/jobs';
+import { openStorage } from './platform/storage';
+
+export interface Backend {
+  platform: Platform;
+  routes: Route[];
+  onRequest: RequestListener;
+  onUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
+  stop(): Promise<void>;
+}
+
+/** Migrates the database and starts every feature. The caller owns the HTTP server. */
+export async function startBackend(outside: Outside): Promise<Backend> {
+  const { settings, clock, log } = outside;
+  const storage = await openStorage(settings, clock, log);
+  const announcements = await listenForAnnouncements(settings.DATABASE_URL, log);
+  const platform: Platform = { ...outside, ...storage, announcements };
+
+  const lineup = await startLineup(platform);
+  const admission = await startAdmission(platform);
+
+  const features: Feature[] = [
+    { routes: [healthRoute, imageRoute(platform.media)] },
+    contextFeature(platform, lineup),
+    channelsFeature(lineup),
+  ];
+
+  const handlers = features.flatMap((feature) => feature.routes ?? []);
+  const api = createApi(platform, admission.identify, handlers);
+  const jobs = await startJobs(
+    platform.pool,
+    log,
+    features.flatMap((feature) => feature.jobs ?? []),
+  );
+
+  return {
+    platform,
+    routes: handlers.map(({ route }) => route),
+    onRequest: api,
+
+    onUpgrade: (_request, socket) => socket.destroy(),
+    async stop() {
+      await jobs.stop();
+      await Promise.all(features.map(async (feature) => feature.stop?.()));
+      await Promise.all([lineup.stop(), admission.stop(), announcements.stop()]);
+      await platform.pool.end();
+    },
+  };
+}

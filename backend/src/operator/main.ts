@@ -1,0 +1,24 @@
+import { Command } from 'commander';
+import { exitWith } from '../platform/fatal';
+
+interface Topic {
+  name: string;
+  summary: string;
+  load(): Promise<{ addCommands(topic: Command): void }>;
+}
+
+const TOPICS: Topic[] = [];
+
+const operator = new Command('operator')
+  .description('Runs an Afterglow service')
+  .option('--json', 'print the result as JSON')
+  .showHelpAfterError('Add --help to see how the command is used.')
+  .configureHelp({ showGlobalOptions: true });
+
+for (const { name, summary, load } of TOPICS) {
+  const topic = operator.command(name).description(summary);
+  // Loading only the topic that was asked for keeps every command quick to start.
+  if (process.argv.includes(name)) (await load()).addCommands(topic);
+}
+
+await operator.parseAsync().catch(exitWith);

@@ -1,0 +1,43 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { Request } from 'express';
+import type { GrantHolder } from '../context/admission';
+
+/** Permission to fetch one channel's or one title's media until `expiresAt`. */
+export interface Grant extends GrantHolder {
+  kind: 'channel' | 'stored';
+  /** A channel's id, or the media store folder whose files may be read. */
+  subject: string;
+  expiresAt: number;
+}
+
+export interface Grants {
+  /** An absolute address for `file` under the grant, on the host that the viewer called. */
+  urlFor(request: Request, grant: Grant, file: string): string;
+  /** Null unless we signed it. Expiry is the caller's to check. */
+  open(token: string): Grant | null;
+}
+
+type Packed = [Grant['kind'], string, string | null, string | null, number];
+
+export function createGrants(secret: string): Grants {
+  const signatureOf = (payload: string) =>
+    createHmac('sha256', secret).update(`grant ${payload}`).digest('base64url').slice(0, 24);
+
+  return {
+    urlFor(request, { kind, subject, householdId, signInId, expiresAt }, file) {
+      const packed: Packed = [kind, subject, householdId, signInId, expiresAt];
+      const payload = Buffer.from(JSON.stringify(packed)).toString('base64url');
+      return `${request.protocol}://${request.host}/play/${payload}.${signatureOf(payload)}/${file}`;
+    },
+    open(token) {
+      const [payload = ''] = token.split('.', 1);
+      const given = Buffer.from(token);
+      const expected = Buffer.from(`${payload}.${signatureOf(payload)}`);
+      if (given.length !== expected.length || !timingSafeEqual(given, expected)) return null;
+      const [kind, subject, householdId, signInId, expiresAt] = JSON.parse(
+        Buffer.from(payload, 'base64url').toString(),
+      ) as Packed;
+      return { kind, subject, householdId, signInId, expiresAt };
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { createRequire } from 'node:module';
+import { userInfo } from 'node:os';
+import path from 'node:path';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from './logger';
+
+/** The pool or a transaction: queries read the same on both. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+// As psql does. The driver looks only at $USER, which services often lack.
+pg.defaults.user ??= userInfo().username;
+
+const packageRoot = path.dirname(
+  createRequire(import.meta.url).resolve('@afterglow/backend/package.json'),
+);
+
+export function createPool(connectionString: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 8000,
+    keepAlive: true,
+  });
+  // Without listeners, a lost connection would end the process.
+  const report = (err: Error) => log.warn({ err }, 'lost a database connection');
+  pool.on('error', report).on('connect', (client) => client.on('error', report));
+  return pool;
+}
+
+export const queriesOn = (client: pg.Pool | pg.PoolClient): Database =>
+  drizzle(client, { casing: 'snake_case' });
+
+/** Nodes that start together take turns; closing the connection releases the lock. */
+export async function migrateDatabase(pool: pg.Pool, migrateJobs: () => Promise<void>) {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('afterglow migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: path.join(packageRoot, 'migrations') });
+    await migrateJobs();
+  } finally {
+    client.release(true);
+  }
+}
+
+/** The row of a statement that always returns one, such as a plain insert. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}

@@ -1,0 +1,48 @@
+import type { ParsedInput, Route, RouteResult } from '@afterglow/core/api/route';
+import type { Request, Response } from 'express';
+import type { z } from 'zod';
+import { Refusal } from '../refusal';
+import { demandAccess, type Viewer, type ViewerWithAccess } from './viewer';
+
+type Call<R extends Route> = ParsedInput<R> & {
+  viewer: ViewerWithAccess[R['access']];
+  request: Request;
+  /** For a status or a header; the body is whatever the handler returns. */
+  response: Response;
+};
+
+export interface RouteHandler {
+  route: Route;
+  serve(viewer: Viewer, request: Request, response: Response): Promise<void>;
+}
+
+function parse(schema: z.ZodType | undefined, input: unknown) {
+  const result = schema?.safeParse(input);
+  if (result?.error) throw Refusal.fromZod(result.error);
+  return result?.data;
+}
+
+/** Answers a route once its access rule and input schemas have passed. */
+export function handle<R extends Route>(
+  route: R,
+  answer: (call: Call<R>) => RouteResult<R> | Promise<RouteResult<R>>,
+): RouteHandler {
+  return {
+    route,
+    async serve(viewer, request, response) {
+      demandAccess(route.access, viewer);
+      const call = {
+        params: parse(route.params, request.params),
+        query: parse(route.query, request.query),
+        body: parse(route.body, request.body ?? {}),
+        viewer,
+        request,
+        response,
+      };
+      response.status(route.statuses?.[0]?.[0] ?? (route.response ? 200 : 204));
+      const result = await answer(call as Call<R>);
+      if (route.response) response.json(result);
+      else if (!response.headersSent) response.end();
+    },
+  };
+}

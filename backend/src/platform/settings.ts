@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { Refusal } from './refusal';
+
+const list = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** What the operator's commands need as well as the server. */
+const StorageSettings = z.object({
+  DATABASE_URL: z
+    .string({ error: "Set it to PostgreSQL's address, such as postgres://user@host/afterglow" })
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
+  MEDIA_DIR: z.string().default('media'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+export type StorageSettings = z.infer<typeof StorageSettings>;
+
+const Settings = StorageSettings.extend({
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  TOKEN_SECRET: z
+    .string({ error: 'Set it to a random secret, such as the output of: openssl rand -base64 32' })
+    .min(32, 'Must be at least 32 characters long'),
+  TRUSTED_PROXIES: list,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+});
+export type Settings = z.infer<typeof Settings>;
+
+type Environment = Record<string, string | undefined>;
+
+function read<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (!result.success) throw Refusal.fromZod(result.error);
+  return result.data;
+}
+
+export const readStorageSettings = (environment: Environment) => read(StorageSettings, environment);
+
+export const readSettings = (environment: Environment) => read(Settings, environment);
