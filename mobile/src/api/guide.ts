@@ -1,0 +1,61 @@
+import { getProgram, listPrograms, type Program } from '@afterglow/core/guide/contract';
+import { groupByChannel, programAt } from '@afterglow/core/guide/listings';
+import { HOUR, MINUTE, toIso } from '@afterglow/core/time';
+import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useServices } from '../app/services';
+import type { Api } from './client';
+
+/** Everyone asks for the same UTC-aligned blocks of time, so the backend can cache its answers. */
+export const GUIDE_BLOCK_MS = 4 * HOUR;
+
+const FRESH = { staleTime: 5 * MINUTE, refetchInterval: 15 * MINUTE };
+
+export const guideBlockAt = (moment: number) => Math.floor(moment / GUIDE_BLOCK_MS);
+
+/** Programs by channel id, for blocks `first` to `last`. Without `channelIds`, every channel. */
+export const guideQuery = (api: Api, first: number, last: number, channelIds?: string[]) => {
+  const query = {
+    from: toIso(first * GUIDE_BLOCK_MS),
+    to: toIso((last + 1) * GUIDE_BLOCK_MS),
+    channels: channelIds?.join(','),
+  };
+  return queryOptions({
+    queryKey: ['public', 'guide', query],
+    queryFn:
+      channelIds?.length === 0
+        ? skipToken
+        : async () => groupByChannel(await api.call(listPrograms, { query })),
+    ...FRESH,
+  });
+};
+
+export const programQuery = (api: Api, id: string) =>
+  queryOptions({
+    queryKey: ['public', 'program', id],
+    queryFn: () => api.call(getProgram, { params: { id } }),
+  });
+
+export const useProgram = (id: string) => useQuery(programQuery(useServices().api, id));
+
+const NO_PROGRAMS: Program[] = [];
+
+/** One channel's programs from at least four hours before `now` to at least four after. */
+export function useProgramsAround(channelId: string | undefined, now: number): Program[] {
+  const block = guideBlockAt(now);
+  const { data } = useQuery({
+    ...guideQuery(useServices().api, block - 1, block + 1, channelId ? [channelId] : []),
+    placeholderData: keepPreviousData,
+  });
+  return data?.get(channelId ?? '') ?? NO_PROGRAMS;
+}
+
+/** What each channel is showing at `now`. */
+export function useOnAir(now: number): (channelId: string) => Program | undefined {
+  const block = guideBlockAt(now);
+  const { data } = useQuery({
+    ...guideQuery(useServices().api, block, block),
+    placeholderData: keepPreviousData,
+  });
+  return useMemo(() => (channelId) => programAt(data?.get(channelId) ?? [], now), [data, now]);
+}

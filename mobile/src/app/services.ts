@@ -1,0 +1,23 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import type { Api } from '../api/client';
+import type { ServerClock } from '../api/serverClock';
+import type { Device } from '../platform/device';
+
+/** What every feature builds on. It exists before any screen, so the watch can use it too. */
+export interface Basics {
+  device: Device;
+  api: Api;
+  queries: QueryClient;
+  clock: ServerClock;
+}
+
+export type Services = Basics;
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside the app');
+  return services;
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, space } from '../theme';
+import { BrandMark } from './BrandMark';
+import { IconButton } from './IconButton';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  /** Without one, the children fill the bar, as a search field does. */
+  title?: string;
+  /** Tabs show the mark; every other screen has a back button. */
+  leading?: 'back' | 'mark';
+  children?: ReactNode;
+}
+
+export function TopBar({ title, leading = 'back', children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.bar}>
+      {leading === 'back' ? (
+        <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
+      ) : (
+        <BrandMark size={32} />
+      )}
+      {title !== undefined && (
+        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 61,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+  },
+  title: { flex: 1, marginLeft: space.xs },
+});

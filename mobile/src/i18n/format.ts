@@ -1,0 +1,53 @@
+import { MINUTE } from '@afterglow/core/time';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { t } from 'i18next';
+
+/** Epoch milliseconds, or an ISO time from the backend. */
+type Moment = number | string;
+
+function dateFormatter(options: Intl.DateTimeFormatOptions) {
+  let cached: { zoneOffset: number; formatter: Intl.DateTimeFormat } | undefined;
+  return (moment: Moment) => {
+    // A formatter is slow to make, but keeps the time zone it was made in when the phone travels.
+    const zoneOffset = new Date().getTimezoneOffset();
+    if (cached?.zoneOffset !== zoneOffset) {
+      cached = { zoneOffset, formatter: new Intl.DateTimeFormat(undefined, options) };
+    }
+    return cached.formatter.format(new Date(moment));
+  };
+}
+
+export const formatTime = dateFormatter({ timeStyle: 'short' });
+
+export const formatDate = dateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+
+export const formatTimeSpan = ({ start, end }: { start: Moment; end: Moment }) =>
+  `${formatTime(start)}–${formatTime(end)}`;
+
+export function formatDay(moment: Moment, now: number): string {
+  const daysAhead = differenceInCalendarDays(moment, now);
+  if (daysAhead === 0) return t('today');
+  if (daysAhead === 1) return t('tomorrow');
+  return daysAhead === -1 ? t('yesterday') : formatDate(moment);
+}
+
+export const formatDayAndTime = (moment: Moment, now: number) =>
+  `${formatDay(moment, now)} ${formatTime(moment)}`;
+
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t('minutes', { minutes });
+  return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
+}
+
+/** "S3 E12", either half alone, or an empty string. */
+export function formatEpisode({ season, episode }: Record<'season' | 'episode', number | null>) {
+  const seasonPart = season === null ? '' : t('seasonShort', { season });
+  const episodePart = episode === null ? '' : t('episodeShort', { episode });
+  return `${seasonPart} ${episodePart}`.trim();
+}
+
+export const joinDetails = (...details: (string | number | false | null | undefined)[]) =>
+  details.filter(Boolean).join(' · ');

@@ -1,0 +1,32 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Afterglow',
+  back: 'Tilbake',
+  cancel: 'Avbryt',
+  close: 'Lukk',
+  retry: 'Prøv igjen',
+  loading: 'Laster',
+  clearSearch: 'Tøm søket',
+  signIn: 'Logg inn',
+  today: 'I dag',
+  tomorrow: 'I morgen',
+  yesterday: 'I går',
+  hours: '{{hours}} t',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} t {{minutes}} min',
+  seasonShort: 'S{{season}}',
+  episodeShort: 'E{{episode}}',
+  tabs: { Live: 'Direkte-TV', Guide: 'TV-guide', Catalogue: 'Film og serier', Menu: 'Meny' },
+  loadFailed: 'Dette kunne ikke lastes',
+  failure: {
+    timeout: 'TV-tjenesten bruker for lang tid på å svare. Prøv igjen.',
+    unreachable: 'Får ikke kontakt med TV-tjenesten. Sjekk tilkoblingen og prøv igjen.',
+    other: 'Noe gikk galt. Prøv igjen om litt.',
+    not_found: 'Dette er ikke lenger tilgjengelig.',
+    too_many_requests: 'For mange forsøk. Vent litt og prøv igjen.',
+    sign_in_required: 'Logg inn for å fortsette.',
+    other_equipment: 'Dekoderen din styres fra den andre TV-appen vår.',
+    household_suspended: 'Abonnementet ditt er satt på vent. Kontakt kundeservice.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { menu as english } from '../en/menu';
+
+export const menu: typeof english = {};

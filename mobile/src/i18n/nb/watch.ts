@@ -1,0 +1,3 @@
+import type { watch as english } from '../en/watch';
+
+export const watch: typeof english = {};

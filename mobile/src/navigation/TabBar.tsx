@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Menu from 'lucide-react-native/icons/menu';
+import Tv from 'lucide-react-native/icons/tv';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { colors, fonts, space } from '../theme';
+import type { TabRoutes } from './routes';
+
+const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { bottom, left, right } = insets;
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const active = index === state.index;
+        const Glyph = ICONS[name];
+        function open() {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!active) navigation.navigate(name);
+        }
+        return (
+          <Touchable key={name} role="tab" aria-selected={active} onPress={open} style={styles.tab}>
+            {active && <View style={styles.marker} />}
+            <Glyph size={22} color={active ? colors.ember : colors.muted} />
+            <Text
+              variant="caption"
+              color={active ? colors.text : colors.muted}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  label: { fontSize: 10, fontFamily: fonts.semibold },
+  marker: {
+    position: 'absolute',
+    top: -1,
+    width: 32,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.ember,
+  },
+});

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  /** `from` is a wall-clock position in epoch milliseconds; without it the channel plays live. */
+  Live: { channelId: string; from?: number } | undefined;
+  Guide: undefined;
+  Catalogue: undefined;
+  Menu: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Account
+  SignIn: undefined;
+  Settings: undefined;
+
+  // Guide
+  Program: { programId: string };
+
+  // Recordings
+  Recordings: { decoderId: string } | undefined;
+
+  // Reminders
+  Reminders: undefined;
+
+  // Film and Series
+  Title: { titleId: string };
+  Library: undefined;
+
+  // Playback and downloads
+  TitlePlayer: { titleId: string };
+  Downloads: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
