@@ -1,0 +1,78 @@
+import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startBackend } from '@afterglow/backend/backend';
+import { listen } from '@afterglow/backend/platform/http/listen';
+import { createLogger } from '@afterglow/backend/platform/logger';
+import type { Mail } from '@afterglow/backend/platform/mailer';
+import { Refusal } from '@afterglow/backend/platform/refusal';
+import { readSettings } from '@afterglow/backend/platform/settings';
+import cors from 'cors';
+import express from 'express';
+import { createConditions, DevState } from './conditions';
+
+interface Options {
+  databaseUrl: string;
+  mediaDir: string;
+  secret: string;
+  port: number;
+}
+
+// The browser stand-in for the phone is served from another port; a real phone needs none of this.
+const allowBrowser = cors({
+  origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+  exposedHeaders: '*',
+  maxAge: 7200,
+});
+
+/** The real backend on loopback, with every stand-in handed in and the sample data loaded. */
+export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: Options) {
+  const { state, clock, sourceAddress } = createConditions();
+  const mailbox: Mail[] = [];
+
+  const backend = await startBackend({
+    settings: readSettings({
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIR: mediaDir,
+      TOKEN_SECRET: secret,
+    }),
+    log: createLogger(process.env.LOG_LEVEL ?? 'warn'),
+    clock,
+    sourceAddress,
+    mailer: { send: async (mail) => void mailbox.unshift(mail) },
+  });
+
+  const controls = express().use(express.json());
+  const server = createServer((request, response) =>
+    allowBrowser(request, response, async () => {
+      if (request.url?.startsWith('/dev/')) return controls(request, response);
+      if (state.delayMs > 0) await sleep(state.delayMs, null, { ref: false });
+      if (!response.closed) backend.onRequest(request, response);
+    }),
+  ).on('upgrade', backend.onUpgrade);
+
+  async function changeState(change: Partial<DevState>) {
+    Object.assign(state, change);
+  }
+
+  controls.get('/dev/state', (_request, response) => void response.json(state));
+  controls.put('/dev/state', async (request, response) => {
+    const change = DevState.partial().safeParse(request.body);
+    if (!change.success) return void response.status(400).json(Refusal.fromZod(change.error).body);
+    await changeState(change.data);
+    response.json(state);
+  });
+  controls.get('/dev/mail', (_request, response) => void response.json(mailbox));
+
+  const listening = await listen(server, port, '127.0.0.1');
+
+  return {
+    url: listening.url,
+    platform: backend.platform,
+    mailbox,
+    changeState,
+    async stop() {
+      await listening.close();
+      await backend.stop();
+    },
+  };
+}

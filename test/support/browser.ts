@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { listen } from '@afterglow/backend/platform/http/listen';
+import { chromium } from 'playwright-core';
+import sirv from 'sirv';
+import { tellBackendUrl } from '../../dev/backend/tell-backend-url';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Oslo',
+};
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
+  );
+  const found = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!found) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return found;
+}
+
+export const launchChromium = () =>
+  chromium.launch({
+    executablePath: findChromium(),
+    args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-quic'],
+  });
+
+/** Serves the built browser pages, pointed at the given backend. */
+export function servePages(backendUrl) {
+  const files = sirv(`${import.meta.dirname}/../../dev/.cache/site`, { dev: true });
+  const server = createServer((request, response) =>
+    tellBackendUrl(backendUrl)(request, response, () => files(request, response)),
+  );
+  return listen(server, 0, '127.0.0.1');
+}

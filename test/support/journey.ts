@@ -1,0 +1,25 @@
+import { afterEach, expect } from 'vitest';
+import { forThisFile } from './backend';
+import { startWorld } from './world';
+
+/** One world for the file. Each test starts at home, on time, with no phone open. */
+export function useWorld() {
+  const world = forThisFile(startWorld);
+  afterEach(async () => {
+    await world.closePhones();
+    await world.backend.changeState({ network: 'home', clockOffsetSec: 0, delayMs: 0 });
+    expect(world.pageErrors.splice(0)).toEqual([]);
+  });
+  return world;
+}
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).click();
+
+/** Passes once the element is on screen. */
+export const expectVisible = (locator) => locator.filter({ visible: true }).first().waitFor();
+
+export const expectGone = (locator) =>
+  expect.poll(() => locator.filter({ visible: true }).count()).toBe(0);

@@ -1,0 +1,50 @@
+import { startDevBackend } from '../../dev/backend/dev-backend';
+import { launchChromium, PHONE, servePages } from './browser';
+import { apiClient } from './http';
+import { createScratch } from './scratch';
+
+/** What `npm run dev` runs, on a database and ports of its own, with a browser to drive it. */
+export async function startWorld() {
+  const scratch = await createScratch();
+  const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
+  const startOn = (port) => startDevBackend({ databaseUrl, mediaDir, secret, port });
+  const launching = launchChromium();
+  let backend = await startOn(0);
+  const browser = await launching;
+  const pages = await servePages(backend.url);
+  const pageErrors = [];
+
+  return {
+    pagesUrl: pages.url,
+    pageErrors,
+    scratch,
+    get backend() {
+      return backend;
+    },
+    api: (as) => apiClient(backend.url, as),
+
+    /** A newly installed phone. `prepare` sees the page before the app starts. */
+    async openPhone({ path = '/phone.html', prepare, ...device } = {}) {
+      const context = await browser.newContext({ ...PHONE, ...device });
+      context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
+      const page = await context.newPage();
+      await prepare?.(page);
+      await page.goto(pages.url + path);
+      return page;
+    },
+    closePhones: () => Promise.all(browser.contexts().map((context) => context.close())),
+
+    async restartBackend(whileDown) {
+      const { body: state } = await apiClient(backend.url).get('/dev/state');
+      await backend.stop();
+      await whileDown?.();
+      backend = await startOn(Number(new URL(backend.url).port));
+      await backend.changeState(state);
+    },
+    async stop() {
+      await browser.close();
+      await Promise.all([pages.close(), backend.stop()]);
+      await scratch.remove();
+    },
+  };
+}
