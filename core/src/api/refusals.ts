@@ -23,6 +23,8 @@ export const REFUSAL_STATUS = {
 
   // Reminders
   switch_conflict: 409,
+  tuners_busy: 409,
+  decoder_unreachable: 409,
 
   // Film and Series
   not_entitled: 403,

@@ -1,0 +1,76 @@
+import {
+  cancelAutoSwitch,
+  listAutoSwitches,
+  SwitchConflict,
+  tuneDecoder,
+  type Reminder,
+} from '@afterglow/core/reminders/contract';
+import { isPending } from '@afterglow/core/reminders/rules';
+import { MINUTE } from '@afterglow/core/time';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useServices, type Basics } from '../app/services';
+import { useAlerts } from '../store/alerts';
+import { useSession } from '../store/session';
+import { ApiError, refusalCodeOf } from './ApiError';
+import type { Api } from './client';
+
+export const autoSwitchesQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['household', 'auto-switches'],
+    queryFn: () => api.call(listAutoSwitches, {}),
+  });
+
+/** Asks for nothing while the viewer is away and signed out. */
+export function useAutoSwitches(refetchInterval = MINUTE) {
+  const enabled = useSession((session) => session.householdId !== null);
+  return useQuery({ ...autoSwitchesQuery(useServices().api), enabled, refetchInterval });
+}
+
+export type ProgramReminders = Partial<Record<Reminder['type'], Reminder>>;
+
+export function pendingByProgram(reminders: Reminder[]): Map<string, ProgramReminders> {
+  const byProgram = new Map<string, ProgramReminders>();
+  for (const reminder of reminders.filter(isPending)) {
+    const { programId, type } = reminder;
+    byProgram.set(programId, { ...byProgram.get(programId), [type]: reminder });
+  }
+  return byProgram;
+}
+
+/** The waiting alert and auto-switch of each program that has one, by program id. */
+export function useRemindersByProgram(): Map<string, ProgramReminders> {
+  const alerts = useAlerts();
+  const { data: switches } = useAutoSwitches();
+  return useMemo(() => pendingByProgram([...alerts, ...(switches ?? [])]), [alerts, switches]);
+}
+
+export interface AutoSwitchWish {
+  decoderId: string;
+  programId: string;
+  replace?: boolean;
+}
+
+export async function setAutoSwitch(
+  { api, queries }: Basics,
+  { decoderId, programId, replace }: AutoSwitchWish,
+) {
+  await api.call(tuneDecoder, { params: { id: decoderId }, body: { programId, replace } });
+  await queries.invalidateQueries(autoSwitchesQuery(api));
+}
+
+export async function removeAutoSwitch({ api, queries }: Basics, id: string) {
+  await api.call(cancelAutoSwitch, { params: { id } }).catch((error: unknown) => {
+    if (refusalCodeOf(error) !== 'not_found') throw error;
+  });
+  await queries.invalidateQueries(autoSwitchesQuery(api));
+}
+
+/** Resolves once the decoder says that it has switched. */
+export async function showOnTv({ api }: Basics, decoderId: string, channelId: string) {
+  await api.call(tuneDecoder, { params: { id: decoderId }, body: { channelId } });
+}
+
+/** The switch that already has the decoder at that moment, if that is why the call failed. */
+export const switchInTheWay = (error: unknown) =>
+  error instanceof ApiError ? SwitchConflict.safeParse(error.refusal).data?.conflict : undefined;

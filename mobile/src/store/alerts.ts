@@ -1,0 +1,28 @@
+import { Reminder } from '@afterglow/core/reminders/contract';
+import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
+import { useSession } from './session';
+import { createStoredState } from './storedState';
+
+/** `userId` is the account that set the alert. One set while signed out belongs to the phone. */
+const StoredAlert = Reminder.extend({ channelName: z.string(), userId: z.string().nullable() });
+export type StoredAlert = z.infer<typeof StoredAlert>;
+
+export const useAlertStore = createStoredState(
+  'alerts',
+  z.object({
+    alerts: z
+      .array(StoredAlert.nullable().catch(null))
+      .transform((alerts) => alerts.filter((alert) => alert !== null))
+      .catch([]),
+  }),
+);
+
+export const belongsTo = (userId: string | null) => (alert: StoredAlert) =>
+  alert.userId === null || alert.userId === userId;
+
+/** The alerts of whoever is using the phone now. */
+export function useAlerts(): StoredAlert[] {
+  const userId = useSession((session) => session.userId);
+  return useAlertStore(useShallow(({ alerts }) => alerts.filter(belongsTo(userId))));
+}
