@@ -1,3 +1,59 @@
+CREATE TABLE "charges" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"entitlement_id" text COLLATE "C" NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"title_name" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"charged_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_charge_per_entitlement" UNIQUE("entitlement_id")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"household_id" text COLLATE "C" NOT NULL,
+	"title_id" text COLLATE "C" NOT NULL,
+	"type" text NOT NULL,
+	"acquired_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "titles" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"categories" text[] NOT NULL,
+	"category_keys" text[] NOT NULL,
+	"synopsis" text NOT NULL,
+	"year" smallint,
+	"age_limit" smallint,
+	"directors" text[] NOT NULL,
+	"cast" text[] NOT NULL,
+	"poster" text,
+	"backdrop" text,
+	"video_id" text COLLATE "C",
+	"duration_min" integer NOT NULL,
+	"season_count" smallint DEFAULT 0 NOT NULL,
+	"rent_price" bigint,
+	"buy_price" bigint,
+	"currency" text NOT NULL,
+	"series_id" text COLLATE "C",
+	"season" smallint,
+	"episode" smallint,
+	"featured" boolean NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"listed" boolean GENERATED ALWAYS AS (not withdrawn and (kind = 'movie' or season_count > 0)) STORED NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "titles_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"downloads" jsonb NOT NULL,
+	"unused_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "channels" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -47,6 +103,19 @@ CREATE TABLE "programs" (
 	"restart_blocked" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_entitlement_id_entitlements_id_fk" FOREIGN KEY ("entitlement_id") REFERENCES "public"."entitlements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "titles" ADD CONSTRAINT "titles_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "titles" ADD CONSTRAINT "titles_series_id_titles_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "household_networks" ADD CONSTRAINT "household_networks_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "charges_charged_at_id_index" ON "charges" USING btree ("charged_at","id");--> statement-breakpoint
+CREATE INDEX "entitlements_household_id_title_id_index" ON "entitlements" USING btree ("household_id","title_id");--> statement-breakpoint
+CREATE INDEX "titles_newest" ON "titles" USING btree ("year" DESC NULLS LAST,"arrival" DESC NULLS LAST) WHERE listed;--> statement-breakpoint
+CREATE INDEX "titles_by_name" ON "titles" USING btree ("search_name","id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "titles_search" ON "titles" USING gin ("search_name" gin_trgm_ops) WHERE listed;--> statement-breakpoint
+CREATE INDEX "titles_by_category" ON "titles" USING gin ("category_keys") WHERE listed;--> statement-breakpoint
+CREATE UNIQUE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
+CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "programs_channel_id_end_index" ON "programs" USING btree ("channel_id","end");--> statement-breakpoint
 CREATE INDEX "programs_series_id_start_index" ON "programs" USING btree ("series_id","start");

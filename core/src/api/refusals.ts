@@ -28,6 +28,10 @@ export const REFUSAL_STATUS = {
 
   // Film and Series
   not_entitled: 403,
+  not_downloadable: 403,
+  already_owned: 409,
+  not_for_sale: 409,
+  price_changed: 409,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -1,0 +1,45 @@
+import type { Season, TitleDetail } from '@afterglow/core/catalogue/contract';
+import { soldAs } from '@afterglow/core/catalogue/entitlements';
+import type { Database } from '../platform/database';
+import { Refusal } from '../platform/refusal';
+import { historyOf } from './entitlements';
+import type { TitleRow } from './tables';
+import { episodesOf, findTitle, toTitle } from './titles';
+
+/** An episode without pictures of its own shows those of its series. */
+const withArtOf = (series: TitleRow, row: TitleRow) =>
+  toTitle({
+    ...row,
+    poster: row.poster ?? series.poster,
+    backdrop: row.backdrop ?? series.backdrop,
+  });
+
+async function seasonsOf(db: Database, series: TitleRow): Promise<Season[]> {
+  const seasons: Season[] = [];
+  for (const row of await episodesOf(db, series.id)) {
+    const number = row.season ?? 1;
+    if (seasons.at(-1)?.number !== number) seasons.push({ number, episodes: [] });
+    seasons.at(-1)?.episodes.push(withArtOf(series, row));
+  }
+  return seasons;
+}
+
+export async function titleDetail(
+  db: Database,
+  id: string,
+  householdId: string | null,
+): Promise<TitleDetail> {
+  const row = await findTitle(db, id);
+  const sold = row.seriesId ? await findTitle(db, row.seriesId) : row;
+  const history = householdId ? await historyOf(db, householdId, soldAs(row)) : [];
+  if (!sold.listed && history.length === 0)
+    throw new Refusal('not_found', 'There is no such title');
+  return {
+    ...withArtOf(sold, row),
+    directors: row.directors,
+    cast: row.cast,
+    series: row.seriesId ? toTitle(sold) : null,
+    seasons: sold.kind === 'series' ? await seasonsOf(db, sold) : [],
+    lastRentalEnd: history.findLast(({ type }) => type === 'rent')?.expiresAt ?? null,
+  };
+}
