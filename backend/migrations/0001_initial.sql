@@ -1,3 +1,36 @@
+CREATE TABLE "attempts" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"user_id" text COLLATE "C" NOT NULL,
+	"purpose" text NOT NULL,
+	"digest" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mailed_codes_user_id_purpose_pk" PRIMARY KEY("user_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C",
+	"issued_serial" integer DEFAULT 1 NOT NULL,
+	"traded_serial" integer,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"household_id" text COLLATE "C" NOT NULL,
+	"username" text COLLATE "C" NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"pin_hash" text,
+	CONSTRAINT "users_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
 CREATE TABLE "charges" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"entitlement_id" text COLLATE "C" NOT NULL,
@@ -76,15 +109,18 @@ CREATE TABLE "channels" (
 CREATE TABLE "household_networks" (
 	"household_id" text COLLATE "C" NOT NULL,
 	"network" "cidr" NOT NULL,
+	"released_at" timestamp (3) with time zone,
 	CONSTRAINT "household_networks_household_id_network_pk" PRIMARY KEY("household_id","network")
 );
 --> statement-breakpoint
 CREATE TABLE "households" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
-	"reference" text NOT NULL,
+	"reference" text COLLATE "C" NOT NULL,
 	"equipment" text DEFAULT 'printed-logo' NOT NULL,
 	"suspended" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "households_reference_unique" UNIQUE("reference")
+	"revision" bigserial NOT NULL,
+	CONSTRAINT "households_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "households_revision_unique" UNIQUE("revision")
 );
 --> statement-breakpoint
 CREATE TABLE "programs" (
@@ -103,12 +139,18 @@ CREATE TABLE "programs" (
 	"restart_blocked" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_entitlement_id_entitlements_id_fk" FOREIGN KEY ("entitlement_id") REFERENCES "public"."entitlements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "titles" ADD CONSTRAINT "titles_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "titles" ADD CONSTRAINT "titles_series_id_titles_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "household_networks" ADD CONSTRAINT "household_networks_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_end" ON "sign_ins" USING btree ("ended_at");--> statement-breakpoint
+CREATE INDEX "users_by_household" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "charges_charged_at_id_index" ON "charges" USING btree ("charged_at","id");--> statement-breakpoint
 CREATE INDEX "entitlements_household_id_title_id_index" ON "entitlements" USING btree ("household_id","title_id");--> statement-breakpoint
 CREATE INDEX "titles_newest" ON "titles" USING btree ("year" DESC NULLS LAST,"arrival" DESC NULLS LAST) WHERE listed;--> statement-breakpoint
@@ -117,5 +159,6 @@ CREATE INDEX "titles_search" ON "titles" USING gin ("search_name" gin_trgm_ops) 
 CREATE INDEX "titles_by_category" ON "titles" USING gin ("category_keys") WHERE listed;--> statement-breakpoint
 CREATE UNIQUE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
 CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
+CREATE INDEX "household_networks_by_address" ON "household_networks" USING spgist ("network");--> statement-breakpoint
 CREATE INDEX "programs_channel_id_end_index" ON "programs" USING btree ("channel_id","end");--> statement-breakpoint
 CREATE INDEX "programs_series_id_start_index" ON "programs" USING btree ("series_id","start");

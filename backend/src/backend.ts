@@ -1,9 +1,10 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { Route } from '@afterglow/core/api/route';
+import { accountsFeature } from './accounts/feature';
 import { channelsFeature } from './channels/feature';
 import { startLineup } from './channels/lineup';
-import { startAdmission } from './context/admission';
+import { startAdmission, type Admission } from './context/admission';
 import { contextFeature } from './context/feature';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
@@ -15,6 +16,7 @@ import { openStorage } from './platform/storage';
 
 export interface Backend {
   platform: Platform;
+  admission: Admission;
   routes: Route[];
   onRequest: RequestListener;
   onUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
@@ -33,6 +35,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
 
   const features: Feature[] = [
     { routes: [healthRoute, imageRoute(platform.media)] },
+    accountsFeature(platform, admission),
     contextFeature(platform, lineup),
     channelsFeature(lineup),
   ];
@@ -47,6 +50,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
 
   return {
     platform,
+    admission,
     routes: handlers.map(({ route }) => route),
     onRequest: api,
 

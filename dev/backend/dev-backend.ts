@@ -8,6 +8,7 @@ import { Refusal } from '@afterglow/backend/platform/refusal';
 import { readSettings } from '@afterglow/backend/platform/settings';
 import cors from 'cors';
 import express from 'express';
+import { seedHouseholds } from '../households/seed';
 import { createConditions, DevState } from './conditions';
 
 interface Options {
@@ -40,6 +41,9 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
     sourceAddress,
     mailer: { send: async (mail) => void mailbox.unshift(mail) },
   });
+
+  await seedHouseholds(backend.platform);
+  await backend.admission.catchUp();
 
   const controls = express().use(express.json());
   const server = createServer((request, response) =>

@@ -54,6 +54,9 @@ export async function startTestBackend({ clock = movableClock(), env = {} } = {}
     get platform() {
       return backend.platform;
     },
+    get admission() {
+      return backend.admission;
+    },
     get routes() {
       return backend.routes;
     },

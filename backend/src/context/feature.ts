@@ -13,6 +13,7 @@ export function contextFeature({ clock }: Platform, lineup: Lineup): Feature {
         householdId: viewer.householdId,
         serverTime: toIso(clock.now()),
         equipment: viewer.equipment,
+        suspended: viewer.suspended,
         channelsBehindSignIn: lineup
           .all()
           .filter((channel) => judgeChannel(channel, viewer) === 'needs-sign-in').length,

@@ -6,6 +6,10 @@ const list = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+/** Catches what people type in place of a secret: few letters, a repeat or a placeholder. */
+const looksRandom = (secret: string) =>
+  new Set(secret).size >= 8 && !/^(.+)\1+$|change.?me|replace.?me/i.test(secret);
+
 /** What the operator's commands need as well as the server. */
 const StorageSettings = z.object({
   DATABASE_URL: z
@@ -21,8 +25,10 @@ const Settings = StorageSettings.extend({
   HOST: z.string().default('127.0.0.1'),
   TOKEN_SECRET: z
     .string({ error: 'Set it to a random secret, such as the output of: openssl rand -base64 32' })
-    .min(32, 'Must be at least 32 characters long'),
+    .min(32, { error: 'Must be at least 32 characters long', abort: true })
+    .refine(looksRandom, 'Is too easy to guess. Use the output of: openssl rand -base64 32'),
   TRUSTED_PROXIES: list,
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 });
 export type Settings = z.infer<typeof Settings>;

@@ -12,6 +12,12 @@ export const REFUSAL_STATUS = {
   // Accounts and context
   sign_in_required: 401,
   session_expired: 401,
+  sign_in_ended: 401,
+  wrong_credentials: 401,
+  wrong_code: 403,
+  wrong_pin: 403,
+  pin_not_set: 403,
+  mail_unavailable: 503,
   household_suspended: 403,
   other_equipment: 403,
 

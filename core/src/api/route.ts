@@ -16,6 +16,8 @@ export interface Route {
   path: string;
   summary: string;
   access: Access;
+  /** For the calls that get and end tokens, which a stale bearer token must not block. */
+  ignoresToken?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

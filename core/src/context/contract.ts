@@ -7,6 +7,7 @@ export type NetworkContext = z.infer<typeof NetworkContext>;
 
 /** Named after the remote. Afterglow serves `printed-logo`; the sibling app serves the other. */
 export const EQUIPMENT_GENERATIONS = ['printed-logo', 'silver-button'] as const;
+export type Equipment = (typeof EQUIPMENT_GENERATIONS)[number];
 
 export const ViewerContext = z
   .object({
@@ -14,6 +15,7 @@ export const ViewerContext = z
     householdId: Id.nullable(),
     serverTime: Instant,
     equipment: z.enum(EQUIPMENT_GENERATIONS).nullable(),
+    suspended: z.boolean().describe("The caller's household is suspended, and counts as none"),
     channelsBehindSignIn: z.int().describe('How many more channels sign-in would unlock'),
   })
   .meta({ id: 'Context' });

@@ -10,6 +10,7 @@ import type { Logger } from '../logger';
 import { Refusal } from '../refusal';
 import type { RouteHandler } from './handler';
 import { describeApi } from './openapi';
+import { limitRequestRate } from './rate-limit';
 import type { Viewer } from './viewer';
 
 const BODY_LIMIT = '16kb';
@@ -37,14 +38,15 @@ function answerErrors(log: Logger): ErrorRequestHandler {
 }
 
 export function createApi(
-  { settings, log }: Platform,
+  platform: Platform,
   identify: (request: IncomingMessage) => Viewer,
   handlers: RouteHandler[],
 ) {
   const api = express();
-  api.set('trust proxy', settings.TRUSTED_PROXIES);
+  api.set('trust proxy', platform.settings.TRUSTED_PROXIES);
   api.use(
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    limitRequestRate(platform),
     compression(),
     express.json({ limit: BODY_LIMIT }),
   );
@@ -54,6 +56,7 @@ export function createApi(
     api[route.method](path, (request, response) => {
       // Most answers depend on the caller's address, which no cache can see.
       response.set('Cache-Control', 'no-store');
+      if (route.ignoresToken) delete request.headers.authorization;
       return serve(identify(request), request, response);
     });
   }
@@ -65,6 +68,6 @@ export function createApi(
   api.use(() => {
     throw new Refusal('not_found', 'There is no such route');
   });
-  api.use(answerErrors(log));
+  api.use(answerErrors(platform.log));
   return api;
 }

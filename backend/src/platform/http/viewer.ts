@@ -9,6 +9,8 @@ export interface Viewer extends Whereabouts {
   equipment: ViewerContext['equipment'];
   userId: string | null;
   signInId: string | null;
+  /** A suspended household's viewers have a stranger's rights; this lets us tell them why. */
+  suspended: boolean;
 }
 
 export type HouseholdViewer = Viewer & { householdId: string };
@@ -21,8 +23,13 @@ export interface ViewerWithAccess {
   account: SignedInViewer;
 }
 
+export function demandNotSuspended({ suspended }: { suspended: boolean }) {
+  if (suspended) throw new Refusal('household_suspended', 'The subscription is on hold');
+}
+
 export function demandAccess(access: Access, viewer: Viewer) {
   if (access === 'anyone') return;
+  demandNotSuspended(viewer);
   if (viewer.householdId === null || (access === 'account' && !viewer.signedIn)) {
     throw new Refusal('sign_in_required', 'Sign in to do this');
   }
