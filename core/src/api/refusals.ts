@@ -23,6 +23,9 @@ export const REFUSAL_STATUS = {
 
   // Playback
   channel_not_allowed: 403,
+  grant_refused: 403,
+  outside_window: 403,
+  no_signal: 503,
 
   // Recordings
   program_ended: 422,

@@ -25,6 +25,18 @@ export const ChannelStream = z
   .meta({ id: 'ChannelStream' });
 export type ChannelStream = z.infer<typeof ChannelStream>;
 
+const Stretch = z.object({ from: Instant, to: Instant }).meta({ id: 'Stretch' });
+
+export const ChannelSignal = z
+  .object({
+    channelId: Id,
+    live: z.boolean().describe('False while the feed delivers nothing; what is held still plays'),
+    held: Stretch.nullable().describe('From the oldest picture in the window to the newest'),
+    gaps: z.array(Stretch).describe('The parts of the held stretch that the feed never delivered'),
+  })
+  .meta({ id: 'ChannelSignal' });
+export type ChannelSignal = z.infer<typeof ChannelSignal>;
+
 export const listChannels = defineRoute({
   method: 'get',
   path: '/channels',
@@ -57,4 +69,14 @@ export const listChannelStreams = defineRoute({
   summary: 'Signed addresses for all allowed channels, so that a channel change needs no call',
   access: 'anyone',
   response: z.array(ChannelStream),
+});
+
+export const getChannelSignal = defineRoute({
+  method: 'get',
+  path: '/channels/{id}/signal',
+  summary: "Whether the channel's feed is alive, and which stretch of it can be played",
+  access: 'anyone',
+  params: ById,
+  response: ChannelSignal,
+  refusals: ['not_found', 'channel_not_allowed'],
 });
