@@ -26,6 +26,13 @@ export const channels = pgTable(
     allowedHome: boolean().notNull().default(true),
     allowedAway: boolean().notNull().default(false),
     homeOnly: boolean().notNull().default(true),
+    /** What the line-up last called the channel, by which the next line-up finds it again. */
+    listedName: text(),
+    listedGuideId: text(),
+    /** Where the stored logo came from. */
+    logoSource: text(),
+    /** The fields that the operator has set, which no import may change. */
+    pinned: text().array().notNull().default([]),
   },
   (table) => [check('one_away_rule', sql`not (${table.allowedAway} and ${table.homeOnly})`)],
 );

@@ -2,8 +2,9 @@ import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { id, instant } from '../platform/columns';
 
 /**
- * A program keeps its row and id when a new guide moves it, and loses the row when it leaves
- * the guide. Whatever must outlive that keeps its own copy of the title and times.
+ * A program keeps its id when a new guide moves it, and loses its row when it leaves the guide.
+ * Whatever must outlive that keeps its own copy of the title and times. An import replaces the
+ * rows that it changes, so no foreign key may point here.
  */
 export const programs = pgTable(
   'programs',
@@ -21,10 +22,37 @@ export const programs = pgTable(
     seriesId: id(),
     /** Equal for showings of one episode within a series; null when that cannot be told. */
     episodeKey: text(),
+    /** The title as searches compare it. */
+    foldedTitle: text().notNull().default(''),
+    /** The guide publisher's own id for the content. */
+    contentId: text(),
     /** The operator has turned restart off for this program alone. */
     restartBlocked: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.channelId, table.end), index().on(table.seriesId, table.start)],
+  (table) => [
+    index().on(table.channelId, table.end, table.start),
+    index().on(table.seriesId, table.start),
+  ],
 );
 
 export type ProgramRow = typeof programs.$inferSelect;
+
+const onlyRowKey = () => boolean().primaryKey().default(true);
+
+/** Changes whenever an answer about the guide would, so that every node can tell a stale one. */
+export const guideEdition = pgTable('guide_edition', {
+  key: onlyRowKey(),
+  edition: text().notNull(),
+});
+
+/** Where the guide is refreshed from. */
+export const guideSource = pgTable('guide_source', {
+  key: onlyRowKey(),
+  /** May hold credentials. */
+  location: text().notNull(),
+  zone: text(),
+  language: text(),
+  logos: boolean().notNull(),
+  everyHours: integer().notNull(),
+  dueAt: instant().notNull(),
+});
