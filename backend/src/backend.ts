@@ -6,6 +6,7 @@ import { channelsFeature } from './channels/feature';
 import { startLineup } from './channels/lineup';
 import { startAdmission, type Admission } from './context/admission';
 import { contextFeature } from './context/feature';
+import { guideFeature } from './guide/feature';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
 import { healthRoute } from './platform/health';
@@ -38,6 +39,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     accountsFeature(platform, admission),
     contextFeature(platform, lineup),
     channelsFeature(lineup),
+    guideFeature(platform, lineup),
   ];
 
   const handlers = features.flatMap((feature) => feature.routes ?? []);

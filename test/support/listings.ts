@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { CHANNELS_CHANGED } from '@afterglow/backend/channels/lineup';
 import { channels } from '@afterglow/backend/channels/tables';
+import { inNewEdition } from '@afterglow/backend/guide/edition';
 import { programs } from '@afterglow/backend/guide/tables';
 import { announce } from '@afterglow/backend/platform/announcements';
+import { foldText } from '@afterglow/core/text';
 import { MINUTE } from '@afterglow/core/time';
 import { vi } from 'vitest';
 
@@ -31,9 +33,10 @@ export async function addChannels(backend, ...given) {
 export function addPrograms(backend, ...given) {
   const rows = given.map(({ start, minutes = 30, ...program }) => ({
     id: randomUUID(),
+    foldedTitle: foldText(program.title),
     start: new Date(start),
     end: new Date(new Date(start).getTime() + minutes * MINUTE),
     ...program,
   }));
-  return backend.platform.db.insert(programs).values(rows).returning();
+  return inNewEdition(backend.platform.db, (tx) => tx.insert(programs).values(rows).returning());
 }

@@ -5,6 +5,9 @@ import { defineRoute } from '../api/route';
 /** The guide reaches this many days back, and as many ahead. */
 export const GUIDE_REACH_DAYS = 7;
 
+/** One call may ask for this many days, and for this many days of all its channels together. */
+export const MAX_RANGE = { days: 31, channelDays: 2000 };
+
 export const Program = z
   .object({
     id: Id,
@@ -30,7 +33,9 @@ export const listPrograms = defineRoute({
   access: 'anyone',
   query: z.object({
     from: Instant,
-    to: Instant,
+    to: Instant.describe(
+      `At most ${MAX_RANGE.days} days after from, and at most ${MAX_RANGE.channelDays} days times channels`,
+    ),
     channels: typedText(4000).optional().describe('Comma-separated channel ids; all by default'),
   }),
   response: z.array(Program),

@@ -2,6 +2,7 @@ import type { ParsedInput, Route, RouteResult } from '@afterglow/core/api/route'
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { Refusal } from '../refusal';
+import { PreparedJson } from './prepared-json';
 import { demandAccess, type Viewer, type ViewerWithAccess } from './viewer';
 
 type Call<R extends Route> = ParsedInput<R> & {
@@ -10,6 +11,8 @@ type Call<R extends Route> = ParsedInput<R> & {
   /** For a status or a header; the body is whatever the handler returns. */
   response: Response;
 };
+
+type Answer<R extends Route> = RouteResult<R> | PreparedJson;
 
 export interface RouteHandler {
   route: Route;
@@ -25,7 +28,7 @@ function parse(schema: z.ZodType | undefined, input: unknown) {
 /** Answers a route once its access rule and input schemas have passed. */
 export function handle<R extends Route>(
   route: R,
-  answer: (call: Call<R>) => RouteResult<R> | Promise<RouteResult<R>>,
+  answer: (call: Call<R>) => Answer<R> | Promise<Answer<R>>,
 ): RouteHandler {
   return {
     route,
@@ -41,7 +44,8 @@ export function handle<R extends Route>(
       };
       response.status(route.statuses?.[0]?.[0] ?? (route.response ? 200 : 204));
       const result = await answer(call as Call<R>);
-      if (route.response) response.json(result);
+      if (result instanceof PreparedJson) await result.send(request, response);
+      else if (route.response) response.json(result);
       else if (!response.headersSent) response.end();
     },
   };
