@@ -103,6 +103,10 @@ CREATE TABLE "channels" (
 	"allowed_home" boolean DEFAULT true NOT NULL,
 	"allowed_away" boolean DEFAULT false NOT NULL,
 	"home_only" boolean DEFAULT true NOT NULL,
+	"listed_name" text,
+	"listed_guide_id" text,
+	"logo_source" text,
+	"pinned" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "one_away_rule" CHECK (not ("channels"."allowed_away" and "channels"."home_only"))
 );
 --> statement-breakpoint
@@ -123,6 +127,21 @@ CREATE TABLE "households" (
 	CONSTRAINT "households_revision_unique" UNIQUE("revision")
 );
 --> statement-breakpoint
+CREATE TABLE "guide_edition" (
+	"key" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"edition" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guide_source" (
+	"key" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"location" text NOT NULL,
+	"zone" text,
+	"language" text,
+	"logos" boolean NOT NULL,
+	"every_hours" integer NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "programs" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"channel_id" text COLLATE "C" NOT NULL,
@@ -136,7 +155,18 @@ CREATE TABLE "programs" (
 	"category" text,
 	"series_id" text COLLATE "C",
 	"episode_key" text,
+	"folded_title" text DEFAULT '' NOT NULL,
+	"content_id" text,
 	"restart_blocked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "imports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"finished_at" timestamp (3) with time zone NOT NULL,
+	"report" jsonb,
+	"failure" text
 );
 --> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -160,5 +190,5 @@ CREATE INDEX "titles_by_category" ON "titles" USING gin ("category_keys") WHERE 
 CREATE UNIQUE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
 CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "household_networks_by_address" ON "household_networks" USING spgist ("network");--> statement-breakpoint
-CREATE INDEX "programs_channel_id_end_index" ON "programs" USING btree ("channel_id","end");--> statement-breakpoint
+CREATE INDEX "programs_channel_id_end_start_index" ON "programs" USING btree ("channel_id","end","start");--> statement-breakpoint
 CREATE INDEX "programs_series_id_start_index" ON "programs" USING btree ("series_id","start");
