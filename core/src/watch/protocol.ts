@@ -26,7 +26,8 @@ export const WatchLook = z.enum(['channel', 'program', 'button', 'record', 'sele
 export const WatchSymbol = z.enum(['record', 'series', 'alert', 'tv', 'later', 'swap', 'undo']);
 export type WatchSymbol = z.infer<typeof WatchSymbol>;
 
-export const WatchTone = z.enum(['plain', 'success', 'warning', 'error']);
+/** `phone` means that something must be done on the phone first. It and `error` offer Retry. */
+export const WatchTone = z.enum(['plain', 'success', 'warning', 'error', 'phone']);
 
 export const WatchRow = z.object({
   target: Target,
