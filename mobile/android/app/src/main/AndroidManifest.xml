@@ -1,6 +1,9 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <application
       android:name=".MainApplication"
@@ -23,5 +26,11 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <service android:name=".watch.WatchRequestService" android:exported="true">
+        <intent-filter>
+            <action android:name="com.google.android.gms.wearable.REQUEST_RECEIVED" />
+            <data android:scheme="wear" android:host="*" android:pathPrefix="/afterglow/relay" />
+        </intent-filter>
+      </service>
     </application>
 </manifest>
