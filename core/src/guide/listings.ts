@@ -6,8 +6,10 @@ export const startOf = (program: Pick<Times, 'start'>) => Date.parse(program.sta
 
 export const endOf = (program: Pick<Times, 'end'>) => Date.parse(program.end);
 
+export type Phase = 'coming' | 'airing' | 'ended';
+
 /** A program includes its start but not its end. */
-export function phaseOf(program: Times, moment: number): 'coming' | 'airing' | 'ended' {
+export function phaseOf(program: Times, moment: number): Phase {
   if (moment < startOf(program)) return 'coming';
   return moment < endOf(program) ? 'airing' : 'ended';
 }

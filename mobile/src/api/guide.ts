@@ -1,4 +1,10 @@
-import { getProgram, listPrograms, type Program } from '@afterglow/core/guide/contract';
+import {
+  getProgram,
+  listOtherShowings,
+  listPrograms,
+  searchPrograms,
+  type Program,
+} from '@afterglow/core/guide/contract';
 import { groupByChannel, programAt } from '@afterglow/core/guide/listings';
 import { HOUR, MINUTE, toIso } from '@afterglow/core/time';
 import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
@@ -37,6 +43,24 @@ export const programQuery = (api: Api, id: string) =>
   });
 
 export const useProgram = (id: string) => useQuery(programQuery(useServices().api, id));
+
+export function useOtherShowings(id: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['public', 'program', id, 'showings'],
+    queryFn: () => api.call(listOtherShowings, { params: { id } }),
+  });
+}
+
+export function useProgramSearch(q: string | null) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['public', 'guide', 'search', q],
+    queryFn:
+      q === null ? skipToken : ({ signal }) => api.call(searchPrograms, { query: { q }, signal }),
+    placeholderData: q === null ? undefined : keepPreviousData,
+  });
+}
 
 const NO_PROGRAMS: Program[] = [];
 

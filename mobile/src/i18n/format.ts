@@ -21,6 +21,8 @@ export const formatTime = dateFormatter({ timeStyle: 'short' });
 
 export const formatDate = dateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
 
+export const formatWeekday = dateFormatter({ weekday: 'short', day: 'numeric' });
+
 export const formatTimeSpan = ({ start, end }: { start: Moment; end: Moment }) =>
   `${formatTime(start)}–${formatTime(end)}`;
 

@@ -3,6 +3,8 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { ChannelScheduleScreen } from '../screens/guide/ChannelScheduleScreen';
+import { GuideSearchScreen } from '../screens/guide/GuideSearchScreen';
 import { ProgramSheet } from '../screens/program/ProgramSheet';
 import { colors } from '../theme';
 import { navigator } from './navigator';
@@ -28,6 +30,8 @@ export function RootNavigator() {
     <NavigationContainer ref={navigator} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={PAGE}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
+        <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />
         <Stack.Group screenOptions={SHEET}>
           <Stack.Screen name="Program" component={ProgramSheet} />
         </Stack.Group>

@@ -18,6 +18,8 @@ export type RootRoutes = {
 
   // Guide
   Program: { programId: string };
+  ChannelSchedule: { channelId: string };
+  GuideSearch: undefined;
 
   // Recordings
   Recordings: { decoderId: string } | undefined;

@@ -1,1 +1,40 @@
-export const guide = {};
+export const guide = {
+  now: 'Now',
+  day: 'Day',
+  channel: 'Channel',
+  listView: 'List view',
+  scheduleOf: '{{channel}} schedule',
+  noData: 'No guide data for this period',
+  noDataHint: 'Try another day or time.',
+  gap: 'No listing',
+
+  favourite: 'Favourite channel',
+  favouritesOnly: 'Favourites only',
+  noFavourites: 'No favourite channels yet',
+  noFavouritesHint: 'Star the channels you watch most. They also come first in Live TV.',
+  chooseFavourites: 'Choose channels',
+
+  search: 'Search the guide',
+  searchPrompt: 'Find a program',
+  searchHint: 'Search every channel for what is on now and in the week ahead.',
+  noResults: 'No programs found',
+  noResultsHint: 'Check the spelling, or try fewer words.',
+
+  program: 'Program',
+  programGone: 'This program is no longer in the guide.',
+  live: 'Live',
+  onNow: 'on now',
+  ended: 'Ended',
+  series: 'Series',
+  timeLeft: '{{duration}} left',
+  goToChannel: 'Go to channel',
+  restart: 'Restart',
+  'watch-from-start': 'Watch from start',
+  otherShowings: 'Other showings',
+  marks: {
+    recording: 'set to record',
+    notRecording: 'cannot be recorded',
+    alert: 'alert set',
+    autoSwitch: 'auto-switch set',
+  },
+};

@@ -1,12 +1,75 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import List from 'lucide-react-native/icons/list';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { useAllChannels } from '../../api/channels';
+import { Button } from '../../components/Button';
+import { EmptyState, LoadFailure } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PageScroll, Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSettings } from '../../store/settings';
+import { colors } from '../../theme';
+import { Grid } from './Grid';
 
 export function GuideScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['guide', 'common']);
+  const navigation = useAppNavigation();
+  const lineup = useAllChannels();
+  const favouriteIds = useSettings((settings) => settings.favouriteChannelIds);
+  const [favouritesOnly, setFavouritesOnly] = useState(false);
+  const channels = useMemo(
+    () =>
+      favouritesOnly ? lineup.data?.filter(({ id }) => favouriteIds.includes(id)) : lineup.data,
+    [favouriteIds, favouritesOnly, lineup.data],
+  );
+
+  function openList() {
+    const { lastChannelId } = useSettings.getState();
+    const channel = lineup.data?.find(({ id }) => id === lastChannelId) ?? lineup.data?.[0];
+    if (channel) navigation.navigate('ChannelSchedule', { channelId: channel.id });
+  }
+
+  function whyNoGrid() {
+    if (lineup.isLoadingError) return <LoadFailure query={lineup} />;
+    if (!lineup.data) return <SkeletonRows count={9} height={62} />;
+    if (lineup.data.length === 0) return <EmptyState icon={CalendarOff} title={t('noData')} />;
+    return (
+      <EmptyState icon={Star} title={t('noFavourites')} message={t('noFavouritesHint')}>
+        <Button compact label={t('chooseFavourites')} onPress={openList} />
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen>
-      <TopBar leading="mark" title={t('tabs.Guide')} />
+      <TopBar leading="mark" title={t('common:tabs.Guide')}>
+        <IconButton
+          role="switch"
+          aria-checked={favouritesOnly}
+          icon={Star}
+          label={t('favouritesOnly')}
+          filled={favouritesOnly}
+          color={favouritesOnly ? colors.ember : colors.text}
+          onPress={() => setFavouritesOnly(!favouritesOnly)}
+        />
+        <IconButton
+          icon={List}
+          label={t('listView')}
+          disabled={!lineup.data?.length}
+          onPress={openList}
+        />
+        <IconButton
+          icon={Search}
+          label={t('search')}
+          onPress={() => navigation.navigate('GuideSearch')}
+        />
+      </TopBar>
+      {channels?.length ? <Grid channels={channels} /> : <PageScroll>{whyNoGrid()}</PageScroll>}
     </Screen>
   );
 }

@@ -1,13 +1,48 @@
+import { SECOND } from '@afterglow/core/time';
+import { useTranslation } from 'react-i18next';
+import { refusalCodeOf } from '../../api/ApiError';
 import { useProgram } from '../../api/guide';
+import { LoadFailure } from '../../components/EmptyState';
+import { InlineNotice } from '../../components/InlineNotice';
+import { Column } from '../../components/layout';
 import { SheetFrame } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
+import { OtherShowings } from './OtherShowings';
+import { ProgramFacts } from './ProgramFacts';
+import { ProgramHeading } from './ProgramHeading';
+import { WatchActions } from './WatchActions';
 
 export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
-  const { data: program } = useProgram(route.params.programId);
+  const { t } = useTranslation('guide');
+  const now = useNow(10 * SECOND);
+  const query = useProgram(route.params.programId);
+  const { data: program } = query;
+  const gone = refusalCodeOf(query.error) === 'not_found';
+
+  if (!program || gone) {
+    return (
+      <SheetFrame title={program?.title ?? t('program')} onClose={navigation.goBack}>
+        {query.isPending && <SkeletonRows count={3} height={52} />}
+        {gone && <InlineNotice tone="info" message={t('programGone')} />}
+        {query.isError && !gone && <LoadFailure query={query} />}
+      </SheetFrame>
+    );
+  }
+
   return (
-    <SheetFrame title={program?.title ?? ''} onClose={navigation.goBack}>
-      <Text>{program?.synopsis}</Text>
+    <SheetFrame
+      key={program.id}
+      title={program.title}
+      header={<ProgramHeading program={program} now={now} />}
+      onClose={navigation.goBack}
+    >
+      <ProgramFacts program={program} now={now} />
+      <Column>
+        <WatchActions program={program} now={now} />
+      </Column>
+      <OtherShowings programId={program.id} now={now} />
     </SheetFrame>
   );
 }

@@ -1,0 +1,84 @@
+import { MINUTE } from '@afterglow/core/time';
+import { FlashList } from '@shopify/flash-list';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAllChannels } from '../../api/channels';
+import { ChannelLogo } from '../../components/ChannelLogo';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/routes';
+import { toggleFavouriteChannel, useSettings } from '../../store/settings';
+import { colors, space } from '../../theme';
+import { DayChips } from './DayChips';
+import { DaySchedule } from './DaySchedule';
+import { contains, type Span } from './timeAxis';
+import { useGuideDays } from './useGuideDays';
+
+export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'ChannelSchedule'>) {
+  const { t } = useTranslation('guide');
+  const { channelId } = route.params;
+  const channels = useAllChannels().data ?? [];
+  const position = channels.findIndex(({ id }) => id === channelId);
+  const favourite = useSettings((settings) => settings.favouriteChannelIds.includes(channelId));
+  const now = useNow(MINUTE);
+  const days = useGuideDays(now);
+  const [chosenDay, setChosenDay] = useState<Span>();
+  const day =
+    days.find(({ from }) => from === chosenDay?.from) ?? days.find((each) => contains(each, now));
+
+  return (
+    <Screen>
+      <TopBar title={channels[position]?.name ?? ''}>
+        <IconButton
+          role="switch"
+          aria-checked={favourite}
+          icon={Star}
+          label={t('favourite')}
+          filled={favourite}
+          color={favourite ? colors.ember : colors.text}
+          onPress={() => toggleFavouriteChannel(channelId)}
+        />
+      </TopBar>
+      <View role="radiogroup" aria-label={t('channel')} style={styles.strip}>
+        <FlashList
+          horizontal
+          data={channels}
+          initialScrollIndex={position > 2 ? position - 2 : undefined}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.logos}
+          renderItem={({ item }) => (
+            <Touchable
+              role="radio"
+              aria-label={item.name}
+              aria-checked={item.id === channelId}
+              onPress={() => navigation.setParams({ channelId: item.id })}
+              style={[styles.logo, item.id === channelId && styles.chosen]}
+            >
+              <ChannelLogo channel={item} size={48} />
+            </Touchable>
+          )}
+        />
+      </View>
+      <Row style={styles.days}>
+        <DayChips days={days} now={now} selected={day} onSelect={setChosenDay} />
+      </Row>
+      {day && (
+        <DaySchedule key={`${channelId} ${day.from}`} channelId={channelId} day={day} now={now} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: 56, marginTop: space.md },
+  logos: { paddingHorizontal: space.md },
+  logo: { padding: 2, borderRadius: 15, borderWidth: 2, borderColor: 'transparent' },
+  chosen: { borderColor: colors.ember },
+  days: { borderBottomWidth: 1, borderBottomColor: colors.outline },
+});

@@ -1,0 +1,89 @@
+import type { Channel } from '@afterglow/core/channels/contract';
+import { MINUTE } from '@afterglow/core/time';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { useNow } from '../../hooks/useNow';
+import { colors } from '../../theme';
+import { useMarks } from '../program/marks';
+import { MAX_CELL_TEXT_SCALE } from './GridCell';
+import { GridDays } from './GridDays';
+import { GridRow } from './GridRow';
+import { GridWindow } from './GridWindow';
+import { Lane } from './Lane';
+import { Ruler } from './Ruler';
+import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, spanOfAll } from './timeAxis';
+import { useGuideDays } from './useGuideDays';
+import { useTimeScroll } from './useTimeScroll';
+
+const ROW_HEIGHT = 64;
+
+export function Grid({ channels }: { channels: Channel[] }) {
+  const now = useNow(MINUTE);
+  const days = useGuideDays(now);
+  const axis = useMemo(() => spanOfAll(days), [days]);
+  const { scroll, pan, ...steering } = useTimeScroll(axis, now);
+  const marksOf = useMarks();
+  const scrollY = useSharedValue(0);
+  const list = useRef<FlashListRef<Channel>>(null);
+  useScrollToTop(list);
+
+  const { fontScale } = useWindowDimensions();
+  const height = Math.round(
+    ROW_HEIGHT * Math.max(1, 0.85 * Math.min(fontScale, MAX_CELL_TEXT_SCALE)),
+  );
+
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Channel>) => (
+      <GridRow
+        channel={item}
+        row={index}
+        height={height}
+        scroll={scroll}
+        now={now}
+        marksOf={marksOf}
+      />
+    ),
+    [height, marksOf, now, scroll],
+  );
+
+  return (
+    <>
+      <GridDays days={days} now={now} scroll={scroll} {...steering} />
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View collapsable={false} testID="guide-grid" style={styles.grid}>
+          <Ruler scroll={scroll} now={now} />
+          <GridWindow channels={channels} scroll={scroll} scrollY={scrollY} rowHeight={height}>
+            <FlashList
+              ref={list}
+              data={channels}
+              renderItem={renderRow}
+              drawDistance={2 * height}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onScroll={({ nativeEvent }) => scrollY.set(nativeEvent.contentOffset.y)}
+            />
+            <Lane aria-hidden scroll={scroll} style={styles.overRows}>
+              <View style={[styles.nowLine, { left: (now - axis.from) * POINTS_PER_MS - 1 }]} />
+            </Lane>
+          </GridWindow>
+        </View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  overRows: { ...StyleSheet.absoluteFill, left: LOGO_COLUMN_WIDTH, pointerEvents: 'none' },
+  nowLine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    opacity: 0.7,
+    backgroundColor: colors.ember,
+  },
+});

@@ -1,0 +1,130 @@
+import type { Program } from '@afterglow/core/guide/contract';
+import type { Phase } from '@afterglow/core/guide/listings';
+import { t } from 'i18next';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatTimeSpan } from '../../i18n/format';
+import { colors, radius, space } from '../../theme';
+import { describeMarks, MarkIcons, type Mark } from '../program/marks';
+import { useOpenProgram } from '../program/useOpenProgram';
+import { POINTS_PER_MS, type Span } from './timeAxis';
+import type { TimeScroll } from './useTimeScroll';
+
+export const MAX_CELL_TEXT_SCALE = 1.5;
+
+const GAP = 2;
+const NARROWEST_LABEL = 28;
+const NARROWEST_GAP_LABEL = 110;
+
+interface CellProps extends Span {
+  scroll: TimeScroll;
+}
+
+const placeOf = ({ from, to, scroll }: CellProps) => ({
+  left: (from - scroll.axis.from) * POINTS_PER_MS,
+  width: Math.max(1, (to - from) * POINTS_PER_MS - GAP),
+});
+
+/** Stays at the left edge of the view while its cell scrolls out under the logos. */
+function StickyLabel({ children, ...cell }: CellProps & { children: ReactNode }) {
+  const { left, width } = placeOf(cell);
+  const { offset } = cell.scroll;
+  const stuck = useAnimatedStyle(() => ({
+    transform: [{ translateX: clamp(offset.get() - left, 0, width) }],
+  }));
+  return <Animated.View style={[styles.label, stuck]}>{children}</Animated.View>;
+}
+
+interface ProgramCellProps extends CellProps {
+  program: Program;
+  channelName: string;
+  phase: Phase;
+  marks: Mark[];
+}
+
+export const ProgramCell = memo(function ProgramCell({
+  program,
+  channelName,
+  phase,
+  marks,
+  ...cell
+}: ProgramCellProps) {
+  const openProgram = useOpenProgram();
+  const place = placeOf(cell);
+  const times = formatTimeSpan(program);
+  const { touchScrolled } = cell.scroll;
+
+  function open() {
+    if (!touchScrolled.get()) openProgram(program);
+    touchScrolled.set(false);
+  }
+
+  return (
+    <Touchable
+      aria-label={[program.title, channelName, times, ...describeMarks(marks)].join(', ')}
+      onPress={open}
+      style={[styles.cell, styles[phase], place]}
+    >
+      {place.width >= NARROWEST_LABEL && (
+        <StickyLabel {...cell}>
+          <Text
+            variant="label"
+            color={phase === 'ended' ? colors.muted : colors.text}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
+          >
+            {program.title}
+          </Text>
+          <MarkIcons marks={marks}>
+            <Text
+              variant="caption"
+              color={phase === 'airing' ? colors.dim : colors.muted}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
+            >
+              {times}
+            </Text>
+          </MarkIcons>
+        </StickyLabel>
+      )}
+    </Touchable>
+  );
+});
+
+export const BlankCell = memo(function BlankCell({
+  kind,
+  ...cell
+}: CellProps & { kind: 'gap' | 'loading' }) {
+  const place = placeOf(cell);
+  return (
+    <View style={[styles.cell, styles[kind], place]}>
+      {kind === 'gap' && place.width >= NARROWEST_GAP_LABEL && (
+        <StickyLabel {...cell}>
+          <Text variant="caption" color={colors.muted} numberOfLines={1}>
+            {t('guide:gap')}
+          </Text>
+        </StickyLabel>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    top: GAP,
+    bottom: 0,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.cell,
+  },
+  coming: { backgroundColor: colors.tile },
+  airing: { backgroundColor: colors.emberTint },
+  ended: { backgroundColor: colors.panel },
+  loading: { backgroundColor: colors.skeleton },
+  gap: { borderWidth: 1, borderColor: colors.skeleton },
+  label: { gap: 3, paddingLeft: 10, paddingRight: space.xs },
+});

@@ -1,0 +1,57 @@
+import { set } from 'date-fns/set';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/layout';
+import { colors, space } from '../../theme';
+import { DayChips } from './DayChips';
+import { contains, POINTS_PER_MS, type Span } from './timeAxis';
+import { useLeftTick } from './useDrawnSpan';
+import type { TimeScroll } from './useTimeScroll';
+
+interface Props {
+  days: Span[];
+  now: number;
+  scroll: TimeScroll;
+  scrollTo(moment: number): void;
+  scrollToNow(): void;
+}
+
+/** The day chips and the Now button, following and steering the grid. */
+export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
+  const { t } = useTranslation('guide');
+  const leftTick = useLeftTick(scroll);
+
+  const showSameTimeOn = useCallback(
+    (day: Span) => {
+      const shown = new Date(scroll.axis.from + scroll.offset.get() / POINTS_PER_MS);
+      scrollTo(set(day.from, { hours: shown.getHours(), minutes: shown.getMinutes() }).getTime());
+    },
+    [scroll, scrollTo],
+  );
+
+  return (
+    <Row gap={0}>
+      <DayChips
+        days={days}
+        now={now}
+        selected={days.find((day) => contains(day, leftTick))}
+        onSelect={showSameTimeOn}
+      />
+      <View style={styles.divider} />
+      <Chip
+        label={t('now')}
+        leading={() => <LocateFixed size={15} color={colors.ember} />}
+        onPress={scrollToNow}
+        style={styles.now}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { width: 1, height: 36, backgroundColor: colors.outlineMedium },
+  now: { marginLeft: space.sm, marginRight: space.gutter },
+});

@@ -1,0 +1,73 @@
+import type { Channel } from '@afterglow/core/channels/contract';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { createContext, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { EmptyState, LoadFailure } from '../../components/EmptyState';
+import { colors, space } from '../../theme';
+import { slotsIn, type Slot } from './slots';
+import { LOGO_COLUMN_WIDTH } from './timeAxis';
+import { useDrawnSpan } from './useDrawnSpan';
+import { useListings } from './useListings';
+import { useScrollStep } from './useScrollStep';
+import type { TimeScroll } from './useTimeScroll';
+
+const ROWS_PER_STEP = 8;
+
+/** Gives a row the slots it should draw. Rows read it directly, so the list itself never re-renders. */
+export const DrawnSlots = createContext<(row: number) => Slot[]>(() => []);
+
+interface Props {
+  channels: Channel[];
+  scroll: TimeScroll;
+  scrollY: SharedValue<number>;
+  rowHeight: number;
+  children: ReactNode;
+}
+
+/** Follows both scroll positions, fetches what lies near them, and says when there is nothing. */
+export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: Props) {
+  const { t } = useTranslation('guide');
+  const span = useDrawnSpan(scroll);
+  const step = useScrollStep(scrollY, ROWS_PER_STEP * rowHeight);
+  const rowsInView = Math.ceil(useWindowDimensions().height / rowHeight);
+  const first = Math.max(0, (step - 1) * ROWS_PER_STEP);
+  const last = Math.min(channels.length - 1, (step + 1) * ROWS_PER_STEP + rowsInView);
+  const { slotsOfRow, failure } = useListings(channels, { first, last }, span);
+
+  // Deferred, so that drawing new cells gives way to the scrolling itself.
+  const drawnSlots = useDeferredValue(
+    useMemo(() => (row: number) => slotsIn(slotsOfRow(row), span), [slotsOfRow, span]),
+  );
+  const anySlot = (test: (slot: Slot) => boolean) =>
+    channels.slice(first, last + 1).some((_, index) => drawnSlots(first + index).some(test));
+
+  const failed = failure && anySlot(({ content }) => content === 'loading');
+  const empty = !anySlot(({ content }) => content !== 'gap');
+
+  return (
+    <View style={styles.window}>
+      <DrawnSlots value={drawnSlots}>{children}</DrawnSlots>
+      {(failed || empty) && (
+        <View collapsable={false} style={styles.cover}>
+          {failed ? (
+            <LoadFailure query={failure} />
+          ) : (
+            <EmptyState icon={CalendarOff} title={t('noData')} message={t('noDataHint')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    left: LOGO_COLUMN_WIDTH,
+    padding: space.gutter,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,77 @@
+import type { Channel } from '@afterglow/core/channels/contract';
+import type { Program } from '@afterglow/core/guide/contract';
+import { HOUR } from '@afterglow/core/time';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import type { Api } from '../../api/client';
+import { GUIDE_BLOCK_MS, guideBlockAt, guideQuery } from '../../api/guide';
+import { useServices } from '../../app/services';
+import { slotsOf, type Slot } from './slots';
+import type { Span } from './timeAxis';
+
+// Fetching by tile keeps the cost of a screenful the same, however long the line-up.
+const ROWS_PER_TILE = 24;
+const FETCH_AHEAD_MS = 2.5 * HOUR;
+
+const range = (first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+const bandOf = (row: number) => Math.floor(Math.max(0, row) / ROWS_PER_TILE);
+
+export function tileQuery(api: Api, channels: Channel[], band: number, block: number) {
+  const banded = channels.slice(band * ROWS_PER_TILE, (band + 1) * ROWS_PER_TILE);
+  return guideQuery(
+    api,
+    block,
+    block,
+    banded.map(({ id }) => id),
+  );
+}
+
+/** Fetches the guide for these rows, in and around `span`. */
+export function useListings(
+  channels: Channel[],
+  rows: { first: number; last: number },
+  span: Span,
+) {
+  const { api } = useServices();
+  const firstBand = bandOf(rows.first);
+  const lastBand = bandOf(Math.min(rows.last, channels.length - 1));
+  const firstBlock = guideBlockAt(span.from - FETCH_AHEAD_MS);
+  const lastBlock = guideBlockAt(span.to + FETCH_AHEAD_MS);
+
+  const blocks = useMemo(() => range(firstBlock, lastBlock), [firstBlock, lastBlock]);
+  const queries = useMemo(
+    () =>
+      range(firstBand, lastBand).flatMap((band) =>
+        blocks.map((block) => tileQuery(api, channels, band, block)),
+      ),
+    [api, blocks, channels, firstBand, lastBand],
+  );
+
+  const combine = useCallback(
+    (tiles: UseQueryResult<Map<string, Program[]>>[]) => {
+      const laidOut: Slot[][] = [];
+      const layOut = (row: number) =>
+        slotsOf(
+          blocks.map((block, column) => {
+            const tile = tiles[(bandOf(row) - firstBand) * blocks.length + column]?.data;
+            const programs = tile && (tile.get(channels[row]?.id ?? '') ?? []);
+            return { from: block * GUIDE_BLOCK_MS, to: (block + 1) * GUIDE_BLOCK_MS, programs };
+          }),
+        );
+      const failed = tiles.filter((tile) => tile.isLoadingError);
+      return {
+        slotsOfRow: (row: number) => (laidOut[row] ??= layOut(row)),
+        failure: failed[0] && {
+          error: failed[0].error,
+          isFetching: false,
+          refetch: () => Promise.all(failed.map((tile) => tile.refetch())),
+        },
+      };
+    },
+    [blocks, channels, firstBand],
+  );
+
+  return useQueries({ queries, combine });
+}

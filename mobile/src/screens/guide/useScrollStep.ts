@@ -1,0 +1,15 @@
+import { useState } from 'react';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** How many whole steps have been scrolled. React hears of a step, not of every frame. */
+export function useScrollStep(offset: SharedValue<number>, stepSize: number): number {
+  const [step, setStep] = useState(() => Math.floor(offset.get() / stepSize));
+  useAnimatedReaction(
+    () => Math.floor(offset.get() / stepSize),
+    (reached, before) => {
+      if (reached !== before) scheduleOnRN(setStep, reached);
+    },
+  );
+  return step;
+}

@@ -1,0 +1,88 @@
+import { MINUTE } from '@afterglow/core/time';
+import { useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { usePanGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, type Span } from './timeAxis';
+
+/** How much of the past shows to the left of the now-line. */
+export const NOW_LEAD_MS = 20 * MINUTE;
+
+// Gliding further would only flash days of listings past.
+const LONGEST_GLIDE = 1500;
+
+/** The one horizontal position that the ruler and every row follow. */
+export interface TimeScroll {
+  axis: Span;
+  /** Points from the start of the axis to the left edge of the view. */
+  offset: SharedValue<number>;
+  viewMs: number;
+  /** The latest touch scrolled the grid or stopped it, so it was not a tap. */
+  touchScrolled: SharedValue<boolean>;
+}
+
+export function useTimeScroll(axis: Span, now: number) {
+  const { left, right } = useSafeAreaInsets();
+  const viewWidth = useWindowDimensions().width - left - right - LOGO_COLUMN_WIDTH;
+  const furthest = (axis.to - axis.from) * POINTS_PER_MS - viewWidth;
+  const offsetOf = (moment: number) =>
+    Math.round(clamp((moment - axis.from) * POINTS_PER_MS, 0, furthest));
+  const nowOffset = offsetOf(now - NOW_LEAD_MS);
+
+  const offset = useSharedValue(nowOffset);
+  const touchScrolled = useSharedValue(false);
+  const coasting = useSharedValue(false);
+  /** The axis on which the viewer scrolled away from now. A new day brings the view back. */
+  const wanderedOn = useSharedValue<number | null>(null);
+  const origin = axis.from;
+
+  useEffect(() => {
+    if (wanderedOn.get() !== origin) offset.set(nowOffset);
+  }, [nowOffset, offset, origin, wanderedOn]);
+
+  const pan = usePanGesture({
+    activeOffsetX: [-8, 8],
+    failOffsetY: [-14, 14],
+    enableTrackpadTwoFingerGesture: true,
+    onBegin: () => {
+      touchScrolled.set(coasting.get());
+      cancelAnimation(offset);
+    },
+    onUpdate: ({ changeX }) => {
+      touchScrolled.set(true);
+      wanderedOn.set(origin);
+      offset.set(clamp(offset.get() - changeX, 0, furthest));
+    },
+    onDeactivate: ({ velocityX }) => {
+      coasting.set(true);
+      offset.set(
+        withDecay({ velocity: -velocityX, clamp: [0, furthest] }, () => coasting.set(false)),
+      );
+    },
+  });
+
+  function moveTo(target: number, wandering: boolean) {
+    wanderedOn.set(wandering ? origin : null);
+    offset.set(Math.abs(target - offset.get()) > LONGEST_GLIDE ? target : withTiming(target));
+  }
+
+  const viewMs = viewWidth / POINTS_PER_MS;
+  const scroll: TimeScroll = useMemo(
+    () => ({ axis, offset, viewMs, touchScrolled }),
+    [axis, offset, viewMs, touchScrolled],
+  );
+  return {
+    scroll,
+    pan,
+    scrollTo: (moment: number) => moveTo(offsetOf(moment), true),
+    scrollToNow: () => moveTo(nowOffset, false),
+  };
+}

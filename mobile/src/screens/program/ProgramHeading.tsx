@@ -1,0 +1,27 @@
+import type { Program } from '@afterglow/core/guide/contract';
+import { useChannel } from '../../api/channels';
+import { ChannelLogo } from '../../components/ChannelLogo';
+import { Column, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { formatDay, formatTimeSpan, joinDetails } from '../../i18n/format';
+import { colors, space } from '../../theme';
+
+export function ProgramHeading({ program, now }: { program: Program; now: number }) {
+  const channel = useChannel(program.channelId);
+  return (
+    <Row gap={space.md}>
+      {channel && <ChannelLogo channel={channel} size={52} />}
+      <Column grow gap={space.xxs}>
+        <Text role="heading" variant="title" numberOfLines={3}>
+          {program.title}
+        </Text>
+        <Text variant="detail" color={colors.dim}>
+          {joinDetails(
+            `${formatDay(program.start, now)} ${formatTimeSpan(program)}`,
+            channel?.name,
+          )}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Program } from '@afterglow/core/guide/contract';
+import { phaseOf, progressOf } from '@afterglow/core/guide/listings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useChannel } from '../../api/channels';
+import { Badge } from '../../components/Badge';
+import { ChannelLogo } from '../../components/ChannelLogo';
+import { Column } from '../../components/layout';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import {
+  formatDay,
+  formatDayAndTime,
+  formatEpisode,
+  formatTimeSpan,
+  joinDetails,
+} from '../../i18n/format';
+import { colors, radius, space } from '../../theme';
+import { describeMarks, MarkIcons, useMarks } from './marks';
+import { useOpenProgram } from './useOpenProgram';
+
+interface Props {
+  program: Program;
+  now: number;
+}
+
+export function ProgramRow({
+  program,
+  now,
+  leading,
+  detail,
+}: Props & { leading: ReactNode; detail: string }) {
+  const { t } = useTranslation('guide');
+  const open = useOpenProgram();
+  const channel = useChannel(program.channelId);
+  const marks = useMarks()(program.id);
+  const phase = phaseOf(program, now);
+  const episode = joinDetails(formatEpisode(program), program.episodeTitle);
+  const spoken = [
+    program.title,
+    episode,
+    channel?.name,
+    formatDay(program.start, now),
+    formatTimeSpan(program),
+    phase === 'airing' && t('onNow'),
+    ...describeMarks(marks),
+  ];
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => open(program)}
+      style={[styles.row, phase === 'airing' && styles.airing]}
+    >
+      {leading}
+      <Column grow gap={space.xxs}>
+        <Text
+          variant="strong"
+          color={phase === 'ended' ? colors.dim : colors.text}
+          numberOfLines={2}
+        >
+          {program.title}
+        </Text>
+        {episode !== '' && (
+          <Text variant="detail" color={colors.dim} numberOfLines={1}>
+            {episode}
+          </Text>
+        )}
+        <MarkIcons marks={marks}>
+          <Text variant="detail" color={colors.muted} style={styles.detail}>
+            {detail}
+          </Text>
+        </MarkIcons>
+        {phase === 'airing' && (
+          <ProgressBar fraction={progressOf(program, now)} style={styles.progress} />
+        )}
+      </Column>
+      {phase === 'airing' && <Badge tone="live" label={t('live')} />}
+    </Touchable>
+  );
+}
+
+/** A program among others from any channel and day. */
+export function Showing({ program, now }: Props) {
+  const channel = useChannel(program.channelId);
+  return (
+    <ProgramRow
+      program={program}
+      now={now}
+      leading={channel && <ChannelLogo channel={channel} size={44} />}
+      detail={joinDetails(formatDayAndTime(program.start, now), channel?.name)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  airing: { borderColor: colors.emberTint, backgroundColor: colors.emberTint },
+  detail: { flexShrink: 1 },
+  progress: { marginTop: 6 },
+});
