@@ -33,7 +33,7 @@ export async function titleDetail(
   const sold = row.seriesId ? await findTitle(db, row.seriesId) : row;
   const history = householdId ? await historyOf(db, householdId, soldAs(row)) : [];
   if (!sold.listed && history.length === 0)
-    throw new Refusal('not_found', 'There is no such title');
+    throw new Refusal('not_found', 'This title is not on offer');
   return {
     ...withArtOf(sold, row),
     directors: row.directors,

@@ -11,7 +11,6 @@ import {
   pgTable,
   smallint,
   text,
-  uniqueIndex,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { householdOwner } from '../context/tables';
@@ -82,7 +81,7 @@ export const titles = pgTable(
     index('titles_by_category')
       .using('gin', table.categoryKeys)
       .where(sql`listed`),
-    uniqueIndex('titles_episodes').on(table.seriesId, table.season, table.episode),
+    index('titles_episodes').on(table.seriesId, table.season, table.episode),
     index().on(table.videoId),
   ],
 );

@@ -34,7 +34,7 @@ export function toTitle(row: TitleRow): Title {
 
 export async function findTitle(db: Database, id: string): Promise<TitleRow> {
   const [row] = await db.select().from(titles).where(eq(titles.id, id));
-  return orNotFound(row, 'title');
+  return orNotFound(row, `title: ${id}`);
 }
 
 export const episodesOf = (db: Database, seriesId: string) =>

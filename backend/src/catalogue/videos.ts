@@ -31,6 +31,16 @@ export async function findVideo(db: Database, id: string): Promise<VideoRow | un
   return video;
 }
 
+/** Finds a video for a title that is about to use it, and calls off its removal. */
+export async function reuseVideo(db: Database, id: string): Promise<VideoRow | undefined> {
+  const [video] = await db
+    .update(videos)
+    .set({ unusedSince: null })
+    .where(eq(videos.id, id))
+    .returning();
+  return video;
+}
+
 async function measureDownload(media: MediaStore, videoId: string, quality: DownloadQuality) {
   const key = `${downloadFolder(videoId)}/${downloadFile(quality)}`;
   const sha256 = await sha256Of(await media.stream(key));

@@ -45,21 +45,30 @@ const SALE = {
   ],
 } as const;
 
-const SALE_REFUSALS = ['not_found', 'not_for_sale', 'price_changed'] as const;
+const SALE_REFUSALS = [
+  'pin_not_set',
+  'wrong_pin',
+  'too_many_requests',
+  'not_found',
+  'not_for_sale',
+  'price_changed',
+] as const;
 
-export const rentTitle = defineRoute({
+const rentTitle = defineRoute({
   ...SALE,
   path: '/titles/{id}/rent',
   summary: 'Rents a film, or a series with its episodes, for 48 hours',
   refusals: [...SALE_REFUSALS, 'already_owned'],
 });
 
-export const buyTitle = defineRoute({
+const buyTitle = defineRoute({
   ...SALE,
   path: '/titles/{id}/buy',
   summary: 'Buys a film, or a series with its episodes',
   refusals: SALE_REFUSALS,
 });
+
+export const SALE_ROUTES = { rent: rentTitle, buy: buyTitle };
 
 export const listEntitlements = defineRoute({
   method: 'get',

@@ -1,0 +1,97 @@
+import { foldText } from '@afterglow/core/text';
+import { eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { announce } from '../platform/announcements';
+import type { Database } from '../platform/database';
+import { Refusal } from '../platform/refusal';
+import { titles, type TitleRow } from './tables';
+import { findTitle, TITLES_CHANGED, toTitle } from './titles';
+
+const { searchName, categoryKeys, seasonCount, withdrawn, listed, arrival, ...draftColumns } =
+  getTableColumns(titles);
+
+/** What the operator states about a title. The other columns follow from it. */
+export type TitleDraft = Pick<TitleRow, keyof typeof draftColumns>;
+
+export const BLANK_DRAFT: Omit<TitleDraft, 'id' | 'kind' | 'name' | 'currency'> = {
+  categories: [],
+  synopsis: '',
+  year: null,
+  ageLimit: null,
+  directors: [],
+  cast: [],
+  poster: null,
+  backdrop: null,
+  videoId: null,
+  durationMin: 0,
+  rentPrice: null,
+  buyPrice: null,
+  seriesId: null,
+  season: null,
+  episode: null,
+  featured: false,
+};
+
+export const allDrafts = (db: Database): Promise<TitleDraft[]> =>
+  db.select(draftColumns).from(titles);
+
+const FROM_THE_NEW_ROW = Object.fromEntries(
+  Object.keys({ ...draftColumns, searchName, categoryKeys }).map((column) => [
+    column,
+    sql`excluded.${sql.identifier(toSnakeCase(column))}`,
+  ]),
+);
+
+const overEpisodes = (total: string) =>
+  sql.raw(`(select ${total} from titles episode where episode.series_id = titles.id)`);
+
+/** Adds or replaces titles. A series must come before its episodes. */
+export async function saveTitles(db: Database, drafts: TitleDraft[]) {
+  if (drafts.length === 0) return;
+  const rows = drafts.map((draft) => ({
+    ...draft,
+    searchName: ` ${foldText(draft.name)}`,
+    categoryKeys: draft.categories.map(foldText),
+  }));
+  const series = drafts.flatMap(({ kind, id, seriesId }) =>
+    kind === 'series' ? id : (seriesId ?? []),
+  );
+  await db.transaction(async (tx) => {
+    await tx
+      .insert(titles)
+      .values(rows)
+      .onConflictDoUpdate({ target: titles.id, set: FROM_THE_NEW_ROW });
+    await tx
+      .update(titles)
+      .set({
+        seasonCount: overEpisodes('count(distinct episode.season)'),
+        durationMin: overEpisodes('coalesce(sum(episode.duration_min), 0)'),
+      })
+      .where(inArray(titles.id, series));
+    await announce(tx, TITLES_CHANGED);
+  });
+}
+
+/** Takes titles off sale, or puts them back. Households keep what they have paid for. */
+export function setWithdrawn(db: Database, ids: string[], isWithdrawn: boolean) {
+  return db.transaction(async (tx) => {
+    const changed = [];
+    for (const id of ids) {
+      const { name, seriesId } = await findTitle(tx, id);
+      if (seriesId) throw new Refusal('invalid_request', `${id} is sold with ${seriesId}`);
+      await tx.update(titles).set({ withdrawn: isWithdrawn }).where(eq(titles.id, id));
+      changed.push({ id, name, withdrawn: isWithdrawn });
+    }
+    await announce(tx, TITLES_CHANGED);
+    return changed;
+  });
+}
+
+/** Every film and series with its prices, on sale or not. */
+export async function listStock(db: Database) {
+  const rows = await db.select().from(titles).where(ne(titles.kind, 'episode')).orderBy(titles.id);
+  return rows.map((row) => ({
+    ...toTitle({ ...row, listed: true }),
+    state: row.listed ? 'listed' : row.withdrawn ? 'withdrawn' : 'no episodes',
+  }));
+}
