@@ -187,7 +187,7 @@ CREATE INDEX "titles_newest" ON "titles" USING btree ("year" DESC NULLS LAST,"ar
 CREATE INDEX "titles_by_name" ON "titles" USING btree ("search_name","id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "titles_search" ON "titles" USING gin ("search_name" gin_trgm_ops) WHERE listed;--> statement-breakpoint
 CREATE INDEX "titles_by_category" ON "titles" USING gin ("category_keys") WHERE listed;--> statement-breakpoint
-CREATE UNIQUE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
+CREATE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
 CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "household_networks_by_address" ON "household_networks" USING spgist ("network");--> statement-breakpoint
 CREATE INDEX "programs_channel_id_end_start_index" ON "programs" USING btree ("channel_id","end","start");--> statement-breakpoint

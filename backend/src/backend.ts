@@ -2,6 +2,7 @@ import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { Route } from '@afterglow/core/api/route';
 import { accountsFeature } from './accounts/feature';
+import { catalogueFeature } from './catalogue/feature';
 import { channelsFeature } from './channels/feature';
 import { startLineup } from './channels/lineup';
 import { startAdmission, type Admission } from './context/admission';
@@ -40,6 +41,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     contextFeature(platform, lineup),
     channelsFeature(lineup),
     guideFeature(platform, lineup),
+    catalogueFeature(platform),
   ];
 
   const handlers = features.flatMap((feature) => feature.routes ?? []);

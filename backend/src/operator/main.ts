@@ -7,7 +7,14 @@ interface Topic {
   load(): Promise<{ addCommands(topic: Command): void }>;
 }
 
-const TOPICS: Topic[] = [];
+const TOPICS: Topic[] = [
+  { name: 'titles', summary: 'Films and series', load: () => import('./titles') },
+  {
+    name: 'billing',
+    summary: 'Charges for rentals and purchases',
+    load: () => import('./billing'),
+  },
+];
 
 const operator = new Command('operator')
   .description('Runs an Afterglow service')

@@ -3,7 +3,7 @@ import { defineRoute } from '@afterglow/core/api/route';
 import { z } from 'zod';
 import { handle } from './http/handler';
 import type { MediaStore } from './media-store/media-store';
-import { orNotFound } from './refusal';
+import { orNotFound, Refusal } from './refusal';
 
 const MAX_PIXELS = 50_000_000;
 
@@ -22,7 +22,15 @@ export async function storeImage(
   const encoded = await sharp(picture, { limitInputPixels: MAX_PIXELS, autoOrient: true })
     .resize({ ...box, fit: 'inside', withoutEnlargement: true })
     .webp({ quality: 84, effort: 2 })
-    .toBuffer();
+    .toBuffer()
+    .catch((error: Error) => {
+      throw new Refusal('invalid_request', `The picture cannot be read: ${error.message}`);
+    });
+  return storeWebp(media, encoded);
+}
+
+/** Stores a WebP file of our own making as it is. */
+export async function storeWebp(media: MediaStore, encoded: Buffer): Promise<string> {
   const name = `${createHash('sha256').update(encoded).digest('hex').slice(0, 32)}.webp`;
   await media.put(keyOf(name), encoded);
   return name;

@@ -36,6 +36,7 @@ export function sheetFiles(
 
   const picture = (box: { width: number; height: number }) =>
     eachOnce(async (file, bytes) => {
+      if (bytes === 0) throw new Refusal('invalid_request', 'The file is empty');
       if (bytes > MAX_PICTURE_MB * 1e6) {
         throw new Refusal('too_large', `A picture may be ${MAX_PICTURE_MB} MB at most`);
       }
