@@ -1,0 +1,87 @@
+import type { Genre } from './genre';
+
+export const drama: Genre = {
+  category: 'Drama',
+  clip: 'balloons',
+  form: 'series',
+  shows: [
+    ['The Keepers of Skarv', 60, 'Three generations tend the last staffed light on the coast.'],
+    ['Saltwater', 45, 'Two sisters inherit a fish farm and its debts.'],
+    ['Island Practice', 50, 'A city surgeon becomes the only doctor for 900 people.'],
+    ['The Ferry Inn', 30, 'Everyone passes through, and nobody keeps a secret.'],
+    ['Herring Years', 60, 'A fishing town grows rich too fast in the 1950s.'],
+    ['Rescue Station Nine', 45, 'A volunteer lifeboat crew answers every call.'],
+    ['The Shipowners', 55, 'A family firm has one chair and four heirs.'],
+    ['Letters to Alma', 40, 'A bundle of unsent post rewrites a village’s past.'],
+    ['Low Tide', 30, 'Old friends share one summer house too many.'],
+  ],
+  episodes: [
+    ['The Homecoming', 'Someone steps off the boat after twenty years away.'],
+    ['Gale Warning', 'A storm shuts old enemies in the same room.'],
+    ['What Was Promised', 'A will turns out to have a second page.'],
+    ['Midsummer', 'The party ends with a speech that nobody asked for.'],
+    ['An Offer from the Mainland', 'A buyer names a price that is hard to refuse.'],
+    ['Slack Water', 'A quiet week gives Liv too much time to think.'],
+    ['The Empty Mooring', 'A boat fails to come in before dark.'],
+    ['Small Mercies', 'Help arrives from the least likely neighbour.'],
+    ['The Vote', 'The whole island must take a side.'],
+    ['First Light', 'After the longest night, a choice is made.'],
+  ],
+  filler: ['On Location', 'The cast show where the series is made.'],
+};
+
+export const crime: Genre = {
+  category: 'Crime',
+  clip: 'aurora',
+  form: 'series',
+  shows: [
+    ['Night Line', 60, 'Transit detectives work the hours when the city sleeps.'],
+    ['Inspector Rask', 90, 'She forgets nothing, which has cost her every friend.'],
+    ['Cold Harbour Files', 50, 'A basement unit reopens cases that others closed.'],
+    ['The Fourth Precinct', 45, 'New recruits learn the streets the hard way.'],
+    ['Holm & Okafor', 60, 'A defence lawyer and an ex-burglar make a useful pair.'],
+    ['Paper Trail', 45, 'Fraud investigators follow the money upstairs.'],
+    ['Black Ice', 55, 'One crash on the ring road ties six strangers together.'],
+    ['Duty Judge', 30, 'Every case must be decided before morning.'],
+  ],
+  episodes: [
+    ['The Last Train', 'A passenger boards at midnight and never gets off.'],
+    ['No Fixed Address', 'The only witness has good reason to stay hidden.'],
+    ['Eleven Minutes', 'A gap in the camera footage breaks an alibi.'],
+    ['A Friend in Customs', 'A container arrives two tonnes too light.'],
+    ['The Wrong Coat', 'The victim may have been mistaken for someone else.'],
+    ['Off the Record', 'A reporter knows more than the police do.'],
+    ['Room 408', 'A hotel guest has been paying cash for three years.'],
+    ['Inside Help', 'The raid fails, and only five people knew of it.'],
+    ['The Confession', 'A man admits to a crime that he cannot have done.'],
+    ['Thaw', 'Spring uncovers what the river kept.'],
+  ],
+  filler: ['Case Notes', 'The writers explain how the plot was laid.'],
+};
+
+export const entertainment: Genre = {
+  category: 'Entertainment',
+  clip: 'balloons',
+  form: 'series',
+  shows: [
+    ['The Golden Question', 60, 'Twelve questions stand between one player and a million.'],
+    ['Know-It-Alls', 30, 'Pub teams take on the resident experts.'],
+    ['Twice or Nothing', 45, 'Every right answer brings a harder choice.'],
+    ['Four Doors', 30, 'A quiz in which three ways out are wrong.'],
+    ['Town Against Town', 60, 'Neighbours settle old scores at the buzzer.'],
+    ['Would You Bet on It?', 40, 'Comedians wager on each other’s general knowledge.'],
+    ['Beat the Grandparents', 45, 'Three generations find out who knows most.'],
+    ['Ten Seconds', 20, 'The fastest quiz on television.'],
+  ],
+  episodes: [
+    ['Opening Night', 'A bus driver surprises everyone, herself included.'],
+    ['Teachers’ Special', 'For once, someone else does the marking.'],
+    ['Around the World', 'Every question comes from a different country.'],
+    ['The Rematch', 'Last year’s closest losers get another go.'],
+    ['Famous Faces', 'Four actors play for a charity of their choice.'],
+    ['Back to the Nineties', 'A good memory for bad pop pays off.'],
+    ['Twins', 'Thinking alike turns out to be a weakness.'],
+    ['Sudden Death', 'It all comes down to one question on rivers.'],
+  ],
+  filler: ['Play at Home', 'Quick questions for the sofa.'],
+};
