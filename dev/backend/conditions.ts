@@ -8,12 +8,14 @@ export const DevState = z.strictObject({
   network: z.enum(['home', 'away']),
   clockOffsetSec: z.number().min(-1e9).max(1e9),
   delayMs: z.number().min(0).max(600_000),
+  /** The number of the channel whose feed has stopped. */
+  cutChannel: z.int().nullable(),
 });
 export type DevState = z.infer<typeof DevState>;
 
-/** The network, clock and slowness that the control panel and the tests can change. */
+/** The network, clock and faults that the control panel and the tests can change. */
 export function createConditions() {
-  const state: DevState = { network: 'home', clockOffsetSec: 0, delayMs: 0 };
+  const state: DevState = { network: 'home', clockOffsetSec: 0, delayMs: 0, cutChannel: null };
   const clock: Clock = { now: () => Math.round(Date.now() + state.clockOffsetSec * SECOND) };
   return { state, clock, sourceAddress: () => ADDRESSES[state.network] };
 }

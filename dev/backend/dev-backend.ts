@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startBackend } from '@afterglow/backend/backend';
+import type { Outside } from '@afterglow/backend/platform/feature';
 import { listen } from '@afterglow/backend/platform/http/listen';
 import { createLogger } from '@afterglow/backend/platform/logger';
 import type { Mail } from '@afterglow/backend/platform/mailer';
@@ -8,8 +9,10 @@ import { Refusal } from '@afterglow/backend/platform/refusal';
 import { readSettings } from '@afterglow/backend/platform/settings';
 import cors from 'cors';
 import express from 'express';
+import { startHeadEnd } from '../head-end/head-end';
 import { seedHouseholds } from '../households/seed';
 import { createConditions, DevState } from './conditions';
+import { seedChannels } from './seed-channels';
 
 interface Options {
   databaseUrl: string;
@@ -30,7 +33,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   const { state, clock, sourceAddress } = createConditions();
   const mailbox: Mail[] = [];
 
-  const backend = await startBackend({
+  const outside: Outside = {
     settings: readSettings({
       DATABASE_URL: databaseUrl,
       MEDIA_DIR: mediaDir,
@@ -40,7 +43,11 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
     clock,
     sourceAddress,
     mailer: { send: async (mail) => void mailbox.unshift(mail) },
-  });
+  };
+
+  const headEnd = await startHeadEnd(clock);
+  await seedChannels(outside, headEnd.url);
+  const backend = await startBackend(outside);
 
   await seedHouseholds(backend.platform);
   await backend.admission.catchUp();
@@ -56,6 +63,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
 
   async function changeState(change: Partial<DevState>) {
     Object.assign(state, change);
+    headEnd.cutFeed(state.cutChannel);
   }
 
   controls.get('/dev/state', (_request, response) => void response.json(state));
@@ -71,12 +79,14 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
 
   return {
     url: listening.url,
+    headEndUrl: headEnd.url,
     platform: backend.platform,
     mailbox,
     changeState,
     async stop() {
       await listening.close();
       await backend.stop();
+      await headEnd.stop();
     },
   };
 }

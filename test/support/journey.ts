@@ -7,7 +7,12 @@ export function useWorld() {
   const world = forThisFile(startWorld);
   afterEach(async () => {
     await world.closePhones();
-    await world.backend.changeState({ network: 'home', clockOffsetSec: 0, delayMs: 0 });
+    await world.backend.changeState({
+      network: 'home',
+      clockOffsetSec: 0,
+      delayMs: 0,
+      cutChannel: null,
+    });
     expect(world.pageErrors.splice(0)).toEqual([]);
   });
   return world;
