@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { Program } from './contract';
 
 type Times = Pick<Program, 'start' | 'end'>;
@@ -21,12 +22,5 @@ export const programAt = <P extends Times>(programs: readonly P[], moment: numbe
 export const progressOf = (program: Times, moment: number) =>
   (moment - startOf(program)) / (endOf(program) - startOf(program));
 
-export function groupByChannel(programs: Program[]): Map<string, Program[]> {
-  const byChannel = new Map<string, Program[]>();
-  for (const program of programs) {
-    const listed = byChannel.get(program.channelId);
-    if (listed) listed.push(program);
-    else byChannel.set(program.channelId, [program]);
-  }
-  return byChannel;
-}
+export const groupByChannel = (programs: Program[]) =>
+  groupBy(programs, ({ channelId }) => channelId);

@@ -1,0 +1,63 @@
+import { groupBy } from '../collections';
+import { foldText } from '../text';
+import { HOUR } from '../time';
+import type { ListedAiring } from './airing';
+
+const GUESSED_LENGTH = HOUR;
+/** A program with no stop time runs until the next one, unless that is further off than this. */
+const MAX_IMPLIED_LENGTH = 12 * HOUR;
+
+/** A guide's entry as written: it may repeat or overlap another, or lack an end. */
+export interface GuideEntry extends Omit<ListedAiring, 'foldedTitle' | 'end' | 'endIsGuessed'> {
+  stop: number | null;
+  /** It shares its slot with another entry on purpose, as the news may with the weather. */
+  sharesSlot: boolean;
+}
+
+export type Flaw =
+  'zero-length' | 'negative-length' | 'duplicate' | 'same-start' | 'overlap' | 'no-end';
+
+type OnFlaw = (flaw: Flaw, entry: GuideEntry) => void;
+
+/** Of entries that start together, keeps the best described, and then the best fitting. */
+function settleSlot(rivals: GuideEntry[], nextStart: number, onFlaw: OnFlaw): GuideEntry {
+  const misfit = ({ stop }: GuideEntry) => Math.abs((stop ?? nextStart) - nextStart);
+  return rivals.reduce((kept, rival) => {
+    const isRepeat = foldText(kept.title) === foldText(rival.title);
+    if (kept.sharesSlot && rival.sharesSlot && !kept.title.split(' / ').includes(rival.title)) {
+      return { ...kept, title: `${kept.title} / ${rival.title}` };
+    }
+    const lead =
+      Number(rival.synopsis !== '') - Number(kept.synopsis !== '') ||
+      Number(rival.stop !== null) - Number(kept.stop !== null) ||
+      misfit(kept) - misfit(rival);
+    onFlaw(isRepeat ? 'duplicate' : 'same-start', lead > 0 ? kept : rival);
+    return lead > 0 ? rival : kept;
+  });
+}
+
+/** Puts one channel's entries in order, so that at most one program is on at any moment. */
+export function layOut(entries: GuideEntry[], onFlaw: OnFlaw): ListedAiring[] {
+  const possible = entries.filter((entry) => {
+    if (entry.stop === null || entry.stop > entry.start) return true;
+    onFlaw(entry.stop === entry.start ? 'zero-length' : 'negative-length', entry);
+    return false;
+  });
+  possible.sort((a, b) => a.start - b.start);
+  const slots = [...groupBy(possible, ({ start }) => start)];
+
+  return slots.map(([start, rivals], index) => {
+    const nextStart = slots[index + 1]?.[0] ?? Number.MAX_SAFE_INTEGER;
+    const entry = settleSlot(rivals, nextStart, onFlaw);
+    const endIsGuessed = entry.stop === null && nextStart - start > MAX_IMPLIED_LENGTH;
+    const stop = endIsGuessed ? start + GUESSED_LENGTH : (entry.stop ?? nextStart);
+    if (endIsGuessed) onFlaw('no-end', entry);
+    if (stop > nextStart) onFlaw('overlap', entry);
+    return {
+      foldedTitle: foldText(entry.title),
+      end: Math.min(stop, nextStart),
+      endIsGuessed,
+      ...entry,
+    };
+  });
+}
