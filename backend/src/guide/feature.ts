@@ -10,9 +10,11 @@ import { DAY, MINUTE } from '@afterglow/core/time';
 import type { Lineup } from '../channels/lineup';
 import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
+import { onJob } from '../platform/jobs';
 import { orNotFound, Refusal } from '../platform/refusal';
 import { createAnswerCache } from './answer-cache';
 import { findProgram, otherShowings, programsOverlapping, programsTitled } from './queries';
+import { refreshGuide, refreshGuideIfDue } from './refresh';
 
 function demandSensibleRange(days: number, channelCount: number) {
   if (days < 0) throw new Refusal('invalid_request', 'to: Must not be before from');
@@ -53,5 +55,6 @@ export function guideFeature(platform: Platform, lineup: Lineup): Feature {
         ),
       ),
     ],
+    jobs: [onJob(refreshGuide, () => refreshGuideIfDue(platform))],
   };
 }

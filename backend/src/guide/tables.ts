@@ -56,3 +56,9 @@ export const guideSource = pgTable('guide_source', {
   everyHours: integer().notNull(),
   dueAt: instant().notNull(),
 });
+
+/** A series that a guide has renamed: the id that its new name would give, and the id it keeps. */
+export const renamedSeries = pgTable('renamed_series', {
+  derivedId: id().primaryKey(),
+  seriesId: id().notNull(),
+});
