@@ -38,7 +38,7 @@ async function download(address: string, timeoutMs: number) {
     url.username = url.password = '';
   }
   const response = await fetch(url, { headers, signal: AbortSignal.timeout(timeoutMs) });
-  if (response.ok && response.body) return Readable.fromWeb(response.body);
+  if (response.ok && response.body) return Readable.from(response.body, { objectMode: false });
   await response.body?.cancel();
   throw new Error(`the server answered ${response.status}`);
 }

@@ -8,6 +8,8 @@ interface Topic {
 }
 
 const TOPICS: Topic[] = [
+  { name: 'channels', summary: 'The line-up and its rights', load: () => import('./channels') },
+  { name: 'guide', summary: 'The TV guide', load: () => import('./guide') },
   { name: 'titles', summary: 'Films and series', load: () => import('./titles') },
   {
     name: 'billing',
