@@ -3,7 +3,7 @@ import { foldText } from '../text';
 import { DAY, MINUTE } from '../time';
 import type { Airing, ListedAiring, StoredAiring } from './airing';
 
-const FILM_LENGTH = 70 * MINUTE;
+const FILM_LENGTH = { min: 70 * MINUTE, max: 240 * MINUTE };
 /** An "episode" listed on more days than this is a label that the guide puts on every showing. */
 const MAX_DAYS_OF_ONE_EPISODE = 4;
 /** The one form of content id that is known to name an episode. */
@@ -19,11 +19,19 @@ export interface SeriesRegister {
 const countDistinct = <Item>(items: Item[], valueOf: (item: Item) => unknown) =>
   new Set(items.map(valueOf)).size;
 
-/** Something as long as a film must also change its synopsis or keep a regular time. */
+/** A film's slots vary a little with the advertising. */
+function isFilmLength(showings: Airing[]) {
+  const lengths = showings.map(({ start, end }) => end - start).sort((a, b) => a - b);
+  const [shortest = 0] = lengths;
+  return (
+    shortest >= FILM_LENGTH.min &&
+    lengths.every((length) => length <= Math.min(FILM_LENGTH.max, shortest * 1.3))
+  );
+}
+
+/** What could be one film's repeats must also change its synopsis or keep a regular time. */
 function recurs(showings: Airing[]) {
-  if (showings.length < 2) return false;
-  if (showings.every(({ start, end }) => end - start < FILM_LENGTH)) return true;
-  if (showings.length < 3) return false;
+  if (!isFilmLength(showings)) return showings.length >= 2;
   const atOneTime = [...groupBy(showings, ({ start }) => start % DAY).values()];
   return (
     atOneTime.some(({ length }) => length >= 3) ||
@@ -31,11 +39,11 @@ function recurs(showings: Airing[]) {
   );
 }
 
-const hasEpisodeTitle = ({ episodeTitle, title }: Airing) =>
-  episodeTitle !== null && episodeTitle !== title;
+const hasEpisodeTitle = ({ episodeTitle }: Airing) => episodeTitle !== null;
 
 const hasEpisodeData = (airing: ListedAiring) =>
-  airing.publishedSeriesId !== null ||
+  // Some publishers give every film a series id of its own.
+  (airing.publishedSeriesId !== null && !isFilmLength([airing])) ||
   airing.episode !== null ||
   airing.season !== null ||
   hasEpisodeTitle(airing) ||

@@ -17,6 +17,7 @@ const FIELDS = new Set([
   'sub-title',
   'desc',
   'category',
+  'keyword',
   'episode-num',
   'series-id',
   'display-name',
@@ -100,12 +101,14 @@ function toEntry(
   const numberIn = (system: string) =>
     textOf(numbers.find(({ attributes }) => (attributes.system ?? 'onscreen') === system));
   const { season, episode, part } = readEpisodeNumber(numberIn('xmltv_ns'), numberIn('onscreen'));
+  const title = text('title') ?? '';
+  const episodeTitle = text('sub-title');
   return {
     start,
     stop,
-    title: text('title') ?? '',
+    title,
     synopsis: text('desc', MAX_SYNOPSIS_LENGTH) ?? '',
-    episodeTitle: text('sub-title'),
+    episodeTitle: episodeTitle?.toLowerCase() === title.toLowerCase() ? null : episodeTitle,
     category: text('category'),
     season,
     episode,
@@ -113,8 +116,9 @@ function toEntry(
     contentId: numberIn('dd_progid'),
     publishedSeriesId: numberIn('dd_seriesid') ?? text('series-id'),
     isFilm:
-      named(record, 'category').some((field) => FILM_CATEGORY.test(field.text.trim())) ||
-      /^MV\d{8}/.test(numberIn('dd_progid') ?? ''),
+      [...named(record, 'category'), ...named(record, 'keyword')].some((field) =>
+        FILM_CATEGORY.test(field.text.trim()),
+      ) || /^MV\d{8}/.test(numberIn('dd_progid') ?? ''),
     sharesSlot: /\/\s*[2-9]/.test(record.attributes.clumpidx ?? ''),
   };
 }
