@@ -160,6 +160,11 @@ CREATE TABLE "programs" (
 	"restart_blocked" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "renamed_series" (
+	"derived_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"series_id" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "imports" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "imports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"kind" text NOT NULL,
