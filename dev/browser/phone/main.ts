@@ -1,10 +1,14 @@
 import { AppRegistry } from 'react-native';
 import { createApp } from '../../../mobile/src/app/createApp';
 import { backendUrl } from '../backend-url';
+import { browserNetwork } from './browserNetwork';
 import { BrowserPicture } from './BrowserPicture';
+import { browserSecrets } from './browserSecrets';
 
 const App = createApp({
   backendUrl,
+  secrets: browserSecrets,
+  network: browserNetwork,
   Picture: BrowserPicture,
 });
 

@@ -1,5 +1,5 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar, StyleSheet } from 'react-native';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApi } from '../api/client';
@@ -9,6 +9,9 @@ import { NoticeHost } from '../components/notices';
 import { startI18n } from '../i18n/startI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { Device } from '../platform/device';
+import { UnderRetryBanner } from '../screens/launch/RetryBanner';
+import { askToSignInAgain } from '../session/requireSignIn';
+import { startSession } from '../session/startSession';
 import { colors } from '../theme';
 import { ServicesContext, type Basics, type Services } from './services';
 
@@ -19,12 +22,14 @@ function startServices(device: Device): Services {
     queries: createQueryClient(),
     clock: createServerClock(),
   };
-  return basics;
+  const session = startSession(basics, askToSignInAgain);
+  return { ...basics, session };
 }
 
 /** Starts the parts that need no screen, and returns the root component. */
 export function createApp(device: Device) {
   startI18n();
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   const services = startServices(device);
 
   return function App() {
@@ -34,7 +39,9 @@ export function createApp(device: Device) {
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
-              <RootNavigator />
+              <UnderRetryBanner>
+                <RootNavigator />
+              </UnderRetryBanner>
               <NoticeHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import type { Api } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
 import type { Device } from '../platform/device';
+import type { SessionService } from '../session/startSession';
 
 /** What every feature builds on. It exists before any screen, so the watch can use it too. */
 export interface Basics {
@@ -12,7 +13,9 @@ export interface Basics {
   clock: ServerClock;
 }
 
-export type Services = Basics;
+export interface Services extends Basics {
+  session: SessionService;
+}
 
 export const ServicesContext = createContext<Services | null>(null);
 

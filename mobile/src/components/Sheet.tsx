@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,10 +69,13 @@ export function SheetFrame({ title, header, footer, onClose, children }: Props) 
   );
 }
 
-/** A bottom sheet for a passing choice; mount it to open it. It hides any route opened meanwhile. */
+/** A bottom sheet for a passing choice; mount it to open it. */
 export function Sheet(props: Props) {
+  // A modal lies over every route, so it steps aside while one such as Sign-in is open.
+  const visible = useIsFocused();
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

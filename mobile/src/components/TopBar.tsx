@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { colors, space } from '../theme';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
@@ -17,16 +17,23 @@ interface Props {
   children?: ReactNode;
 }
 
-export function TopBar({ title, leading = 'back', children }: Props) {
+export function BackButton({ style }: { style?: ViewStyle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      style={style}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function TopBar({ title, leading = 'back', children }: Props) {
+  return (
     <Row style={styles.bar}>
-      {leading === 'back' ? (
-        <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
-      ) : (
-        <BrandMark size={32} />
-      )}
+      {leading === 'back' ? <BackButton /> : <BrandMark size={32} />}
       {title !== undefined && (
         <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
           {title}

@@ -3,13 +3,20 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { NewPasswordScreen } from '../screens/account/NewPasswordScreen';
+import { SetPinScreen } from '../screens/account/SetPinScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { ChannelScheduleScreen } from '../screens/guide/ChannelScheduleScreen';
 import { GuideSearchScreen } from '../screens/guide/GuideSearchScreen';
+import { Entrance } from '../screens/launch/Entrance';
 import { ProgramSheet } from '../screens/program/ProgramSheet';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { colors } from '../theme';
 import { navigator } from './navigator';
+import { openDownloadsWhenOffline } from './openDownloadsWhenOffline';
 import type { RootRoutes } from './routes';
-import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -26,10 +33,16 @@ const SHEET: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator() {
+  useEffect(() => openDownloadsWhenOffline(), []);
   return (
     <NavigationContainer ref={navigator} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={PAGE}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={Entrance} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+        <Stack.Screen name="SetPin" component={SetPinScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
         <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />
         <Stack.Group screenOptions={SHEET}>

@@ -13,7 +13,9 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   // Account
-  SignIn: undefined;
+  SignIn: { ended: true } | undefined;
+  NewPassword: { reason: 'activation' | 'forgotten'; username: string };
+  SetPin: undefined;
   Settings: undefined;
 
   // Guide

@@ -1,8 +1,12 @@
 import type { ComponentType } from 'react';
+import type { Network } from './network';
 import type { PictureProps } from './picture';
+import type { Secrets } from './secrets';
 
 /** Everything that only a device can do. The entry point hands one in. */
 export interface Device {
   backendUrl: string;
+  secrets: Secrets;
+  network: Network;
   Picture: ComponentType<PictureProps>;
 }

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { PageScroll, Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useSession } from '../../store/session';
+import { SignOutButton } from '../account/SignOutButton';
+import { AccountSection } from './AccountSection';
+import { PlaceSection } from './PlaceSection';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('menu');
+  const signedIn = useSession((session) => session.signedIn);
+  return (
+    <Screen>
+      <TopBar title={t('rows.Settings.label')} />
+      <PageScroll>
+        <AccountSection />
+        <PlaceSection />
+        {signedIn && <SignOutButton />}
+      </PageScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { signOut, type Tokens } from '@afterglow/core/accounts/contract';
+import type { RefusalCode } from '@afterglow/core/api/refusals';
+import { SECOND } from '@afterglow/core/time';
+import { focusManager } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+import { ApiError, refusalCodeOf } from '../api/ApiError';
+import { allowedChannelsQuery } from '../api/channels';
+import type { Basics } from '../app/services';
+import { useSession } from '../store/session';
+import { authorizeCalls } from './authorizeCalls';
+import { createContextCheck } from './contextCheck';
+import { followSession } from './followSession';
+import { createTokenKeeper } from './tokenKeeper';
+
+// The system does not report a VPN, nor every move from one Wi-Fi network to another.
+const POLL_MS = 20 * SECOND;
+
+// A phone that leaves Wi-Fi has no network for a moment, which is not worth calling offline.
+const HANDOVER_MS = 1.5 * SECOND;
+
+/** Refusals which show that the session's picture of the viewer is out of date. */
+const SURPRISES = new Set<RefusalCode | undefined>([
+  'sign_in_required',
+  'household_suspended',
+  'other_equipment',
+  'channel_not_allowed',
+]);
+
+export interface SessionService {
+  /** Resolves once the first context and channel calls have ended, well or badly. */
+  launched: Promise<void>;
+  /** Asks where the viewer is, and resolves once `useSession` has the answer. Never rejects. */
+  recheck(): Promise<void>;
+  signIn(tokens: Tokens): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+function showAccount(tokens: Tokens | null) {
+  const { userId = null, householdId = null } = tokens ?? {};
+  const session = useSession.getState();
+  if (userId === session.userId) return;
+  const staysInHousehold = !tokens && session.context === 'home';
+  useSession.setState({
+    userId,
+    signedIn: tokens !== null,
+    ...(!staysInHousehold && { householdId, equipment: null, suspended: false }),
+  });
+}
+
+/** Keeps `useSession` and the server clock current. It needs no screen. */
+export function startSession(
+  basics: Basics,
+  askToSignInAgain: () => Promise<unknown>,
+): SessionService {
+  const { api, device, queries } = basics;
+  const tokens = createTokenKeeper(device.secrets, api, {
+    onChange: showAccount,
+    onEnded: () => void Promise.all([recheck(), askToSignInAgain()]),
+  });
+  const recheck = createContextCheck(basics, tokens);
+
+  authorizeCalls(api.http, tokens, askToSignInAgain);
+  api.http.interceptors.response.use(null, (error: unknown) => {
+    const failed = isAxiosError(error) ? ApiError.fromAxios(error) : null;
+    if (failed?.failure === 'timeout') useSession.setState({ outage: 'timeout' });
+    if (SURPRISES.has(refusalCodeOf(failed))) void recheck();
+    throw error;
+  });
+
+  const recheckInForeground = () => void (focusManager.isFocused() && recheck());
+  focusManager.subscribe(recheckInForeground);
+  setInterval(recheckInForeground, POLL_MS);
+  device.network.onChange((connection) => {
+    setTimeout(recheck, connection === 'none' ? HANDOVER_MS : 0);
+  });
+
+  async function launch() {
+    const [connection] = await Promise.all([device.network.current(), tokens.current()]);
+    followSession(queries);
+    if (connection !== 'none') {
+      await Promise.all([recheck(), queries.prefetchQuery(allowedChannelsQuery(api))]);
+    }
+    useSession.setState({ launching: false });
+  }
+
+  return {
+    launched: launch(),
+    recheck,
+    async signIn(issued) {
+      await tokens.replace(issued);
+      await recheck();
+    },
+    async signOut() {
+      const ended = await tokens.current();
+      if (!ended) return;
+      await tokens.replace(null);
+      // Offline, the backend is not told; the phone held the only copy of the tokens.
+      api.call(signOut, { body: { refreshToken: ended.refreshToken } }).catch(() => undefined);
+      void recheck();
+    },
+  };
+}
