@@ -8,6 +8,8 @@ import { startLineup } from './channels/lineup';
 import { startAdmission, type Admission } from './context/admission';
 import { contextFeature } from './context/feature';
 import { guideFeature } from './guide/feature';
+import { originFeature } from './origin/feature';
+import { isPlayRequest } from './origin/play/play';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
 import { healthRoute } from './platform/health';
@@ -34,12 +36,14 @@ export async function startBackend(outside: Outside): Promise<Backend> {
 
   const lineup = await startLineup(platform);
   const admission = await startAdmission(platform);
+  const origin = originFeature(platform, lineup, admission);
 
   const features: Feature[] = [
     { routes: [healthRoute, imageRoute(platform.media)] },
     accountsFeature(platform, admission),
     contextFeature(platform, lineup),
     channelsFeature(lineup),
+    origin,
     guideFeature(platform, lineup),
     catalogueFeature(platform),
   ];
@@ -56,7 +60,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     platform,
     admission,
     routes: handlers.map(({ route }) => route),
-    onRequest: api,
+    onRequest: (request, response) =>
+      (isPlayRequest(request) ? origin.play : api)(request, response),
 
     onUpgrade: (_request, socket) => socket.destroy(),
     async stop() {

@@ -1,0 +1,77 @@
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import type { Database } from '../../platform/database';
+import { feeds, segmentRuns, type StoredRun } from '../tables';
+import type { Lease } from './leases';
+
+export const folderOf = ({ channelId, id }: Pick<StoredRun, 'channelId' | 'id'>) =>
+  `live/${channelId}/${id}`;
+
+export const keyOf = (run: StoredRun, sequence: number | 'init') =>
+  `${folderOf(run)}/${sequence}.${sequence === 'init' ? 'mp4' : run.extension}`;
+
+const selectRuns = (db: Database, channelId: string, track: string, fromSequence = 0) =>
+  db
+    .select()
+    .from(segmentRuns)
+    .where(
+      and(
+        eq(segmentRuns.channelId, channelId),
+        eq(segmentRuns.track, track),
+        gte(segmentRuns.firstSequence, fromSequence),
+        sql`${segmentRuns.durationsMs} <> '{}'`,
+      ),
+    );
+
+export const storedRuns = (db: Database, channelId: string, track: string, fromSequence?: number) =>
+  selectRuns(db, channelId, track, fromSequence).orderBy(segmentRuns.firstSequence);
+
+export async function newestRun(db: Database, channelId: string, track: string) {
+  const [run] = await selectRuns(db, channelId, track)
+    .orderBy(desc(segmentRuns.firstSequence))
+    .limit(1);
+  return run;
+}
+
+/**
+ * Stores runs that are new or have grown. The lock keeps a channel from changing hands meanwhile.
+ * Under a lost lease a run gains no segment, but is still noted so that its files get pruned.
+ */
+export async function saveRuns(db: Database, runs: (StoredRun & Lease)[]) {
+  await db.execute(sql`
+    with given as (
+      select * from json_to_recordset(${JSON.stringify(runs)}::json) as run(
+        id text, "channelId" text, term int, track text, "firstSequence" bigint,
+        discontinuity bigint, start bigint, "end" bigint, "durationsMs" int[], "targetSec" int,
+        init text, extension text, gap boolean, cursor jsonb)
+    ), held as materialized (
+      select channel_id, term from ${feeds}
+      where channel_id in (select "channelId" from given)
+      order by channel_id for share
+    )
+    insert into ${segmentRuns} (id, channel_id, track, first_sequence, discontinuity, start, "end",
+      target_sec, init, extension, gap, cursor, durations_ms)
+    select id, "channelId", track, "firstSequence", discontinuity, start, "end",
+      "targetSec", init, extension, gap, cursor,
+      case when held.term = given.term then "durationsMs" else '{}' end
+    from given left join held on held.channel_id = given."channelId"
+    on conflict (id) do update
+      set "end" = excluded."end", durations_ms = excluded.durations_ms, cursor = excluded.cursor
+      where cardinality(excluded.durations_ms) > cardinality(${segmentRuns.durationsMs})`);
+}
+
+type FeedFacts = Partial<Pick<typeof feeds.$inferInsert, 'master' | 'tracks' | 'fault'>>;
+
+export async function describeFeed(db: Database, { channelId, term }: Lease, facts: FeedFacts) {
+  await db
+    .update(feeds)
+    .set(facts)
+    .where(and(eq(feeds.channelId, channelId), eq(feeds.term, term)));
+}
+
+export async function storedLayout(db: Database, channelId: string) {
+  const [layout] = await db
+    .select({ master: feeds.master, tracks: feeds.tracks })
+    .from(feeds)
+    .where(eq(feeds.channelId, channelId));
+  return layout;
+}

@@ -1,0 +1,102 @@
+import { MINUTE, SECOND } from '@afterglow/core/time';
+import { digestOf } from '../digest';
+import { withAirtimes, type AiredSegment } from '../feed/airtimes';
+import { extensionOf } from '../feed/media';
+import type { FeedPlaylist, FeedSegment, MediaResource } from '../feed/playlist';
+import {
+  continues,
+  extend,
+  NOTHING_HELD,
+  sequenceAfter,
+  type Run,
+  type Timeline,
+} from '../timeline/runs';
+import { GRACE_MS } from '../timeline/window';
+
+const MAX_RUN_SEGMENTS = 100;
+
+/** What is added to the feed's numbers. */
+export interface Shift {
+  sequenceShift: number;
+  discontinuityShift: number;
+}
+
+export interface MirroredRun extends Run {
+  sources: (MediaResource | null)[];
+  initSource: MediaResource | null;
+}
+
+/** A relayed track. It follows from the feed's playlist alone, so every node has the same one. */
+export interface Mirror extends Timeline<MirroredRun> {
+  newest?: FeedSegment;
+}
+
+function toRun(
+  track: string,
+  segment: AiredSegment,
+  targetSec: number,
+  shift: Shift,
+  before?: MirroredRun,
+): MirroredRun {
+  const { airtime, durationMs, exact, init } = segment;
+  const discontinuity = before
+    ? before.discontinuity + Number(segment.afterBreak)
+    : segment.discontinuity + shift.discontinuityShift;
+  // A segment starts where the last one ended and ends where its date says, so rounding never adds up.
+  const follows = before && (!exact || Math.abs(airtime - before.end) < durationMs / 20);
+  const start = follows ? before.end : airtime;
+  const end = (exact ? airtime : start) + durationMs;
+  const hasSameInit = before && JSON.stringify(init) === JSON.stringify(before.initSource);
+  return {
+    firstSequence: segment.sequence + shift.sequenceShift,
+    discontinuity,
+    start,
+    end,
+    durationsMs: [end - start],
+    targetSec,
+    init: hasSameInit ? before.init : init && nameOf(init, shift),
+    extension: extensionOf(track, segment),
+    gap: !segment.media,
+    sources: [segment.media],
+    initSource: init,
+  };
+}
+
+/** Leaves out the playlist's address, which may hold credentials or differ between nodes. */
+export const nameOf = ({ uri, range }: MediaResource, ...more: unknown[]) =>
+  digestOf(JSON.stringify([uri, range, more]));
+
+/** Whether the playlist takes up where the mirror ends. */
+export const adjoins = ({ newest }: Mirror, { segments: [first] }: FeedPlaylist) =>
+  !!newest && (!first || first.sequence <= newest.sequence + 1);
+
+/** Adds what is new in the playlist, which must adjoin the mirror if there is one. */
+export function reflect(
+  track: string,
+  playlist: FeedPlaylist,
+  shift: Shift,
+  now: number,
+  mirror?: Mirror,
+): Mirror {
+  const known = mirror?.newest?.sequence ?? -1;
+  const added = playlist.segments.filter(({ sequence }) => sequence > known);
+  if (added.length === 0) return mirror ?? NOTHING_HELD;
+
+  const listedFrom = playlist.firstSequence + shift.sequenceShift;
+  const keptFrom = listedFrom - GRACE_MS / (playlist.targetSec * SECOND);
+  const runs = mirror?.runs.filter((run) => sequenceAfter(run) > keptFrom) ?? [];
+  // An address cut out of a playlist would keep the whole text of that reload in memory.
+  for (const segment of withAirtimes(mirror ? structuredClone(added) : added, now)) {
+    const last = runs.at(-1);
+    const run = toRun(track, segment, playlist.targetSec, shift, last);
+    if (last && continues(last, run) && last.sources.length < MAX_RUN_SEGMENTS) {
+      extend(last, run);
+      last.sources.push(segment.media);
+    } else runs.push(run);
+  }
+
+  // At first sight, only its dates can tell that a feed has stopped.
+  const edge = runs.at(-1)?.end ?? now;
+  const heardAt = mirror || edge > now - MINUTE / 2 ? now : edge;
+  return { runs, heardAt, listedFrom, newest: added.at(-1) };
+}
