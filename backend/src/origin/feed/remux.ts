@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND } from '@afterglow/core/time';
 import { asFault, exchange, FeedFault, openFromFeed, type Feed } from './client';
 import { openRemuxShelf, SHELVED_SEGMENTS } from './remux-shelf';
@@ -70,8 +69,12 @@ export async function remux(
   const closed = new Promise((resolve) => ffmpeg.on('close', resolve));
 
   const end = (reason: unknown) => ended.abort(reason);
-  const watchdog = setTimeout(() => end(new FeedFault('The feed has stalled')), STALL_MS);
-  shelf.uploads.on('playlist', () => watchdog.refresh());
+  const watch = () => setTimeout(() => end(new FeedFault('The feed has stalled')), STALL_MS);
+  let watchdog = watch();
+  shelf.uploads.on('playlist', () => {
+    clearTimeout(watchdog);
+    watchdog = watch();
+  });
   ffmpeg.on('error', () =>
     end(new FeedFault('This feed needs ffmpeg, which could not be started')),
   );
@@ -86,7 +89,7 @@ export async function remux(
       .then(() => follow({ feedUrl: shelf.playlistUrl, feedHeaders: {} }))
       .catch(end),
   ]);
-  clearTimeout(watchdog);
   await shelf.close();
+  clearTimeout(watchdog);
   throw signal.reason;
 }
