@@ -174,6 +174,38 @@ CREATE TABLE "imports" (
 	"failure" text
 );
 --> statement-breakpoint
+CREATE TABLE "feeds" (
+	"channel_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"node_id" text COLLATE "C",
+	"term" integer DEFAULT 0 NOT NULL,
+	"master" text,
+	"tracks" text[] DEFAULT '{}' NOT NULL,
+	"fault" text,
+	"sequence_shift" bigint DEFAULT 0 NOT NULL,
+	"discontinuity_shift" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "origin_nodes" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "segment_runs" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"channel_id" text COLLATE "C" NOT NULL,
+	"track" text COLLATE "C" NOT NULL,
+	"first_sequence" bigint NOT NULL,
+	"discontinuity" bigint NOT NULL,
+	"start" bigint NOT NULL,
+	"end" bigint NOT NULL,
+	"durations_ms" integer[] NOT NULL,
+	"target_sec" integer NOT NULL,
+	"init" text,
+	"extension" text NOT NULL,
+	"gap" boolean NOT NULL,
+	"cursor" jsonb NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +215,8 @@ ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_title_id_titles_id_fk" F
 ALTER TABLE "titles" ADD CONSTRAINT "titles_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "titles" ADD CONSTRAINT "titles_series_id_titles_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "household_networks" ADD CONSTRAINT "household_networks_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feeds" ADD CONSTRAINT "feeds_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feeds" ADD CONSTRAINT "feeds_node_id_origin_nodes_id_fk" FOREIGN KEY ("node_id") REFERENCES "public"."origin_nodes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_end" ON "sign_ins" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "users_by_household" ON "users" USING btree ("household_id");--> statement-breakpoint
@@ -196,4 +230,5 @@ CREATE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","ep
 CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "household_networks_by_address" ON "household_networks" USING spgist ("network");--> statement-breakpoint
 CREATE INDEX "programs_channel_id_end_start_index" ON "programs" USING btree ("channel_id","end","start");--> statement-breakpoint
-CREATE INDEX "programs_series_id_start_index" ON "programs" USING btree ("series_id","start");
+CREATE INDEX "programs_series_id_start_index" ON "programs" USING btree ("series_id","start");--> statement-breakpoint
+CREATE INDEX "segment_runs_in_order" ON "segment_runs" USING btree ("channel_id","track","first_sequence");
