@@ -28,7 +28,12 @@ export const REFUSAL_STATUS = {
   no_signal: 503,
 
   // Recordings
+  recording_conflict: 409,
+  recording_finished: 422,
   program_ended: 422,
+  not_a_series: 422,
+  decoder_revoked: 422,
+  schedule_full: 422,
 
   // Reminders
   switch_conflict: 409,

@@ -1,0 +1,127 @@
+import {
+  cancelled,
+  episodeOf,
+  failed,
+  isActive,
+  isOpen,
+  isUnwanted,
+  newBooking,
+  SCHEDULED,
+  type Booking,
+  type Requested,
+  type Rule,
+  type Showing,
+} from './booking';
+import { catchUp, resultDeadline } from './catch-up';
+import { addPadding } from './padding';
+import { fits } from './tuners';
+
+/** Everything that bears on what one decoder records. */
+export interface Agenda {
+  tuners: number;
+  /** The programs of the bookings, and the coming ones of the rules' series. */
+  showings: Showing[];
+  rules: Rule[];
+  bookings: Booking[];
+}
+
+export interface Plan {
+  /** Every booking that was given, and the new episodes. */
+  bookings: Booking[];
+  /** Showings that match a rule but need no booking, each with its reason. */
+  passedOver: Booking[];
+  /** When the plan next changes by time alone. */
+  replanAt: number | null;
+}
+
+type Request = Requested & { id: string };
+
+const oldestFirst = (a: Request, b: Request) =>
+  a.requestedAt - b.requestedAt || (a.id < b.id ? -1 : 1);
+
+const earliestFirst = (a: Showing, b: Showing) =>
+  a.start - b.start || (a.programId < b.programId ? -1 : 1);
+
+/** The rule's episodes in order of airing, each as its showings from best to worst. */
+function episodesOf(rule: Rule, candidates: Booking[], now: number) {
+  const episodes = new Map<string, Booking[]>();
+  for (const showing of candidates.sort(earliestFirst)) {
+    const episode = episodeOf(showing);
+    episodes.set(episode, [...(episodes.get(episode) ?? []), showing]);
+  }
+  function rank(showing: Booking) {
+    const missedItsStart = showing.start < now && !isActive(showing);
+    if (missedItsStart) return 2;
+    return showing.programId === rule.programId ? 0 : 1;
+  }
+  for (const showings of episodes.values()) showings.sort((a, b) => rank(a) - rank(b));
+  return episodes;
+}
+
+/**
+ * Decides what one decoder records. Tuners go first to what is being recorded, then to singles,
+ * then to series, and within each to the older request. Planning a plan again changes nothing.
+ */
+export function planRecordings(agenda: Agenda, now: number, newId: () => string): Plan {
+  const guide = new Map(agenda.showings.map((showing) => [showing.programId, showing]));
+  const bookings = agenda.bookings.map((old) => catchUp(old, guide.get(old.programId), now));
+  const booked = new Set(bookings.map((booking) => booking.programId));
+  const unbooked = [...guide.values()].filter(
+    (showing) => showing.end > now && !booked.has(showing.programId),
+  );
+  const contenders = bookings
+    .filter((booking) => booking.end > now && isOpen(booking))
+    .filter((booking) => isActive(booking) || guide.has(booking.programId))
+    .sort(oldestFirst);
+
+  // These have ended, and stay on the schedule for their padding and their result.
+  const placed = bookings.filter((booking) => booking.end <= now && isActive(booking));
+  const covered = new Set(
+    [...placed, ...bookings.filter(({ state }) => state === 'done')].map(episodeOf),
+  );
+  const unwanted = new Set(bookings.filter(isUnwanted).map(episodeOf));
+  const passedOver: Booking[] = [];
+
+  function place(booking: Booking): boolean {
+    if (!fits(placed, booking, agenda.tuners)) return false;
+    if (!isActive(booking)) Object.assign(booking, SCHEDULED);
+    placed.push(booking);
+    covered.add(episodeOf(booking));
+    return true;
+  }
+
+  function whyNot(episode: string) {
+    if (covered.has(episode)) return cancelled('other_showing');
+    return unwanted.has(episode) ? cancelled('episode_cancelled') : failed('conflict');
+  }
+
+  function planSeries(rule: Rule, known: Booking[]) {
+    const fresh = unbooked
+      .filter(
+        ({ seriesId, channelId }) => seriesId === rule.seriesId && channelId === rule.channelId,
+      )
+      .filter((showing) => showing.start >= Math.min(now, rule.requestedAt))
+      .map((showing) => ({ ...newBooking(newId(), showing, rule, rule.id), ...cancelled() }));
+
+    for (const [episode, showings] of episodesOf(rule, [...known, ...fresh], now)) {
+      const chosen = covered.has(episode) || unwanted.has(episode) ? null : showings.find(place);
+      for (const showing of showings)
+        if (showing !== chosen) Object.assign(showing, whyNot(episode));
+    }
+    for (const booking of fresh)
+      (booking.state === 'cancelled' ? passedOver : bookings).push(booking);
+  }
+
+  const isUnderWay = (booking: Booking) => booking.state === 'recording' && booking.start <= now;
+  const waiting = contenders.filter((booking) => !(isUnderWay(booking) && place(booking)));
+  const waitingFor = (ruleId: string | null) =>
+    waiting.filter((booking) => (booking.kind === 'series' ? booking.ruleId : null) === ruleId);
+
+  for (const single of waitingFor(null))
+    if (!place(single)) Object.assign(single, failed('conflict'));
+  for (const rule of [...agenda.rules].sort(oldestFirst)) planSeries(rule, waitingFor(rule.id));
+  addPadding(placed.sort(earliestFirst), agenda.tuners, now);
+
+  const replanAt = placed.length > 0 ? Math.min(...placed.map(resultDeadline)) : null;
+  return { bookings, passedOver, replanAt };
+}
