@@ -1,0 +1,78 @@
+import type { TuneOutcome } from '@afterglow/core/decoders/protocol';
+import { SECOND } from '@afterglow/core/time';
+import { and, eq, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { rowsOf } from '../platform/bulk';
+import type { Platform } from '../platform/feature';
+import { startLoop } from '../platform/loop';
+import type { DecoderLink } from './link';
+import { decoders, tunes } from './tables';
+import { TUNES_WAITING } from './tunes';
+
+const REPEAT_AFTER_MS = 2 * SECOND;
+
+/** Sends this node's decoders their tune commands, again and again until each has an outcome. */
+export function startTuneDelivery({ db, clock, log, announcements }: Platform, link: DecoderLink) {
+  const answers: { id: string; decoderId: string; outcome: TuneOutcome }[] = [];
+  let sentAt = new Map<string, number>();
+
+  async function deliver() {
+    const { id, decoderId, channelId, expiresAt } = tunes;
+    const pending = await db
+      .select({ id, decoderId, channelId, expiresAt })
+      .from(tunes)
+      .innerJoin(decoders, and(eq(decoders.id, decoderId), eq(decoders.nodeId, link.nodeId)))
+      .where(and(isNull(tunes.outcome), gt(expiresAt, new Date(clock.now()))))
+      .orderBy(tunes.position);
+
+    const sentBefore = sentAt;
+    const moment = performance.now();
+    const served = new Set<string>();
+    sentAt = new Map();
+    for (const { decoderId, expiresAt, ...command } of pending) {
+      const connection = link.connections.get(decoderId);
+      // One at a time, so that a command that was lost cannot overtake a later one.
+      if (!connection || served.has(decoderId)) continue;
+      served.add(decoderId);
+      const last = sentBefore.get(command.id) ?? -Infinity;
+      const due = moment - last >= REPEAT_AFTER_MS;
+      if (due) connection.send({ type: 'tune', ...command, expiresAt: expiresAt.toISOString() });
+      sentAt.set(command.id, due ? moment : last);
+    }
+  }
+
+  /** The decoder's word also corrects an expiry that was noted while its answer was on the way. */
+  async function storeAnswers(settledAt: Date) {
+    const batch = [...answers];
+    if (batch.length === 0) return;
+    const { id, decoderId, outcome } = tunes;
+    await db
+      .update(tunes)
+      .set({ outcome: sql`answer.outcome`, settledAt })
+      .from(rowsOf('answer', { id, decoderId, outcome }, batch))
+      .where(sql`${id} = answer.id and ${decoderId} = answer.decoder_id
+        and coalesce(${outcome}, 'expired') = 'expired'`);
+    answers.splice(0, batch.length);
+    deliveries.wake();
+  }
+
+  async function settle() {
+    const settledAt = new Date(clock.now());
+    await storeAnswers(settledAt);
+    const overdue = db
+      .select({ id: tunes.id })
+      .from(tunes)
+      .where(and(isNull(tunes.outcome), lte(tunes.expiresAt, settledAt)))
+      .for('update', { skipLocked: true });
+    await db.update(tunes).set({ outcome: 'expired', settledAt }).where(inArray(tunes.id, overdue));
+  }
+
+  const deliveries = startLoop(log, 'tune delivery', SECOND, deliver);
+  const settlements = startLoop(log, 'tune outcomes', SECOND, settle);
+  announcements.on(TUNES_WAITING, deliveries.wake);
+  link.messages.on('tune-result', ({ decoderId }, { id, outcome }) => {
+    answers.push({ id, decoderId, outcome });
+    settlements.wake();
+  });
+
+  return { stop: async () => void (await Promise.all([deliveries.stop(), settlements.stop()])) };
+}
