@@ -10,6 +10,8 @@ import { contextFeature } from './context/feature';
 import { guideFeature } from './guide/feature';
 import { originFeature } from './origin/feature';
 import { isPlayRequest } from './origin/play/play';
+import { decodersFeature } from './decoders/feature';
+import { startDecoderLink } from './decoders/link';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
 import { healthRoute } from './platform/health';
@@ -17,6 +19,7 @@ import { createApi } from './platform/http/api';
 import { imageRoute } from './platform/images';
 import { startJobs } from './platform/jobs';
 import { openStorage } from './platform/storage';
+import { recordingsFeature } from './recordings/feature';
 
 export interface Backend {
   platform: Platform;
@@ -37,6 +40,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
   const lineup = await startLineup(platform);
   const admission = await startAdmission(platform);
   const origin = originFeature(platform, lineup, admission);
+  const link = await startDecoderLink(platform);
 
   const features: Feature[] = [
     { routes: [healthRoute, imageRoute(platform.media)] },
@@ -46,6 +50,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     origin,
     guideFeature(platform, lineup),
     catalogueFeature(platform),
+    decodersFeature(platform, link),
+    recordingsFeature(platform, link),
   ];
 
   const handlers = features.flatMap((feature) => feature.routes ?? []);
@@ -63,11 +69,11 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     onRequest: (request, response) =>
       (isPlayRequest(request) ? origin.play : api)(request, response),
 
-    onUpgrade: (_request, socket) => socket.destroy(),
+    onUpgrade: link.onUpgrade,
     async stop() {
       await jobs.stop();
       await Promise.all(features.map(async (feature) => feature.stop?.()));
-      await Promise.all([lineup.stop(), admission.stop(), announcements.stop()]);
+      await Promise.all([link.stop(), lineup.stop(), admission.stop(), announcements.stop()]);
       await platform.pool.end();
     },
   };

@@ -4,30 +4,36 @@ import { cancelled, episodeOf, isActive, isOpen, isUnwanted, type Booking } from
 export const hasResult = (booking: Booking) => !isOpen(booking) && booking.state !== 'cancelled';
 
 /** The bookings that hold a tuner from now on. */
-export const tunerHolders = <Held extends Booking>(bookings: Held[], now: number) =>
+export const tunerHolders = (bookings: Booking[], now: number) =>
   bookings.filter((booking) => isActive(booking) && booking.end > now);
+
+function amend(booking: Booking, wanted: Booking, replacedIds: string[]): Booking {
+  const { ruleId, kind, seriesId, channelId } = wanted;
+  if (booking.programId === wanted.programId) {
+    if (isActive(booking) || hasResult(booking)) return booking;
+    return { ...wanted, id: booking.id, ruleId: ruleId ?? booking.ruleId };
+  }
+
+  const givenUp = isActive(booking) && replacedIds.includes(booking.id);
+  const wantedAfterAll = isUnwanted(booking) && episodeOf(booking) === episodeOf(wanted);
+  if (givenUp || wantedAfterAll) return { ...booking, ...cancelled('replaced') };
+
+  // A new rule starts afresh, whatever was cancelled before it.
+  const leftOver = booking.state === 'cancelled' && booking.ruleId === null;
+  const matches =
+    kind === 'series' && booking.seriesId === seriesId && booking.channelId === channelId;
+  return leftOver && matches
+    ? { ...booking, ruleId, kind, ...cancelled('other_showing') }
+    : booking;
+}
 
 /**
  * The bookings once the viewer has asked for `wanted` in place of `replacedIds`. Asking again
  * changes nothing, and asking for what was cancelled restores it.
  */
-export function withRequest(
-  bookings: Booking[],
-  wanted: Booking,
-  replacedIds: string[],
-): Booking[] {
-  function amend(booking: Booking): Booking {
-    if (booking.programId === wanted.programId) {
-      if (isActive(booking) || hasResult(booking)) return booking;
-      return { ...wanted, id: booking.id, ruleId: wanted.ruleId ?? booking.ruleId };
-    }
-    if (isActive(booking) && replacedIds.includes(booking.id)) {
-      return { ...booking, ...cancelled('replaced') };
-    }
-    const wantedAfterAll = isUnwanted(booking) && episodeOf(booking) === episodeOf(wanted);
-    return wantedAfterAll ? { ...booking, ...cancelled('replaced') } : booking;
-  }
-
+export function withRequest(bookings: Booking[], wanted: Booking, replacedIds: string[]) {
+  const isOver = (booking: Booking) => booking.end <= wanted.requestedAt && !isUnwanted(booking);
+  const amended = bookings.map((old) => (isOver(old) ? old : amend(old, wanted, replacedIds)));
   const known = bookings.some(({ programId }) => programId === wanted.programId);
-  return [...bookings.map(amend), ...(known ? [] : [wanted])];
+  return known ? amended : [...amended, wanted];
 }
