@@ -119,8 +119,9 @@ export const requestRecording = (
         throw new Refusal('recording_finished', 'The decoder has finished with this program');
       }
       const held = tunerHolders(agenda.bookings, now);
-      if (!fits(held, showing, locked.tuners))
-        throw await conflictRefusal(tx, decoder, held, showing, now);
+      if (!fits(held, showing, locked.tuners)) {
+        throw await conflictRefusal(tx, { decoder, held, wanted: showing, now });
+      }
     }
 
     // An import that commits meanwhile cannot see this request, so the plan is checked once more.
