@@ -5,6 +5,7 @@ import {
   type DecoderMessage,
 } from '@afterglow/core/decoders/protocol';
 import { WebSocket } from 'ws';
+import { z } from 'zod';
 import { createBox, type BoxOptions } from './box';
 
 const TICK_MS = 100;
@@ -19,13 +20,14 @@ interface Options extends BoxOptions {
   copies?: (message: BackendMessage | DecoderMessage) => number;
 }
 
-export interface DecoderControls {
+export const DecoderControls = z.strictObject({
   /** False pulls the power plug, so that nothing is recorded. */
-  online?: boolean;
+  online: z.boolean().optional(),
   /** False pulls only the network cable. */
-  network?: boolean;
-  diskFull?: boolean;
-}
+  network: z.boolean().optional(),
+  diskFull: z.boolean().optional(),
+});
+export type DecoderControls = z.infer<typeof DecoderControls>;
 
 /** A box that reaches the backend as a real one does: over its own socket, with its credential. */
 export function startSimulatedDecoder(options: Options) {

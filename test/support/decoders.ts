@@ -1,11 +1,12 @@
-import { decodersOf } from '@afterglow/backend/decoders/queries';
 import { addDecoder } from '@afterglow/backend/decoders/registry';
 import { expect, onTestFinished } from 'vitest';
+import { untilNoticed } from '../../dev/decoders/noticed';
 import { startSimulatedDecoder } from '../../dev/decoders/simulated-decoder';
 
 /**
  * Adds a decoder to the household and connects a simulated box as it, for the length of the test.
  * `view()` gives its channel, `box.switches` the tunes it obeyed, and `box.disk` what it recorded.
+ * `control({ online, network, diskFull })` resolves once the backend has noticed.
  */
 export async function connectDecoder(backend, householdId, options = {}) {
   const { name = 'Living room', tuners = 2 } = options;
@@ -14,20 +15,11 @@ export async function connectDecoder(backend, householdId, options = {}) {
   const decoder = startSimulatedDecoder({ backendUrl, clock, credential, ...options, tuners });
   onTestFinished(decoder.stop);
 
-  const asListed = async () =>
-    (await decodersOf(backend.platform.db, householdId)).find((listed) => listed.id === id);
-  await expect.poll(asListed, { interval: 10 }).toMatchObject({ online: true, storageKnown: true });
+  async function control(change) {
+    decoder.control(change);
+    expect(await untilNoticed(backend.platform.db, householdId, id, decoder, 60_000)).toBe(true);
+  }
 
-  return {
-    ...decoder,
-    id,
-    credential,
-    /** Takes `{ online, network, diskFull }`, and waits until the backend has noticed. */
-    async control(change) {
-      decoder.control(change);
-      const { online, network, freeStorageMin } = decoder.view();
-      const noticed = online && network ? { online, freeStorageMin } : { online: false };
-      await expect.poll(asListed, { interval: 10 }).toMatchObject(noticed);
-    },
-  };
+  await control({});
+  return { ...decoder, id, credential, control };
 }
