@@ -10,6 +10,7 @@ import { readSettings } from '@afterglow/backend/platform/settings';
 import cors from 'cors';
 import express from 'express';
 import { startHeadEnd } from '../head-end/head-end';
+import { startDevDecoders } from '../decoders/dev-decoders';
 import { seedHouseholds } from '../households/seed';
 import { createConditions, DevState } from './conditions';
 import { seedChannels } from './seed-channels';
@@ -76,6 +77,8 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   controls.get('/dev/mail', (_request, response) => void response.json(mailbox));
 
   const listening = await listen(server, port, '127.0.0.1');
+  const decoders = await startDevDecoders(backend.platform, listening.url);
+  controls.use(decoders.routes);
 
   return {
     url: listening.url,
@@ -84,6 +87,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
     mailbox,
     changeState,
     async stop() {
+      decoders.stop();
       await listening.close();
       await backend.stop();
       await headEnd.stop();
