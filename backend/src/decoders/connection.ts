@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers';
 import {
   CLOSE_CODES,
   HEARTBEAT_MS,
@@ -7,7 +6,6 @@ import {
   type BackendMessage,
   type DecoderMessage,
 } from '@afterglow/core/decoders/protocol';
-import { SECOND } from '@afterglow/core/time';
 import type { WebSocket } from 'ws';
 import type { Logger } from '../platform/logger';
 import type { Presence } from './presence';
@@ -39,7 +37,6 @@ export function openConnection(
     close(why, detail) {
       if (why !== 'goingAway') log.info({ decoderId, detail }, 'closed a decoder link');
       socket.close(CLOSE_CODES[why], detail);
-      setTimeout(() => socket.terminate(), 2 * SECOND).unref();
     },
   };
 

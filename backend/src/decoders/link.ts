@@ -8,6 +8,7 @@ import {
   type DecoderStatus,
   type TuneResult,
 } from '@afterglow/core/decoders/protocol';
+import { SECOND } from '@afterglow/core/time';
 import { WebSocketServer } from 'ws';
 import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
@@ -15,6 +16,8 @@ import { openConnection, type Connection } from './connection';
 import { createHandshake, refuseUpgrade } from './handshake';
 import { findDismissed, leaseNode, markDisconnected, type Presence } from './presence';
 import { CREDENTIALS_CHANGED } from './registry';
+
+const SOCKET_LIMITS = { maxPayload: LINK_LIMITS.messageBytes, closeTimeout: 2 * SECOND };
 
 type Messages = { status: [Connection, DecoderStatus]; 'tune-result': [Connection, TuneResult] };
 
@@ -32,7 +35,7 @@ export async function startDecoderLink(platform: Platform): Promise<DecoderLink>
   const { db, log } = platform;
   const node = await leaseNode(platform);
   const shakeHands = createHandshake(platform, node.id);
-  const server = new WebSocketServer({ noServer: true, maxPayload: LINK_LIMITS.messageBytes });
+  const server = new WebSocketServer({ noServer: true, ...SOCKET_LIMITS });
   const messages = new EventEmitter<Messages>();
   const connections = new Map<string, Connection>();
   const ended: Presence[] = [];
