@@ -83,7 +83,8 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
   const passedOver: Booking[] = [];
 
   function place(booking: Booking): boolean {
-    if (!fits(placed, booking, agenda.tuners)) return false;
+    const rest = booking.start < now ? { ...booking, start: now } : booking;
+    if (!fits(placed, rest, agenda.tuners)) return false;
     if (!isActive(booking)) Object.assign(booking, SCHEDULED);
     placed.push(booking);
     covered.add(episodeOf(booking));
