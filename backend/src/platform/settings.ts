@@ -10,12 +10,25 @@ const list = z
 const looksRandom = (secret: string) =>
   new Set(secret).size >= 8 && !/^(.+)\1+$|change.?me|replace.?me/i.test(secret);
 
+const neededForS3 = z.string({ error: 'Must be set along with the other S3 settings' });
+
+/** With these, media goes to a bucket in place of MEDIA_DIR. */
+const S3Settings = z.object({
+  S3_BUCKET: neededForS3,
+  S3_ACCESS_KEY_ID: neededForS3,
+  S3_SECRET_ACCESS_KEY: neededForS3,
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+});
+export type S3Settings = z.infer<typeof S3Settings>;
+
 /** What the operator's commands need as well as the server. */
 const StorageSettings = z.object({
   DATABASE_URL: z
     .string({ error: "Set it to PostgreSQL's address, such as postgres://user@host/afterglow" })
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
   MEDIA_DIR: z.string().default('media'),
+  ...S3Settings.partial().shape,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type StorageSettings = z.infer<typeof StorageSettings>;
@@ -35,7 +48,7 @@ export type Settings = z.infer<typeof Settings>;
 
 type Environment = Record<string, string | undefined>;
 
-function read<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
+function read<Schema extends z.ZodType>(schema: Schema, environment: object) {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const result = schema.safeParse(Object.fromEntries(given));
   if (!result.success) throw Refusal.fromZod(result.error);
@@ -43,5 +56,9 @@ function read<Schema extends z.ZodType>(schema: Schema, environment: Environment
 }
 
 export const readStorageSettings = (environment: Environment) => read(StorageSettings, environment);
+
+/** Null when media is kept in a folder. */
+export const readS3Settings = (settings: StorageSettings) =>
+  settings.S3_BUCKET || settings.S3_ENDPOINT ? read(S3Settings, settings) : null;
 
 export const readSettings = (environment: Environment) => read(Settings, environment);

@@ -5,7 +5,7 @@ import { migrateJobs } from './jobs';
 import type { Logger } from './logger';
 import { createFolderStore } from './media-store/folder-store';
 import type { MediaStore } from './media-store/media-store';
-import type { StorageSettings } from './settings';
+import { readS3Settings, type StorageSettings } from './settings';
 
 /** What the server and the operator's commands both work on. */
 export interface Storage {
@@ -16,12 +16,20 @@ export interface Storage {
   log: Logger;
 }
 
+export async function openMediaStore(settings: StorageSettings): Promise<MediaStore> {
+  const s3 = readS3Settings(settings);
+  if (!s3) return createFolderStore(settings.MEDIA_DIR);
+  // The client takes long to load, so only those who use it wait.
+  return (await import('./media-store/s3-store')).createS3Store(s3);
+}
+
 /** Connects and brings the database up to date. End `pool` when done. */
 export async function openStorage(
   settings: StorageSettings,
   clock: Clock,
   log: Logger,
 ): Promise<Storage> {
+  const media = await openMediaStore(settings);
   const pool = createPool(settings.DATABASE_URL, log);
   try {
     await migrateDatabase(pool, () => migrateJobs(pool, log));
@@ -29,5 +37,5 @@ export async function openStorage(
     await pool.end();
     throw error;
   }
-  return { db: queriesOn(pool), pool, media: createFolderStore(settings.MEDIA_DIR), clock, log };
+  return { db: queriesOn(pool), pool, media, clock, log };
 }

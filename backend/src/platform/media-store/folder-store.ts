@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { MediaStore } from './media-store';
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {
-  if (error.code === 'ENOENT') return null;
+  if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
   throw error;
 }
 
@@ -33,9 +33,6 @@ export function createFolderStore(folder: string): MediaStore {
     read: async (key) => readFile(fileOf(key)).catch(nullIfMissing),
     size: async (key) => stat(fileOf(key)).then(({ size }) => size, nullIfMissing),
     stream: async (key, range) => (await open(fileOf(key))).createReadStream(range),
-    async remove(keys) {
-      await Promise.all(keys.map((key) => rm(fileOf(key), { force: true })));
-    },
     removeFolder: async (key) => rm(fileOf(key), { recursive: true, force: true }),
   };
 }

@@ -15,7 +15,6 @@ export interface MediaStore {
   /** Null when there is no such object. */
   size(key: string): Promise<number | null>;
   stream(key: string, range?: ByteRange): Promise<Readable>;
-  remove(keys: string[]): Promise<void>;
   /** Removes every object under `folder/`. */
   removeFolder(folder: string): Promise<void>;
 }
