@@ -1,0 +1,116 @@
+import Hls, { type ErrorData, type MediaPlaylist } from 'hls.js';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import type { VideoFailure, VideoProps } from '../../../mobile/src/platform/video';
+
+const tracksOf = (playlists: MediaPlaylist[]) =>
+  playlists.flatMap(({ lang, name }) => (lang ? { language: lang, name } : []));
+
+/** Null while hls.js is still dealing with the error itself. */
+function failureOf({ fatal, type, response }: ErrorData): VideoFailure | null {
+  if (response?.code === 401 || response?.code === 403) return 'refused';
+  if (!fatal) return null;
+  return type === Hls.ErrorTypes.NETWORK_ERROR ? 'network' : 'decoder';
+}
+
+function capBitRate(hls: Hls, maxBitRate: number) {
+  const highestWithin = hls.levels.findLastIndex((level) => level.bitrate <= maxBitRate);
+  hls.autoLevelCapping = maxBitRate === 0 ? -1 : Math.max(0, highestWithin);
+}
+
+/** The browser's stand-in for the phone's player: hls.js with its stock settings. */
+export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props }: VideoProps) {
+  const element = useRef<HTMLVideoElement>(null);
+  const player = useRef<Hls>(null);
+  const { audioLanguage, subtitleLanguage } = props;
+  const onTracks = useEffectEvent(props.onTracks);
+  const onFailure = useEffectEvent(props.onFailure);
+
+  useImperativeHandle(ref, () => ({
+    seek: (positionSec) => void (element.current!.currentTime = positionSec),
+  }));
+
+  useLayoutEffect(() => {
+    const video = element.current!;
+    if (source.format === 'mp4') {
+      video.src = source.uri;
+      video.currentTime = source.startSec ?? 0;
+      return () => {
+        video.removeAttribute('src');
+        video.load();
+      };
+    }
+    const hls = (player.current = new Hls({ startPosition: source.startSec ?? -1 }));
+    hls.on(Hls.Events.MANIFEST_PARSED, (_event, { audioTracks, subtitleTracks }) =>
+      onTracks({ audio: tracksOf(audioTracks), subtitles: tracksOf(subtitleTracks) }),
+    );
+    hls.on(Hls.Events.ERROR, (_event, error) => {
+      const failure = failureOf(error);
+      if (failure) onFailure(failure);
+    });
+    hls.loadSource(source.uri);
+    hls.attachMedia(video);
+    return () => hls.destroy();
+  }, [source]);
+
+  useLayoutEffect(() => {
+    if (player.current) capBitRate(player.current, maxBitRate);
+  }, [maxBitRate]);
+
+  useLayoutEffect(() => {
+    if (audioLanguage) player.current?.setAudioOption({ lang: audioLanguage });
+  }, [audioLanguage]);
+
+  useLayoutEffect(() => {
+    const hls = player.current;
+    if (!hls) return;
+    const choose = () => {
+      hls.subtitleTrack = hls.subtitleTracks.findIndex(({ lang }) => lang === subtitleLanguage);
+    };
+    choose();
+    hls.on(Hls.Events.SUBTITLE_TRACKS_UPDATED, choose);
+    return () => hls.off(Hls.Events.SUBTITLE_TRACKS_UPDATED, choose);
+  }, [subtitleLanguage]);
+
+  useLayoutEffect(() => {
+    const video = element.current!;
+    // A browser plays no sound until the page has been touched.
+    const allowSound = () => (video.muted = muted || !navigator.userActivation.hasBeenActive);
+    allowSound();
+    addEventListener('click', allowSound, true);
+    return () => removeEventListener('click', allowSound, true);
+  }, [muted]);
+
+  useLayoutEffect(() => {
+    if (paused) element.current!.pause();
+    // It rejects when a pause overtakes it; real failures arrive as error events.
+    else element.current!.play().catch(() => {});
+  }, [paused]);
+
+  function report() {
+    const video = element.current;
+    if (!video || video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return;
+    props.onProgress({
+      positionSec: video.currentTime,
+      seekableSec: player.current?.latestLevelDetails?.totalduration ?? video.duration,
+      broadcastAt: player.current?.playingDate?.getTime() ?? null,
+    });
+  }
+
+  return (
+    <video
+      ref={element}
+      aria-hidden
+      playsInline
+      crossOrigin="anonymous"
+      data-standby={props.standby}
+      onLoadedData={report}
+      onSeeked={report}
+      onTimeUpdate={report}
+      onEnded={props.onEnd}
+      onError={({ currentTarget: { error } }) =>
+        props.onFailure(error?.code === MediaError.MEDIA_ERR_DECODE ? 'decoder' : 'network')
+      }
+      style={{ position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' }}
+    />
+  );
+}
