@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Choice } from '../components/Choice';
+import { Column } from '../components/layout';
+import { SectionLabel } from '../components/ListGroup';
+import { Sheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import type { VideoTrack } from '../platform/video';
+import { useSettings } from '../store/settings';
+import { colors, space } from '../theme';
+import type { Playback } from './playback';
+
+const SETTINGS = { subtitles: 'subtitleLanguage', audio: 'audioLanguage' } as const;
+
+function TrackChoices({ kind, tracks }: { kind: keyof typeof SETTINGS; tracks: VideoTrack[] }) {
+  const { t } = useTranslation('player');
+  const wanted = useSettings((settings) => settings[SETTINGS[kind]]);
+  const choose = (language: string | null) => useSettings.setState({ [SETTINGS[kind]]: language });
+  const firstIn = (wish: string | null) => tracks.find(({ language }) => language === wish);
+  const offered = tracks.filter((track) => track === firstIn(track.language));
+  const hasChoice = offered.length > (kind === 'audio' ? 1 : 0);
+
+  return (
+    <Column>
+      <SectionLabel>{t(`${kind}.heading`)}</SectionLabel>
+      {hasChoice ? (
+        <Column role="radiogroup" aria-label={t(`${kind}.heading`)}>
+          <Choice
+            label={t(`${kind}.unchosen`)}
+            selected={!firstIn(wanted)}
+            onPress={() => choose(null)}
+          />
+          {offered.map(({ language, name }) => (
+            <Choice
+              key={language}
+              label={name}
+              selected={language === wanted}
+              onPress={() => choose(language)}
+            />
+          ))}
+        </Column>
+      ) : (
+        <Text color={colors.dim}>{t(`${kind}.noChoice`)}</Text>
+      )}
+    </Column>
+  );
+}
+
+/** The choice is kept by language, so it carries over to other channels and titles. */
+export function TrackSheet({ playback, onClose }: { playback: Playback; onClose(): void }) {
+  const { t } = useTranslation('player');
+  const { audio, subtitles } = useStore(playback.store, (state) => state.tracks);
+  return (
+    <Sheet title={t('tracks')} onClose={onClose}>
+      <Column gap={space.lg}>
+        <TrackChoices kind="subtitles" tracks={subtitles} />
+        <TrackChoices kind="audio" tracks={audio} />
+      </Column>
+    </Sheet>
+  );
+}
