@@ -4,62 +4,84 @@ import { HOUR, SECOND } from '../time';
 /** A wall-clock time in epoch milliseconds, or whatever is on the air. */
 export type Position = number | 'live';
 
+/** A stretch that the feed never delivered. One that is still going on ends at `Infinity`. */
+export interface Gap {
+  from: number;
+  to: number;
+}
+
 /** What a viewer can reach on a channel at one moment, in wall-clock times. */
 export interface Reach {
   earliest: number;
   live: number;
+  gaps: Gap[];
 }
 
 /** What is known about a channel's stream. Without it, the channel's full hours are assumed. */
 export interface Holding {
   /** The start of the stretch of broadcast that the platform holds. */
   heldFrom?: number;
+  /** Oldest first. */
+  gaps?: Gap[];
   /** How far the live picture trails the clock. */
   delayMs?: number;
 }
 
 /** The window's start keeps moving, so playback stays this far inside it. */
-export const WINDOW_MARGIN_MS = 10 * SECOND;
+const WINDOW_MARGIN_MS = 10 * SECOND;
 
 /** Closer to live than this is live. Less than a skip, so that one skip back leaves live. */
-export const LIVE_TOLERANCE_MS = 6 * SECOND;
+const LIVE_TOLERANCE_MS = 6 * SECOND;
+
+/** A player runs dry this long before the last picture. */
+const RUNS_DRY_MS = SECOND;
 
 export function reachOf(
   { timeshiftHours }: Pick<Channel, 'timeshiftHours'>,
   now: number,
-  { heldFrom = -Infinity, delayMs = 0 }: Holding = {},
+  { heldFrom = -Infinity, gaps = [], delayMs = 0 }: Holding = {},
 ): Reach {
   const live = now - delayMs;
-  if (timeshiftHours === 0) return { earliest: live, live };
-  return { earliest: Math.min(live, Math.max(now - timeshiftHours * HOUR, heldFrom)), live };
+  const windowStart = Math.max(now - timeshiftHours * HOUR, heldFrom);
+  return { earliest: timeshiftHours === 0 ? live : Math.min(live, windowStart), live, gaps };
 }
 
-export const isLive = (position: Position, reach: Reach) =>
-  position === 'live' || position > reach.live - LIVE_TOLERANCE_MS;
+export const isLive = (moment: number, reach: Reach) => moment > reach.live - LIVE_TOLERANCE_MS;
 
-/** Where playback goes when the viewer asks for `wanted`. */
+const justInside = (reach: Reach) => reach.earliest + WINDOW_MARGIN_MS;
+
+export const canRewind = (reach: Reach) => !isLive(justInside(reach), reach);
+
+const isIn = (gap: Gap, moment: number) => moment >= gap.from - RUNS_DRY_MS && moment < gap.to;
+
+const pastGaps = (moment: number, { gaps }: Reach) =>
+  gaps.reduce((at, gap) => (isIn(gap, at) ? gap.to : at), moment);
+
+const beforeGaps = (moment: number, { gaps }: Reach) =>
+  gaps.reduceRight((at, gap) => (isIn(gap, at) ? gap.from - WINDOW_MARGIN_MS : at), moment);
+
+/** Where playback goes when the viewer asks for an exact moment, such as a program's start. */
 export function landingFor(wanted: Position, reach: Reach): Position {
   if (wanted === 'live') return wanted;
-  const inside = wanted > reach.earliest ? wanted : reach.earliest + WINDOW_MARGIN_MS;
-  return isLive(inside, reach) ? 'live' : inside;
+  const at = pastGaps(wanted > reach.earliest ? wanted : justInside(reach), reach);
+  return isLive(at, reach) ? 'live' : at;
 }
 
-export const canRewind = (reach: Reach) => landingFor(reach.earliest, reach) !== 'live';
-
-/** As `landingFor`, for a drag or a skip, where no exact moment is meant. */
-export const roughLandingFor = (wanted: number, reach: Reach) =>
-  landingFor(Math.max(wanted, reach.earliest + WINDOW_MARGIN_MS), reach);
-
-export interface Resumption {
-  at: Position;
-  /** Why playback could not carry on where it stopped. */
-  moved?: 'window-passed' | 'no-timeshift';
+/** Where a drag or a skip lands. It carries on across a gap in the direction it was going. */
+export function landingAfterMove({ from, to }: { from: number; to: number }, reach: Reach) {
+  return landingFor(Math.max(to < from ? beforeGaps(to, reach) : to, justInside(reach)), reach);
 }
+
+/** Why playback could not carry on where it stopped. */
+export type Displacement = 'window-passed' | 'no-timeshift';
 
 /** Where playback carries on after a pause, a fault or a visit to another screen. */
-export function resumptionOf(stoppedAt: number, reach: Reach): Resumption {
+export function resumptionOf(
+  stoppedAt: number,
+  reach: Reach,
+): { at: Position; moved?: Displacement } {
   if (!canRewind(reach)) return { at: 'live', moved: 'no-timeshift' };
-  const at = Math.max(stoppedAt, reach.earliest + WINDOW_MARGIN_MS);
-  if (at > reach.live + LIVE_TOLERANCE_MS) return { at: 'live' };
+  const inside = pastGaps(Math.max(stoppedAt, justInside(reach)), reach);
+  const at = inside > reach.live + LIVE_TOLERANCE_MS ? 'live' : inside;
   return stoppedAt < reach.earliest ? { at, moved: 'window-passed' } : { at };
 }

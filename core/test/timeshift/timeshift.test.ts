@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE, SECOND, toIso } from '../../src/time';
 import {
   canRewind,
+  landingAfterMove,
   landingFor,
   reachOf,
   resumptionOf,
-  roughLandingFor,
 } from '../../src/timeshift/reach';
 import { restartOfferFor } from '../../src/timeshift/restart';
 
@@ -29,6 +29,8 @@ const programFrom = (start, minutes = 30, restartAllowed = true) => ({
   restartAllowed,
 });
 
+const dragFromLive = (to, reach) => landingAfterMove({ from: reach.live, to }, reach);
+
 const forAnyWish = (check) =>
   fc.assert(
     fc.property(channels, holdings, moments, (channel, holding, wanted) => {
@@ -40,7 +42,7 @@ const forAnyWish = (check) =>
 describe('seeking', () => {
   test('nothing lands before the rights or the stored broadcast allow, or in the future', () =>
     forAnyWish(({ channel, holding, wanted, reach }) => {
-      for (const at of [landingFor(wanted, reach), roughLandingFor(wanted, reach)]) {
+      for (const at of [landingFor(wanted, reach), dragFromLive(wanted, reach)]) {
         if (at === 'live') continue;
         expect(at).toBeGreaterThan(NOW - channel.timeshiftHours * HOUR);
         expect(at).toBeGreaterThan(holding.heldFrom ?? 0);
@@ -51,7 +53,7 @@ describe('seeking', () => {
   test('a later wish never lands earlier', () =>
     forAnyWish(({ wanted, reach }) => {
       const [sooner, later] = [wanted, wanted + 7 * SECOND]
-        .map((moment) => roughLandingFor(moment, reach))
+        .map((moment) => dragFromLive(moment, reach))
         .map((at) => (at === 'live' ? Infinity : at));
       expect(later).toBeGreaterThanOrEqual(sooner);
     }));
@@ -59,7 +61,7 @@ describe('seeking', () => {
   test('a moment well inside the window is reached exactly', () =>
     forAnyWish(({ wanted, reach }) => {
       if (wanted < reach.earliest + MINUTE || wanted > reach.live - 10 * SECOND) return;
-      expect(roughLandingFor(wanted, reach)).toBe(wanted);
+      expect(dragFromLive(wanted, reach)).toBe(wanted);
       expect(resumptionOf(wanted, reach)).toEqual({ at: wanted });
     }));
 
@@ -72,9 +74,33 @@ describe('seeking', () => {
     }));
 
   test('the far left is just inside three hours, or inside what the platform holds', () => {
-    expect(roughLandingFor(0, reachOf(THREE_HOURS, NOW))).toBe(NOW - 3 * HOUR + 10 * SECOND);
+    expect(dragFromLive(0, reachOf(THREE_HOURS, NOW))).toBe(NOW - 3 * HOUR + 10 * SECOND);
     const young = reachOf(THREE_HOURS, NOW, { heldFrom: NOW - 20 * MINUTE });
-    expect(roughLandingFor(0, young)).toBe(NOW - 20 * MINUTE + 10 * SECOND);
+    expect(dragFromLive(0, young)).toBe(NOW - 20 * MINUTE + 10 * SECOND);
+  });
+});
+
+describe('gaps', () => {
+  test('nothing lands in one', () => {
+    const bounds = fc.uniqueArray(moments, { minLength: 6, maxLength: 6 });
+    fc.assert(
+      fc.property(bounds, moments, moments, (unsorted, from, to) => {
+        const edges = unsorted.toSorted((a, b) => a - b);
+        const gaps = [0, 2, 4].map((index) => ({ from: edges[index], to: edges[index + 1] }));
+        const reach = reachOf(THREE_HOURS, NOW, { gaps });
+        for (const at of [landingAfterMove({ from, to }, reach), resumptionOf(to, reach).at]) {
+          expect(gaps.filter((gap) => at >= gap.from && at < gap.to)).toEqual([]);
+        }
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  test('while the feed is dead, a skip back reaches its last pictures', () => {
+    const diedAt = NOW - 5 * MINUTE;
+    const reach = reachOf(THREE_HOURS, NOW, { gaps: [{ from: diedAt, to: Infinity }] });
+    expect(dragFromLive(NOW - 10 * SECOND, reach)).toBe(diedAt - 10 * SECOND);
+    expect(resumptionOf(diedAt - 100, reach)).toEqual({ at: 'live' });
   });
 });
 

@@ -1,0 +1,144 @@
+import type { Channel, ChannelStream } from '@afterglow/core/channels/contract';
+import { MINUTE } from '@afterglow/core/time';
+import {
+  isLive,
+  landingAfterMove,
+  landingFor,
+  reachOf,
+  resumptionOf,
+  type Displacement,
+  type Holding,
+  type Position,
+} from '@afterglow/core/timeshift/reach';
+import { createStore } from 'zustand';
+import { refusalCodeOf } from '../../../api/ApiError';
+import { fetchSignal, fetchStream, needsRenewal, streamAtHand } from '../../../api/streams';
+import type { Basics } from '../../../app/services';
+import { createPlayback, type Fault, type Opening } from '../../../player/playback';
+
+const SIGNAL_REFRESH_MS = MINUTE;
+
+export interface ViewingWorld extends Omit<Basics, 'device'> {
+  onDisplaced(why: Displacement): void;
+  onRefused(): void;
+  onDecoderFault(): void;
+}
+
+interface ViewingState extends Holding {
+  channel: Channel;
+  position: Position;
+  /** False while the channel's feed is dead. */
+  onAir: boolean;
+}
+
+export type Viewing = ReturnType<typeof createViewing>;
+
+/** One channel being watched: a playback, steered by the timeshift rules. */
+export function createViewing(world: ViewingWorld, channel: Channel) {
+  const { api, clock } = world;
+  const store = createStore<ViewingState>(() => ({ channel, position: 'live', onAir: true }));
+  const { getState: state, setState: set } = store;
+  const reach = () => reachOf(state().channel, clock.now(), state());
+
+  let stream: ChannelStream | undefined;
+  let signalAskedAt = -Infinity;
+  let measuresDelay = false;
+
+  const playback = createPlayback({
+    locate: (fault) =>
+      locate(fault).catch((error: unknown) => {
+        if (refusalCodeOf(error) === 'channel_not_allowed') world.onRefused();
+        throw error;
+      }),
+    positionOf({ broadcastAt }) {
+      // Every player opens at live, so its first picture shows how far live trails the clock.
+      if (measuresDelay && broadcastAt !== null) {
+        measuresDelay = false;
+        set({ delayMs: clock.now() - broadcastAt });
+      }
+      return broadcastAt;
+    },
+  });
+  const playing = playback.store.getState;
+  const hasNoSignal = () => state().position === 'live' && !state().onAir;
+  const reopen = () => playing().status !== 'stopped' && playback.start();
+
+  async function askForSignal() {
+    signalAskedAt = clock.now();
+    const signal = await fetchSignal(api, channel.id);
+    set(signal.onAir ? signal : { ...signal, delayMs: undefined });
+  }
+
+  function resumption(): Position {
+    const { position } = state();
+    if (position === 'live') return position;
+    const { at, moved } = resumptionOf(position, reach());
+    if (moved) world.onDisplaced(moved);
+    return at;
+  }
+
+  async function locate(fault: Fault | null): Promise<Opening> {
+    if (fault === 'refused') world.onRefused();
+    if (fault === 'decoder') world.onDecoderFault();
+    if (fault) await askForSignal();
+    stream = (!fault && streamAtHand(world, channel.id)) || (await fetchStream(api, channel.id));
+
+    const position = resumption();
+    set({ position });
+    if (hasNoSignal()) throw new Error('No signal');
+    measuresDelay = state().onAir;
+    return {
+      source: { uri: stream.url, format: 'hls' },
+      seekTo: position === 'live' ? undefined : position,
+    };
+  }
+
+  function go(position: Position) {
+    set({ position });
+    const knowsWhereLiveIs = state().delayMs !== undefined;
+    if (!playing().opened || (position === 'live' && !knowsWhereLiveIs)) reopen();
+    else playback.seek(position === 'live' ? reach().live : position);
+  }
+
+  function keepFresh() {
+    if (stream && needsRenewal(stream, clock.now())) return void reopen();
+    if (Math.abs(clock.now() - signalAskedAt) < SIGNAL_REFRESH_MS) return;
+    // A failed call changes nothing here: if the stream is in trouble too, it will say so.
+    askForSignal().then(
+      () => hasNoSignal() && reopen(),
+      () => {},
+    );
+  }
+
+  playback.store.subscribe(({ position, paused, status }, before) => {
+    if (before.paused && !paused) return go(resumption());
+    if (position === null || status !== 'showing') return;
+    if (position === before.position && paused === before.paused) return;
+    const followed = !paused && isLive(position, reach()) ? 'live' : position;
+    if (followed !== state().position) set({ position: followed });
+    keepFresh();
+  });
+
+  function moment() {
+    const { position } = state();
+    return position === 'live' ? reach().live : position;
+  }
+
+  const moveTo = (to: number) => go(landingAfterMove({ from: moment(), to }, reach()));
+
+  return {
+    channelId: channel.id,
+    store,
+    playback,
+    moveTo,
+    skip: (byMs: number) => moveTo(moment() + byMs),
+
+    /** Plays from an exact moment, or from live. */
+    playFrom(wanted: Position) {
+      const position = landingFor(wanted, reach());
+      if (!playing().paused) return void (position !== state().position && go(position));
+      set({ position });
+      playback.setPaused(false);
+    },
+  };
+}

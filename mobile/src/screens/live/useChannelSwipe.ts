@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** Little enough that the neighbour starts with the drag, and enough that a tap starts none. */
+const DRAG_STARTS = 6;
+const SWIPE_DISTANCE = 60;
+/** A flick counts for as far as it would travel in this many seconds. */
+const FLICK_CARRY_SEC = 0.05;
+const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+interface Options {
+  /** The current picture's place in the row. */
+  page: number;
+  onApproach(side: -1 | 1): void;
+  onSwipe(side: -1 | 1): void;
+  onAbandon(): void;
+  onTap(): void;
+}
+
+/** Slides the row of pictures under the finger, on the UI thread. */
+export function useChannelSwipe({ page, onApproach, onSwipe, onAbandon, onTap }: Options) {
+  const width = useSharedValue(1);
+  const shownPage = useSharedValue(page);
+  const dragged = useSharedValue(0);
+  const touchedAt = useSharedValue(0);
+  const approached = useSharedValue(0);
+
+  useEffect(() => shownPage.set(withTiming(page, SLIDE)), [page, shownPage]);
+
+  const follow = ({ absoluteX }: { absoluteX: number }) => {
+    'worklet';
+    dragged.set(absoluteX - touchedAt.get());
+    const side = dragged.get() < 0 ? 1 : -1;
+    if (side !== approached.get()) scheduleOnRN(onApproach, side);
+    approached.set(side);
+  };
+
+  const pan = usePanGesture({
+    activeOffsetX: [-DRAG_STARTS, DRAG_STARTS],
+    onBegin: ({ absoluteX }) => {
+      'worklet';
+      touchedAt.set(absoluteX);
+      approached.set(0);
+    },
+    onActivate: follow,
+    onUpdate: follow,
+    onDeactivate: ({ velocityX, canceled }) => {
+      'worklet';
+      const side = approached.get() > 0 ? 1 : -1;
+      const carried = -side * (dragged.get() + velocityX * FLICK_CARRY_SEC);
+      if (!canceled && carried >= SWIPE_DISTANCE) scheduleOnRN(onSwipe, side);
+      else scheduleOnRN(onAbandon);
+      dragged.set(withTiming(0, SLIDE));
+    },
+  });
+  const tap = useTapGesture({
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(onTap);
+    },
+  });
+
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragged.get() - shownPage.get() * width.get() }],
+  }));
+
+  return { gesture: useCompetingGestures(pan, tap), sliding, width };
+}
