@@ -1,3 +1,46 @@
 import type { live as english } from '../en/live';
 
-export const live: typeof english = {};
+export const live: typeof english = {
+  live: 'Direkte',
+  goLive: 'Gå til direkte',
+  restart: 'Fra start',
+  rewind: 'Spol tilbake',
+  behind: '{{delay}} bak',
+  seconds: '{{seconds}} s',
+  noRewind: 'Denne kanalen kan ikke spoles',
+  displaced: {
+    'window-passed': 'Der du stoppet, er ikke lenger tilgjengelig. Spiller fra tidligste punkt.',
+    'no-timeshift': 'Denne kanalen kan ikke spoles, så den fortsetter direkte.',
+  },
+  noSignal: 'Ingen signal',
+  noSignalHint: 'Bildet kommer tilbake av seg selv.',
+
+  pictureOf: 'Ser på {{name}}',
+  previousChannel: 'Forrige kanal',
+  nextChannel: 'Neste kanal',
+  fullScreen: 'Fullskjerm',
+  leaveFullScreen: 'Avslutt fullskjerm',
+
+  nowIs: 'Nå: {{title}}',
+  next: 'Neste',
+  nextIs: 'Neste: {{title}}, klokken {{time}}',
+  left: '{{left}} igjen',
+  channelNumber: 'Kanal {{number}}',
+  noListings: 'Ingen flere programmer er oppført ennå',
+  addFavourite: 'Legg til i favoritter',
+  removeFavourite: 'Fjern fra favoritter',
+
+  strip: 'Kanaler',
+  onNow: 'På TV nå',
+  channelCount_one: '{{count}} kanal',
+  channelCount_other: '{{count}} kanaler',
+  groups: 'Kanalgrupper',
+  all: 'Alle',
+  favourites: 'Favoritter',
+  signInForMore_one: 'Logg inn for {{count}} kanal til',
+  signInForMore_other: 'Logg inn for {{count}} kanaler til',
+  signInForMoreHint: 'Abonnementet blir med deg når du går ut.',
+  noChannels: 'Ingen kanaler å se her',
+  noChannelsHint: 'TV-guiden viser fortsatt alle kanaler og programmer.',
+  openGuide: 'Åpne TV-guiden',
+};

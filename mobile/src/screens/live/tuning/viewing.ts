@@ -31,6 +31,8 @@ interface ViewingState extends Holding {
   onAir: boolean;
 }
 
+export const hasNoSignal = ({ position, onAir }: ViewingState) => position === 'live' && !onAir;
+
 export type Viewing = ReturnType<typeof createViewing>;
 
 /** One channel being watched: a playback, steered by the timeshift rules. */
@@ -60,7 +62,6 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
     },
   });
   const playing = playback.store.getState;
-  const hasNoSignal = () => state().position === 'live' && !state().onAir;
   const reopen = () => playing().status !== 'stopped' && playback.start();
 
   async function askForSignal() {
@@ -85,7 +86,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
 
     const position = resumption();
     set({ position });
-    if (hasNoSignal()) throw new Error('No signal');
+    if (hasNoSignal(state())) throw new Error('No signal');
     measuresDelay = state().onAir;
     return {
       source: { uri: stream.url, format: 'hls' },
@@ -105,7 +106,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
     if (Math.abs(clock.now() - signalAskedAt) < SIGNAL_REFRESH_MS) return;
     // A failed call changes nothing here: if the stream is in trouble too, it will say so.
     askForSignal().then(
-      () => hasNoSignal() && reopen(),
+      () => hasNoSignal(state()) && reopen(),
       () => {},
     );
   }

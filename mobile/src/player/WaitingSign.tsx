@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Row } from '../components/layout';
+import { Text } from '../components/Text';
+import { useElapsed } from '../hooks/useElapsed';
+import { colors, radius, space } from '../theme';
+import type { Playback } from './playback';
+
+/** Most waits are over before this, and a flash of a spinner would make them feel longer. */
+const NOTICEABLE_MS = 800;
+
+function LateSign({ label }: { label: string }) {
+  const late = useElapsed(NOTICEABLE_MS);
+  return (
+    late && (
+      <Row role="status" style={styles.sign}>
+        <ActivityIndicator aria-hidden color={colors.ember} />
+        <Text variant="label">{label}</Text>
+      </Row>
+    )
+  );
+}
+
+/** Says, over the video, that the picture is on its way. */
+export function WaitingSign({ playback }: { playback: Playback }) {
+  const { t } = useTranslation(['player', 'common']);
+  const waiting = useStore(
+    playback.store,
+    ({ status }) => status !== 'showing' && status !== 'stopped',
+  );
+  const recovering = useStore(playback.store, ({ faults }) => faults > 0);
+  return waiting && <LateSign label={recovering ? t('reconnecting') : t('common:loading')} />;
+}
+
+const styles = StyleSheet.create({
+  sign: {
+    position: 'absolute',
+    bottom: '70%',
+    alignSelf: 'center',
+    paddingVertical: 6,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+});

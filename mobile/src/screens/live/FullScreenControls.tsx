@@ -1,0 +1,68 @@
+import type { Channel } from '@afterglow/core/channels/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from '../../components/layout';
+import { space } from '../../theme';
+import { ChannelStrip } from './ChannelStrip';
+import { NowRow } from './NowAndNext';
+import { Timeline } from './Timeline';
+import { LiveButton, LiveTransport, RestartButton } from './timeshiftButtons';
+import type { Viewing } from './tuning/viewing';
+import { usePicture } from './usePicture';
+
+interface Props {
+  viewing: Viewing;
+  channels: Channel[];
+  previous: ReactNode;
+  next: ReactNode;
+  options: ReactNode;
+  hasTransport: boolean;
+  onScrub(scrubbing: boolean): void;
+}
+
+export function FullScreenControls({
+  viewing,
+  channels,
+  hasTransport,
+  onScrub,
+  ...buttons
+}: Props) {
+  const picture = usePicture(viewing);
+  return (
+    <Column style={[styles.safeArea, useSafeAreaInsets()]}>
+      <Row style={styles.row}>
+        <NowRow overVideo picture={picture} />
+        {buttons.options}
+      </Row>
+      <Row style={[styles.row, styles.middle]}>
+        {buttons.previous}
+        {hasTransport && <LiveTransport overVideo viewing={viewing} picture={picture} />}
+        {buttons.next}
+      </Row>
+      <Column gap={space.xs}>
+        <Row gap={0} style={[styles.row, styles.timeline]}>
+          <RestartButton viewing={viewing} picture={picture} />
+          <Column grow>
+            <Timeline viewing={viewing} picture={picture} onHold={onScrub} />
+          </Column>
+          <LiveButton viewing={viewing} picture={picture} />
+        </Row>
+        <ChannelStrip channels={channels} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  safeArea: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingTop: space.gutter,
+    paddingBottom: space.xs,
+    pointerEvents: 'box-none',
+  },
+  row: { paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  middle: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
+  timeline: { alignItems: 'flex-start' },
+});
