@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../app/services';
@@ -30,6 +31,12 @@ export function PlaybackView({ playback, allowsAirPlay, standby = false, onEnd }
     })),
   );
 
+  function followSystem(pause: boolean) {
+    // Leaving the app pauses the player too, but the viewer expects it to be playing on return.
+    const hasLeft = AppState.currentState === 'background' && !playback.store.getState().elsewhere;
+    if (!hasLeft && !standby) playback.setPaused(pause);
+  }
+
   return (
     opened && (
       <Video
@@ -47,7 +54,7 @@ export function PlaybackView({ playback, allowsAirPlay, standby = false, onEnd }
         onProgress={playback.onProgress}
         onFailure={playback.onFailure}
         onEnd={onEnd ?? (() => playback.onFailure('network'))}
-        onSystemPause={playback.setPaused}
+        onSystemPause={followSystem}
         onTracks={(tracks) => playback.store.setState({ tracks })}
         onElsewhere={(elsewhere) => playback.store.setState({ elsewhere })}
       />

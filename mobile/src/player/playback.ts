@@ -96,7 +96,9 @@ export function createPlayback(plan: PlaybackPlan) {
   }
 
   function fail(fault: Fault) {
-    const { faults } = state();
+    const { faults, paused } = state();
+    // Following the window's start would move a paused picture. Play starts it again.
+    if (paused && fault === 'behind-window') return stop();
     after(Math.min(faults * SECOND, LONGEST_BACKOFF_MS), () => void open(fault));
     seen = null;
     set({ status: 'opening', opened: null, faults: faults + 1, elsewhere: false });

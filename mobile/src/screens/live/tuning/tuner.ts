@@ -37,7 +37,7 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'>) {
     clearTimeout(lingering);
     const kept = [next.current?.viewing, next.spare?.viewing];
     for (const slot of [state().current, state().spare]) {
-      if (slot && !kept.includes(slot.viewing)) slot.viewing.playback.stop();
+      if (slot && !kept.includes(slot.viewing)) slot.viewing.setRunning(false);
     }
     set(next);
   }
@@ -60,7 +60,7 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'>) {
     const isReady = spare?.viewing.store.getState().position === 'live';
     if (isReady && spare.viewing.channelId === channel.id) return { ...spare, page };
     const viewing = createViewing({ ...world, onDecoderFault }, channel);
-    if (running) viewing.playback.start();
+    viewing.setRunning(running);
     return { viewing, page, serial: ++serials };
   }
 
@@ -86,12 +86,11 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'>) {
       if (from) state().current?.viewing.playFrom(from);
     },
 
-    /** Stopped, the tuner holds no player but remembers the channel and the position. */
     setRunning(run: boolean) {
       if (run === running) return;
       running = run;
       dropSpare();
-      state().current?.viewing.playback[run ? 'start' : 'stop']();
+      state().current?.viewing.setRunning(run);
     },
   };
 }

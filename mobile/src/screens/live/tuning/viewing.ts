@@ -1,6 +1,7 @@
 import type { Channel, ChannelStream } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import {
+  canRewind,
   isLive,
   landingAfterMove,
   landingFor,
@@ -42,6 +43,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
   const { getState: state, setState: set } = store;
   const reach = () => reachOf(state().channel, clock.now(), state());
 
+  let running = false;
   let stream: ChannelStream | undefined;
   let signalAskedAt = -Infinity;
   let measuresDelay = false;
@@ -62,7 +64,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
     },
   });
   const playing = playback.store.getState;
-  const reopen = () => playing().status !== 'stopped' && playback.start();
+  const reopen = () => running && playback.start();
 
   async function askForSignal() {
     signalAskedAt = clock.now();
@@ -96,8 +98,8 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
 
   function go(position: Position) {
     set({ position });
-    const knowsWhereLiveIs = state().delayMs !== undefined;
-    if (!playing().opened || (position === 'live' && !knowsWhereLiveIs)) reopen();
+    const canSeekToLive = state().delayMs !== undefined && canRewind(reach());
+    if (!playing().opened || (position === 'live' && !canSeekToLive)) reopen();
     else playback.seek(position === 'live' ? reach().live : position);
   }
 
@@ -133,6 +135,12 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
     playback,
     moveTo,
     skip: (byMs: number) => moveTo(moment() + byMs),
+
+    /** Stopped, it holds no player but remembers the position. */
+    setRunning(run: boolean) {
+      running = run;
+      playback[run ? 'start' : 'stop']();
+    },
 
     /** Plays from an exact moment, or from live. */
     playFrom(wanted: Position) {
