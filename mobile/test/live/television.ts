@@ -58,7 +58,7 @@ export function switchOn(platform, channel = channelNumbered(1)) {
     if (!feed.allowed) throw new ApiError('refused', { code: 'channel_not_allowed' });
     const held = { from: toIso(now - WINDOW), to: toIso(feed.diedAt ?? now) };
     if (route === getChannelSignal) return { live: !feed.diedAt, held, gaps: [] };
-    return { channelId: id, url: `${id}/${now}`, expiresAt: toIso(now + 12 * HOUR) };
+    return { channelId: id, url: `${id}/${now}`, expiresAt: toIso(now + HOUR) };
   }
 
   const clock = { now: () => Date.now() };

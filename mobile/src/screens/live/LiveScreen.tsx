@@ -1,12 +1,50 @@
+import TvMinimal from 'lucide-react-native/icons/tv-minimal';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { useAllowedChannels } from '../../api/channels';
+import { Button } from '../../components/Button';
+import { EmptyState, LoadFailure } from '../../components/EmptyState';
+import { PageScroll, Screen } from '../../components/Screen';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { showTab } from '../../navigation/navigator';
+import { SignInCard } from './SignInCard';
+import { Television } from './Television';
+import { TunerContext } from './tuning/TunerContext';
+import { useTuning, type LiveScreenProps } from './tuning/useTuning';
 
-export function LiveScreen() {
-  const { t } = useTranslation();
+function NothingToWatch() {
+  const { t } = useTranslation('live');
+  const allowed = useAllowedChannels();
+  if (allowed.data?.length === 0) {
+    return (
+      <>
+        <EmptyState icon={TvMinimal} title={t('noChannels')} message={t('noChannelsHint')}>
+          <Button compact label={t('openGuide')} onPress={() => showTab({ screen: 'Guide' })} />
+        </EmptyState>
+        <SignInCard />
+      </>
+    );
+  }
+  if (allowed.isError) return <LoadFailure query={allowed} />;
   return (
+    <>
+      <Skeleton style={{ aspectRatio: 16 / 9 }} />
+      <SkeletonRows />
+    </>
+  );
+}
+
+export function LiveScreen(props: LiveScreenProps) {
+  const { tuner, viewing } = useTuning(props);
+  const channels = useAllowedChannels().data;
+  return viewing && channels ? (
+    <TunerContext value={tuner}>
+      <Television viewing={viewing} channels={channels} />
+    </TunerContext>
+  ) : (
     <Screen>
-      <TopBar leading="mark" title={t('tabs.Live')} />
+      <PageScroll>
+        <NothingToWatch />
+      </PageScroll>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { formatDuration, formatTime, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { toggleFavouriteChannel, useSettings } from '../../store/settings';
 import { colors, space, TOUCH_TARGET } from '../../theme';
-import type { Viewing } from './tuning/viewing';
+import { useViewing } from './tuning/TunerContext';
 import { usePicture, type Picture } from './usePicture';
 
 export function NowShowing({ picture: { channel, program, moment } }: { picture: Picture }) {
@@ -79,9 +79,9 @@ export function NowRow({ picture, overVideo }: { picture: Picture; overVideo?: b
   );
 }
 
-export function NowAndNext({ viewing }: { viewing: Viewing }) {
+export function NowAndNext() {
   const { t } = useTranslation('live');
-  const picture = usePicture(viewing);
+  const picture = usePicture(useViewing());
   const { next } = picture;
   return (
     <Panel gap={0} style={styles.panel}>

@@ -19,12 +19,13 @@ import { FullScreenControls } from './FullScreenControls';
 import { NoSignal } from './NoSignal';
 import { Stage } from './Stage';
 import { hasNoSignal, type Viewing } from './tuning/viewing';
-import { useZapper } from './useZapper';
+import type { Zapper } from './useZapper';
 import { ZapBanner } from './ZapBanner';
 
 interface Props {
   viewing: Viewing;
   channels: Channel[];
+  zapper: Zapper;
   fullScreen: boolean;
   onToggleFullScreen(): void;
 }
@@ -34,14 +35,13 @@ const overVideo = (icon: Icon, label: string, onPress: () => void) => (
 );
 
 /** The video and everything that lies over it. */
-export function Player({ viewing, channels, fullScreen, onToggleFullScreen }: Props) {
+export function Player({ viewing, channels, zapper, fullScreen, onToggleFullScreen }: Props) {
   const { t } = useTranslation(['live', 'player']);
   const [choosingTracks, setChoosingTracks] = useState(false);
   const [scrubbing, setScrubbing] = useState(false);
   const paused = useStore(viewing.playback.store, (state) => state.paused);
   const noSignal = useStore(viewing.store, hasNoSignal);
   const controls = useControls(paused || scrubbing || choosingTracks);
-  const zapper = useZapper(channels);
 
   const previous = overVideo(ChevronLeft, t('previousChannel'), () => zapper.step(-1));
   const next = overVideo(ChevronRight, t('nextChannel'), () => zapper.step(1));
