@@ -3,6 +3,7 @@ import { createApp } from '../../../mobile/src/app/createApp';
 import { backendUrl } from '../backend-url';
 import { browserNetwork } from './browserNetwork';
 import { BrowserPicture } from './BrowserPicture';
+import { BrowserVideo } from './BrowserVideo';
 import { browserSecrets } from './browserSecrets';
 
 const App = createApp({
@@ -10,6 +11,7 @@ const App = createApp({
   secrets: browserSecrets,
   network: browserNetwork,
   Picture: BrowserPicture,
+  Video: BrowserVideo,
 });
 
 AppRegistry.registerComponent('Afterglow', () => App);

@@ -4,7 +4,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Menu from 'lucide-react-native/icons/menu';
 import Tv from 'lucide-react-native/icons/tv';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colors, fonts, space } from '../theme';
@@ -12,13 +12,18 @@ import type { TabRoutes } from './routes';
 
 const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { bottom, left, right } = insets;
+  const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? '']?.options ?? {};
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.bar,
+        { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        tabBarStyle as ViewStyle,
+      ]}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Network } from './network';
 import type { PictureProps } from './picture';
 import type { Secrets } from './secrets';
+import type { VideoProps } from './video';
 
 /** Everything that only a device can do. The entry point hands one in. */
 export interface Device {
@@ -9,4 +10,5 @@ export interface Device {
   secrets: Secrets;
   network: Network;
   Picture: ComponentType<PictureProps>;
+  Video: ComponentType<VideoProps>;
 }
