@@ -79,7 +79,7 @@ export function ControlsOverlay({ controls, shaded, style, children }: Props) {
           style={styles.untouchable}
         />
       )}
-      <Animated.View style={[styles.layer, fading]}>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, fading]}>
         {shaded && <Shade />}
         {visible && (
           <View onStartShouldSetResponderCapture={keepShowing} style={[styles.layer, style]}>

@@ -10,7 +10,7 @@ import { usePicture } from './usePicture';
 export function Deck({ viewing }: { viewing: Viewing }) {
   const picture = usePicture(viewing);
   return (
-    <Column gap={space.xs}>
+    <Column gap={space.sm}>
       <Timeline viewing={viewing} picture={picture} />
       <Row gap={0} style={styles.buttons}>
         <Row grow>

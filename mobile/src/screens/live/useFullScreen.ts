@@ -3,7 +3,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { BackHandler, useWindowDimensions } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
 import type { RootRoutes, TabRoutes } from '../../navigation/routes';
 
 /** From this size a screen has room for the channels beside the video, and is never locked. */
@@ -39,7 +39,7 @@ export function useFullScreen(available: boolean) {
   }, [asked, landscape]);
 
   useEffect(() => {
-    if (!fullScreen) return;
+    if (!fullScreen || Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       if (navigation.isFocused()) ask('inline');
       return navigation.isFocused();
