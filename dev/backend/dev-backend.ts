@@ -13,6 +13,7 @@ import { startHeadEnd } from '../head-end/head-end';
 import { startDevDecoders } from '../decoders/dev-decoders';
 import { seedHouseholds } from '../households/seed';
 import { createConditions, DevState } from './conditions';
+import { keepGuideCurrent } from './keep-guide';
 import { seedChannels } from './seed-channels';
 
 interface Options {
@@ -50,6 +51,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   await seedChannels(outside, headEnd.url);
   const backend = await startBackend(outside);
 
+  const guide = await keepGuideCurrent(backend.platform, headEnd.url);
   await seedHouseholds(backend.platform);
   await backend.admission.catchUp();
 
@@ -65,6 +67,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   async function changeState(change: Partial<DevState>) {
     Object.assign(state, change);
     headEnd.cutFeed(state.cutChannel);
+    await guide.catchUp();
   }
 
   controls.get('/dev/state', (_request, response) => void response.json(state));
@@ -89,6 +92,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
     async stop() {
       decoders.stop();
       await listening.close();
+      await guide.stop();
       await backend.stop();
       await headEnd.stop();
     },

@@ -1,12 +1,10 @@
 import { createServer } from 'node:http';
 import { listen } from '@afterglow/backend/platform/http/listen';
-import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import type { Clock } from '@afterglow/core/time';
-import { addDays, eachDayOfInterval } from 'date-fns';
 import express from 'express';
 import { CHANNELS, type SampleChannel } from '../schedule/channels';
 import { genreAt } from '../schedule/schedule';
-import { writeGuide, writeLineup } from './listings';
+import { guideDaysAround, writeGuide, writeLineup } from './listings';
 import {
   newestSegmentAt,
   startOfSegment,
@@ -14,14 +12,6 @@ import {
   writeMediaPlaylist,
 } from './playlists';
 import { LIVE_TRACKS } from './tracks';
-
-export type HeadEnd = Awaited<ReturnType<typeof startHeadEnd>>;
-
-export const guideDaysAround = (moment: number) =>
-  eachDayOfInterval({
-    start: addDays(moment, -GUIDE_REACH_DAYS),
-    end: addDays(moment, GUIDE_REACH_DAYS),
-  });
 
 const findChannel = (id: string) => CHANNELS.find((channel) => channel.id === id);
 
@@ -36,9 +26,10 @@ export async function startHeadEnd(clock: Clock) {
 
   app.use('/logos', express.static(`${import.meta.dirname}/logos`));
   app.get('/lineup.m3u', (_request, response) => response.type('m3u').send(writeLineup(url)));
-  app.get('/guide.xml', (_request, response) =>
-    response.type('xml').send(writeGuide(guideDaysAround(clock.now()))),
-  );
+  app.get('/guide.xml', ({ query: { days } }, response) => {
+    const dates = typeof days === 'string' ? days.split(',') : guideDaysAround(clock.now());
+    response.type('xml').send(writeGuide(dates));
+  });
 
   app.get('/live/:channel/master.m3u8', ({ params }, response, next) => {
     const channel = findChannel(params.channel);

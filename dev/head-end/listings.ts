@@ -1,4 +1,6 @@
+import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import { toIso } from '@afterglow/core/time';
+import { addDays, eachDayOfInterval, lightFormat, parseISO } from 'date-fns';
 import { CHANNELS, type SampleChannel } from '../schedule/channels';
 import { scheduleFor, type Showing } from '../schedule/schedule';
 
@@ -28,7 +30,15 @@ function programme({ id }: SampleChannel, { start, end, numbering, ...showing }:
   ].join('');
 }
 
-export function writeGuide(days: Date[]) {
+/** The local dates that the guide reaches at a moment. */
+export const guideDaysAround = (moment: number) =>
+  eachDayOfInterval({
+    start: addDays(moment, -GUIDE_REACH_DAYS),
+    end: addDays(moment, GUIDE_REACH_DAYS),
+  }).map((day) => lightFormat(day, 'yyyy-MM-dd'));
+
+export function writeGuide(dates: string[]) {
+  const days = dates.map((date) => parseISO(date));
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<tv>',
