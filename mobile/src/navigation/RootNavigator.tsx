@@ -12,6 +12,9 @@ import { ChannelScheduleScreen } from '../screens/guide/ChannelScheduleScreen';
 import { GuideSearchScreen } from '../screens/guide/GuideSearchScreen';
 import { Entrance } from '../screens/launch/Entrance';
 import { ProgramSheet } from '../screens/program/ProgramSheet';
+import { CancelSheet } from '../screens/recordings/CancelSheet';
+import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
+import { RecordSheet } from '../screens/recordings/RecordSheet';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { colors } from '../theme';
 import { navigator } from './navigator';
@@ -45,8 +48,11 @@ export function RootNavigator() {
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
         <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />
+        <Stack.Screen name="Recordings" component={RecordingsScreen} />
         <Stack.Group screenOptions={SHEET}>
           <Stack.Screen name="Program" component={ProgramSheet} />
+          <Stack.Screen name="Record" component={RecordSheet} />
+          <Stack.Screen name="CancelRecording" component={CancelSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import type { Recording, SeriesRule } from '@afterglow/core/recordings/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -24,6 +25,8 @@ export type RootRoutes = {
   GuideSearch: undefined;
 
   // Recordings
+  Record: { programId: string; decoderId?: string; kind?: Recording['kind'] };
+  CancelRecording: { target: Recording | SeriesRule };
   Recordings: { decoderId: string } | undefined;
 
   // Reminders

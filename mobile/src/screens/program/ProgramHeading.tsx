@@ -6,7 +6,12 @@ import { Text } from '../../components/Text';
 import { formatDay, formatTimeSpan, joinDetails } from '../../i18n/format';
 import { colors, space } from '../../theme';
 
-export function ProgramHeading({ program, now }: { program: Program; now: number }) {
+interface Props {
+  program: Pick<Program, 'channelId' | 'title' | 'start' | 'end'>;
+  now: number;
+}
+
+export function ProgramHeading({ program, now }: Props) {
   const channel = useChannel(program.channelId);
   return (
     <Row gap={space.md}>

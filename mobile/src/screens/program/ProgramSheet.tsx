@@ -9,6 +9,7 @@ import { SheetFrame } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
+import { RecordButton } from '../recordings/RecordButton';
 import { OtherShowings } from './OtherShowings';
 import { ProgramFacts } from './ProgramFacts';
 import { ProgramHeading } from './ProgramHeading';
@@ -41,6 +42,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
       <ProgramFacts program={program} now={now} />
       <Column>
         <WatchActions program={program} now={now} />
+        <RecordButton program={program} now={now} />
       </Column>
       <OtherShowings programId={program.id} now={now} />
     </SheetFrame>

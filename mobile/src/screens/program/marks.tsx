@@ -4,6 +4,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Tv from 'lucide-react-native/icons/tv';
 import { useCallback, type ReactNode } from 'react';
+import { useRecordingsByProgram } from '../../api/recordings';
 import { useRemindersByProgram } from '../../api/reminders';
 import { Row } from '../../components/layout';
 import { colors } from '../../theme';
@@ -23,16 +24,19 @@ export type MarksOf = (programId: string) => Mark[];
 const UNMARKED: Mark[] = [];
 
 export function useMarks(): MarksOf {
+  const recordings = useRecordingsByProgram();
   const reminders = useRemindersByProgram();
   return useCallback(
     (programId) => {
       const marks: Mark[] = [];
+      const recording = recordings.get(programId);
+      if (recording) marks.push(recording.state === 'failed' ? 'notRecording' : 'recording');
       const { alert, autoSwitch } = reminders.get(programId) ?? {};
       if (alert) marks.push('alert');
       if (autoSwitch) marks.push('autoSwitch');
       return marks.length > 0 ? marks : UNMARKED;
     },
-    [reminders],
+    [recordings, reminders],
   );
 }
 
