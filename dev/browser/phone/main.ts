@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { createApp } from '../../../mobile/src/app/createApp';
 import { backendUrl } from '../backend-url';
+import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { BrowserPicture } from './BrowserPicture';
 import { BrowserVideo } from './BrowserVideo';
@@ -10,6 +11,7 @@ const App = createApp({
   backendUrl,
   secrets: browserSecrets,
   network: browserNetwork,
+  files: browserFiles,
   Picture: BrowserPicture,
   Video: BrowserVideo,
 });

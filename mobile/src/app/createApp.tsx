@@ -6,6 +6,7 @@ import { createApi } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
 import { createServerClock } from '../api/serverClock';
 import { NoticeHost } from '../components/notices';
+import { startDownloads } from '../downloads/startDownloads';
 import { startI18n } from '../i18n/startI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { Device } from '../platform/device';
@@ -23,7 +24,7 @@ function startServices(device: Device): Services {
     clock: createServerClock(),
   };
   const session = startSession(basics, askToSignInAgain);
-  return { ...basics, session };
+  return { ...basics, session, downloads: startDownloads(basics) };
 }
 
 /** Starts the parts that need no screen, and returns the root component. */

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Api } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
+import type { DownloadService } from '../downloads/startDownloads';
 import type { Device } from '../platform/device';
 import type { SessionService } from '../session/startSession';
 
@@ -15,6 +16,7 @@ export interface Basics {
 
 export interface Services extends Basics {
   session: SessionService;
+  downloads: DownloadService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -44,6 +44,14 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
 }
 
+export const formatPercent = (fraction: number) =>
+  fraction.toLocaleString(undefined, { style: 'percent' });
+
+export function formatBytes(bytes: number): string {
+  const [amount, unit] = bytes >= 1e9 ? [bytes / 1e9, 'GB'] : [bytes / 1e6, 'MB'];
+  return `${amount.toLocaleString(undefined, { maximumFractionDigits: amount < 100 ? 1 : 0 })} ${unit}`;
+}
+
 /** "S3 E12", either half alone, or an empty string. */
 export function formatEpisode({ season, episode }: Record<'season' | 'episode', number | null>) {
   const seasonPart = season === null ? '' : t('seasonShort', { season });

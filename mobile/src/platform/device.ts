@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Files } from './files';
 import type { Network } from './network';
 import type { PictureProps } from './picture';
 import type { Secrets } from './secrets';
@@ -9,6 +10,7 @@ export interface Device {
   backendUrl: string;
   secrets: Secrets;
   network: Network;
+  files: Files;
   Picture: ComponentType<PictureProps>;
   Video: ComponentType<VideoProps>;
 }

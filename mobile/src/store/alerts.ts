@@ -2,7 +2,7 @@ import { Reminder } from '@afterglow/core/reminders/contract';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from './session';
-import { createStoredState } from './storedState';
+import { createStoredState, listOfReadable } from './storedState';
 
 /** `userId` is the account that set the alert. One set while signed out belongs to the phone. */
 const StoredAlert = Reminder.extend({ channelName: z.string(), userId: z.string().nullable() });
@@ -11,10 +11,7 @@ export type StoredAlert = z.infer<typeof StoredAlert>;
 export const useAlertStore = createStoredState(
   'alerts',
   z.object({
-    alerts: z
-      .array(StoredAlert.nullable().catch(null))
-      .transform((alerts) => alerts.filter((alert) => alert !== null))
-      .catch([]),
+    alerts: listOfReadable(StoredAlert),
   }),
 );
 

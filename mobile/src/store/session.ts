@@ -36,3 +36,6 @@ export function obstacleOf({ suspended, equipment }: Session) {
 
 export const hasNoNetwork = ({ context, launching, outage }: Session) =>
   context === 'offline' && !launching && !outage;
+
+export const signedInHousehold = ({ signedIn, householdId }: Session) =>
+  signedIn ? householdId : null;

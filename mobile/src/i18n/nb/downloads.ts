@@ -8,4 +8,47 @@ export const downloads: typeof english = {
     message: 'Last ned filmer og episoder du har kjøpt, og se dem hvor som helst.',
     browse: 'Utforsk Film og serier',
   },
+  used: '{{size}} lastet ned',
+  free: '{{size}} ledig',
+
+  download: 'Last ned',
+  queued: 'I kø',
+  downloading: 'Laster ned {{percent}}',
+  done: 'Lastet ned',
+  bytesOf: '{{done}} av {{total}}',
+  reason: {
+    viewer: 'Satt på pause',
+    wifi: 'Venter på wifi',
+    network: 'Venter på nett',
+    'sign-in': 'Logg inn for å fortsette',
+    space: 'Ikke nok plass',
+    transfer: 'Nedlastingen mislyktes',
+  },
+  steps: {
+    pause: 'Sett {{name}} på pause',
+    resume: 'Fortsett {{name}}',
+    retry: 'Prøv {{name}} igjen',
+  },
+  play: 'Spill av {{name}}',
+  locked: {
+    signedOut: 'Låst. Logg inn i husstanden som kjøpte den.',
+    expired: 'Låst. Koble til nett én gang for å fornye den.',
+  },
+
+  delete: 'Slett {{name}}',
+  confirmDelete: {
+    title: 'Slette nedlastingen?',
+    message: '{{name}} blir liggende i Mitt bibliotek, og du kan laste den ned igjen.',
+    confirm: 'Slett nedlasting',
+    failed: 'Nedlastingen kunne ikke slettes. Prøv igjen.',
+  },
+
+  quality: { standard: 'Standard', high: 'Høy' },
+  settings: {
+    quality: 'Nedlastingskvalitet',
+    standard: 'Raskere, og tar mindre plass',
+    high: 'Skarpere på store skjermer',
+    wifiOnly: 'Bare wifi',
+    wifiOnlyDetail: 'Sett nedlastinger på pause på mobildata',
+  },
 };

@@ -3,6 +3,7 @@ import { PageScroll, Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../store/session';
 import { SignOutButton } from '../account/SignOutButton';
+import { DownloadSettings } from '../downloads/DownloadSettings';
 import { AccountSection } from './AccountSection';
 import { PlaceSection } from './PlaceSection';
 
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <PageScroll>
         <AccountSection />
         <PlaceSection />
+        <DownloadSettings />
         {signedIn && <SignOutButton />}
       </PageScroll>
     </Screen>

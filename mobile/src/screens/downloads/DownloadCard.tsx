@@ -1,0 +1,146 @@
+import { MINUTE } from '@afterglow/core/time';
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Column, Panel, Row } from '../../components/layout';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatBytes, formatDuration, formatEpisode, joinDetails } from '../../i18n/format';
+import { navigator } from '../../navigation/navigator';
+import { requireSignIn } from '../../session/requireSignIn';
+import type { StoredDownload } from '../../store/downloads';
+import { colors, radius, space } from '../../theme';
+import { KeptArtwork } from './KeptArtwork';
+import { useLock } from './useLock';
+import { useNextStep } from './useNextStep';
+import { describeState, fractionOf, fullNameOf } from './wording';
+
+interface Props {
+  download: StoredDownload;
+  onDelete(download: StoredDownload): void;
+}
+
+function Transfer({ download }: Pick<Props, 'download'>) {
+  const { t } = useTranslation('downloads');
+  const step = useNextStep(download);
+  const name = fullNameOf(download.title);
+  const failed = download.state === 'failed';
+  return (
+    <Row gap={space.md}>
+      <Column grow gap={6}>
+        <Row wrap gap={space.xs} style={styles.spread}>
+          <Text variant="label" color={failed ? colors.error : colors.soft}>
+            {describeState(download)}
+          </Text>
+          <Text variant="caption" color={colors.muted}>
+            {t('bytesOf', {
+              done: formatBytes(download.bytesDone),
+              total: formatBytes(download.bytesTotal),
+            })}
+          </Text>
+        </Row>
+        <ProgressBar
+          label={name}
+          fraction={fractionOf(download)}
+          height={4}
+          color={download.state === 'downloading' ? colors.ember : colors.muted}
+        />
+      </Column>
+      {step && (
+        <IconButton
+          icon={step.icon}
+          label={t(`steps.${step.name}`, { name })}
+          onPress={step.take}
+        />
+      )}
+    </Row>
+  );
+}
+
+export const DownloadCard = memo(function DownloadCard({ download, onDelete }: Props) {
+  const { t } = useTranslation('downloads');
+  const { title, titleId } = download;
+  const name = fullNameOf(title);
+  const lock = useLock(download);
+  const done = download.state === 'done';
+  const Summary = done ? Touchable : View;
+
+  async function play() {
+    if (await requireSignIn()) navigator.navigate('TitlePlayer', { titleId });
+  }
+
+  return (
+    <Panel gap={10} style={styles.card}>
+      <Row gap={space.xs}>
+        <Summary
+          {...(done && { 'aria-label': t('play', { name }), onPress: play })}
+          style={styles.summary}
+        >
+          <KeptArtwork download={download} kind="poster" style={styles.poster}>
+            {done && (
+              <View style={styles.playDisc}>
+                {lock ? (
+                  <Lock size={15} color={colors.text} />
+                ) : (
+                  <Play size={15} color={colors.text} fill={colors.text} />
+                )}
+              </View>
+            )}
+          </KeptArtwork>
+          <Column grow gap={space.xxs}>
+            <Text variant="strong" numberOfLines={2}>
+              {title.name}
+            </Text>
+            <Text variant="detail" color={colors.dim} numberOfLines={2}>
+              {title.episodeName
+                ? joinDetails(formatEpisode(title), title.episodeName)
+                : title.synopsis}
+            </Text>
+            <Text variant="caption" color={colors.muted}>
+              {joinDetails(
+                formatDuration(title.durationMin * MINUTE),
+                t(`quality.${download.quality}`),
+                formatBytes(download.bytesTotal),
+              )}
+            </Text>
+          </Column>
+        </Summary>
+        <IconButton
+          look="bare"
+          icon={Trash}
+          color={colors.dim}
+          label={t('delete', { name })}
+          onPress={() => onDelete(download)}
+        />
+      </Row>
+      {!done && <Transfer download={download} />}
+      {lock && (
+        <Text variant="detail" color={colors.warning}>
+          {t(`locked.${lock}`)}
+        </Text>
+      )}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  poster: { width: 64, height: 96, borderRadius: radius.cell },
+  playDisc: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outlineStrong,
+    backgroundColor: colors.scrimLight,
+  },
+  spread: { justifyContent: 'space-between' },
+});
