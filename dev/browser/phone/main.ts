@@ -7,6 +7,9 @@ import { BrowserPicture } from './BrowserPicture';
 import { BrowserVideo } from './BrowserVideo';
 import { browserSecrets } from './browserSecrets';
 
+// A phone has its fonts with it, offline too.
+document.fonts.forEach((font) => void font.load().catch(console.warn));
+
 const App = createApp({
   backendUrl,
   secrets: browserSecrets,

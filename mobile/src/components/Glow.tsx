@@ -3,21 +3,32 @@ import { StyleSheet } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../theme';
 
-/** Ember light behind a page, brightest at `height` from its top. */
-export function Glow({ height = '12%' }: { height?: `${number}%` }) {
+const HEIGHT = 520;
+
+/** Ember light behind a page, brightest at `top`. */
+export function Glow({ top }: { top: `${number}%` }) {
   const light = useId();
   return (
-    <Svg aria-hidden width="100%" height="100%" style={styles.behind}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height={HEIGHT}
+      viewBox="0 0 2 2"
+      preserveAspectRatio="none"
+      style={[styles.behind, { top }]}
+    >
       <Defs>
-        <RadialGradient id={light} cx="50%" cy={height} r="50%">
-          <Stop offset="0" stopColor={colors.ember} stopOpacity={0.2} />
-          <Stop offset="0.5" stopColor={colors.ember} stopOpacity={0.06} />
+        <RadialGradient id={light}>
+          <Stop offset="0" stopColor={colors.ember} stopOpacity={0.22} />
+          <Stop offset="0.5" stopColor={colors.ember} stopOpacity={0.07} />
           <Stop offset="1" stopColor={colors.ember} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${light})`} />
+      <Rect x="-0.3" width="2.6" height="2" fill={`url(#${light})`} />
     </Svg>
   );
 }
 
-const styles = StyleSheet.create({ behind: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  behind: { position: 'absolute', left: 0, marginTop: -HEIGHT / 2, pointerEvents: 'none' },
+});

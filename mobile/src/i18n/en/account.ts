@@ -17,7 +17,7 @@ export const account = {
     },
   },
   signIn: {
-    lead: 'Watch away from home, rent films and record from anywhere.',
+    lead: 'Watch, rent and record wherever you are.',
     ended: 'You have been signed out. Sign in again to carry on.',
     asGuest: 'Sign in with another account',
   },

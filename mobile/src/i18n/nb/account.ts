@@ -19,7 +19,7 @@ export const account: typeof english = {
     },
   },
   signIn: {
-    lead: 'Se TV borte, lei filmer og sett opptak hvor du enn er.',
+    lead: 'Se, lei og ta opp hvor du enn er.',
     ended: 'Du er logget ut. Logg inn igjen for å fortsette.',
     asGuest: 'Logg inn med en annen konto',
   },

@@ -23,7 +23,7 @@ export function FormPage({ title, lead, footer, children }: Props) {
   const { height } = useWindowDimensions();
   return (
     <Screen>
-      <Glow />
+      <Glow top="12%" />
       <BackButton style={styles.back} />
       {/* On iOS the scroll view makes room for the keyboard by itself. */}
       <KeyboardAvoidingView

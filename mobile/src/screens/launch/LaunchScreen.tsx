@@ -28,7 +28,7 @@ export function LaunchScreen() {
 
   return (
     <Screen>
-      <Glow height="42%" />
+      <Glow top="40%" />
       <Column grow gap={space.md} style={styles.centre}>
         <BrandMark size={96} />
         <Text role="heading" variant="display">
