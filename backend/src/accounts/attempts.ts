@@ -22,6 +22,7 @@ type Subjects = Partial<Record<Limit, string>>;
 
 // An attempt holds a database connection while it hashes; a flood must not take them all.
 const fewAtOnce = pLimit(4);
+const MAX_WAITING = 500;
 
 const keyOf = ({ settings }: Platform, limit: string, subject: string) =>
   createHmac('sha256', settings.TOKEN_SECRET)
@@ -78,6 +79,9 @@ export async function limitAttempt<Result>(
     });
   }
 
+  if (fewAtOnce.pendingCount >= MAX_WAITING) {
+    throw new Refusal('unavailable', 'We are busy. Try again in a moment');
+  }
   const outcome = await fewAtOnce(() => platform.db.transaction(underLocks));
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

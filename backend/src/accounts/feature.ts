@@ -11,6 +11,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Admission } from '../context/admission';
+import { pruneReleasedNetworks } from '../context/network-claims';
 import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
 import { limitedAddress } from '../platform/http/rate-limit';
@@ -84,7 +85,9 @@ export function accountsFeature(platform: Platform, admission: Admission): Featu
     jobs: [
       codeMailing(platform),
       onJob(pruneAccounts, async () => {
-        for (const prune of [pruneAttempts, pruneCodes, pruneSignIns]) await prune(db, clock.now());
+        for (const prune of [pruneAttempts, pruneCodes, pruneSignIns, pruneReleasedNetworks]) {
+          await prune(db, clock.now());
+        }
       }),
     ],
   };

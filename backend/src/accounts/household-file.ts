@@ -1,11 +1,13 @@
+import { text as wholeText } from 'node:stream/consumers';
 import { Username } from '@afterglow/core/accounts/contract';
 import { EQUIPMENT_GENERATIONS, type Equipment } from '@afterglow/core/context/contract';
 import { foldText } from '@afterglow/core/text';
 import { z } from 'zod';
 import { NetworkList } from '../context/networks';
+import { MEGABYTE, readText, type Source } from '../imports/source';
 import { readCsv, refuseProblems } from '../platform/csv';
 
-export const HouseholdReference = z.string().trim().normalize().min(1, 'Is empty').max(200);
+const MAX_SIZE = 200 * MEGABYTE;
 
 export const Email = z
   .email({ pattern: /^[^\s@",;:<>()]+@[^\s@",;:<>()]+$/, error: 'Is not an email address' })
@@ -23,7 +25,7 @@ const orEmpty = (schema: z.ZodType<string, string>) =>
     .pipe(schema.nullable());
 
 const Row = z.object({
-  household: HouseholdReference,
+  household: z.string().normalize().min(1, 'Is empty').max(200),
   networks: NetworkList,
   username: orEmpty(Username),
   email: orEmpty(Email),
@@ -44,12 +46,13 @@ export interface AccountEntry {
 }
 
 /** A household has one row for each account, and the networks of all its rows. */
-export function readHouseholdFile(bytes: Buffer) {
+export async function readHouseholdFile(source: Source) {
+  const rows = readCsv(await wholeText(readText(source, MAX_SIZE)), Row);
   const households = new Map<string, HouseholdEntry>();
   const accounts = new Map<string, AccountEntry>();
   const problems: string[] = [];
 
-  for (const { row, household: reference, username, email, ...given } of readCsv(bytes, Row)) {
+  for (const { row, household: reference, username, email, ...given } of rows) {
     const household = households.get(reference) ?? { reference, networks: [] };
     households.set(reference, household);
     household.networks.push(...given.networks);

@@ -1,6 +1,9 @@
 import { toIso } from '@afterglow/core/time';
 import { sql } from 'drizzle-orm';
 import { changeHouseholds } from '../context/household-directory';
+import { sharedNetworks } from '../context/network-claims';
+import type { Source } from '../imports/source';
+import { collectWarnings } from '../imports/warnings';
 import { refuseProblems } from '../platform/csv';
 import { onlyRow, type Database } from '../platform/database';
 import type { Storage } from '../platform/storage';
@@ -87,12 +90,19 @@ async function inBatches<Entry>(entries: Entry[], store: (batch: Entry[]) => Pro
 }
 
 /** Stores the whole CSV file or nothing. Households and accounts that it leaves out are kept. */
-export async function importHouseholds({ db, clock }: Storage, csv: Buffer) {
-  const file = readHouseholdFile(csv);
-  return changeHouseholds(db, async (tx) => ({
-    households: await inBatches(file.households, (batch) =>
-      storeHouseholds(tx, batch, clock.now()),
-    ),
-    accounts: await inBatches(file.accounts, (batch) => storeAccounts(tx, batch)),
+export async function importHouseholds({ db, clock }: Storage, source: Source) {
+  const { households, accounts } = await readHouseholdFile(source);
+  const tallies = await changeHouseholds(db, async (tx) => ({
+    households: await inBatches(households, (batch) => storeHouseholds(tx, batch, clock.now())),
+    accounts: await inBatches(accounts, (batch) => storeAccounts(tx, batch)),
   }));
+
+  const [warned, warn] = collectWarnings();
+  for (const shared of await sharedNetworks(db)) {
+    warn(
+      'Shared networks',
+      `${shared.households} households overlap in ${shared.network}, and count as away there`,
+    );
+  }
+  return { ...tallies, ...warned };
 }

@@ -1,5 +1,5 @@
 import { EQUIPMENT_GENERATIONS } from '@afterglow/core/context/contract';
-import { bigserial, boolean, cidr, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, cidr, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { id, instant, randomId } from '../platform/columns';
 
 export const households = pgTable('households', {
@@ -25,8 +25,5 @@ export const householdNetworks = pgTable(
     /** A network that was taken away stays for a while, so that every node learns of it. */
     releasedAt: instant(),
   },
-  (table) => [
-    primaryKey({ columns: [table.householdId, table.network] }),
-    index('household_networks_by_address').using('spgist', table.network),
-  ],
+  (table) => [primaryKey({ columns: [table.householdId, table.network] })],
 );

@@ -10,6 +10,11 @@ interface Topic {
 const TOPICS: Topic[] = [
   { name: 'channels', summary: 'The line-up and its rights', load: () => import('./channels') },
   { name: 'guide', summary: 'The TV guide', load: () => import('./guide') },
+  {
+    name: 'households',
+    summary: 'Households, their networks and their accounts',
+    load: () => import('./households'),
+  },
   { name: 'titles', summary: 'Films and series', load: () => import('./titles') },
   {
     name: 'billing',

@@ -41,8 +41,10 @@ function findHeader(lines: string[], required: string[]) {
 }
 
 /** The header and the rows under it, as trimmed cells. */
-function readTable(bytes: Buffer, required: string[]) {
-  const text = decodeBuffer(bytes, { defaultEncoding: 'utf-8' }).replace(/\r\n?/g, '\n');
+function readTable(content: string | Buffer, required: string[]) {
+  const decoded =
+    typeof content === 'string' ? content : decodeBuffer(content, { defaultEncoding: 'utf-8' });
+  const text = decoded.replace(/\r\n?/g, '\n');
   if (/[\0\uFFFD]/.test(text)) refuseProblems(['This is not UTF-8 text. Save it as "CSV UTF-8".']);
 
   const firstLines = text.split('\n', MAX_ROWS_ABOVE_HEADER + 1);
@@ -67,7 +69,7 @@ function readTable(bytes: Buffer, required: string[]) {
  * file. `row` is the number that a spreadsheet shows.
  */
 export function readCsv<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
-  bytes: Buffer,
+  content: string | Buffer,
   schema: Schema,
 ): (z.output<Schema> & { row: number })[] {
   const fields = Object.entries(schema.shape).map(([name, field]) => ({
@@ -76,7 +78,7 @@ export function readCsv<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
     optional: field.safeParse(undefined).success,
   }));
   const required = fields.filter(({ optional }) => !optional).map(({ name }) => name);
-  const { headings, records, firstRow } = readTable(bytes, required);
+  const { headings, records, firstRow } = readTable(content, required);
   const columns = fields.map((field) => ({ ...field, at: headings.indexOf(field.key) }));
 
   const problems = columns

@@ -27,6 +27,12 @@ export class Refusal extends Error {
   }
 }
 
+export function parseOrRefuse<Parsed>(schema: z.ZodType<Parsed>, input: unknown): Parsed {
+  const result = schema.safeParse(input);
+  if (!result.success) throw Refusal.fromZod(result.error);
+  return result.data;
+}
+
 export function orNotFound<Value>(value: Value | null | undefined, what: string): Value {
   if (value == null) throw new Refusal('not_found', `There is no such ${what}`);
   return value;

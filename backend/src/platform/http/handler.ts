@@ -1,7 +1,7 @@
 import type { ParsedInput, Route, RouteResult } from '@afterglow/core/api/route';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
-import { Refusal } from '../refusal';
+import { parseOrRefuse } from '../refusal';
 import { PreparedJson } from './prepared-json';
 import { demandAccess, type Viewer, type ViewerWithAccess } from './viewer';
 
@@ -19,11 +19,8 @@ export interface RouteHandler {
   serve(viewer: Viewer, request: Request, response: Response): Promise<void>;
 }
 
-function parse(schema: z.ZodType | undefined, input: unknown) {
-  const result = schema?.safeParse(input);
-  if (result?.error) throw Refusal.fromZod(result.error);
-  return result?.data;
-}
+const parse = (schema: z.ZodType | undefined, input: unknown) =>
+  schema && parseOrRefuse(schema, input);
 
 /** Answers a route once its access rule and input schemas have passed. */
 export function handle<R extends Route>(
