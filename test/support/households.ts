@@ -1,5 +1,6 @@
 import { importHouseholds } from '@afterglow/backend/accounts/import-households';
 import { storeSecrets, userNamed } from '@afterglow/backend/accounts/users';
+import { vi } from 'vitest';
 
 /** An address that belongs to no household. */
 export const AWAY = '198.51.100.50';
@@ -57,4 +58,12 @@ export async function addHousehold(backend, given = {}) {
   };
   await household.signIn();
   return household;
+}
+
+/** Does something that mails a code to `backend.mailbox`, and gives that code. */
+export async function codeMailedAfter(backend, ask) {
+  const before = backend.mailbox.length;
+  await ask();
+  await vi.waitUntil(() => backend.mailbox.length > before, 30_000);
+  return /^\d+$/m.exec(backend.mailbox[0].text)[0];
 }
