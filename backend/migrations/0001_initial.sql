@@ -299,7 +299,6 @@ CREATE INDEX "titles_search" ON "titles" USING gin ("search_name" gin_trgm_ops) 
 CREATE INDEX "titles_by_category" ON "titles" USING gin ("category_keys") WHERE listed;--> statement-breakpoint
 CREATE INDEX "titles_episodes" ON "titles" USING btree ("series_id","season","episode");--> statement-breakpoint
 CREATE INDEX "titles_video_id_index" ON "titles" USING btree ("video_id");--> statement-breakpoint
-CREATE INDEX "household_networks_by_address" ON "household_networks" USING spgist ("network");--> statement-breakpoint
 CREATE INDEX "decoders_household_id_index" ON "decoders" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "decoders_replan_at_index" ON "decoders" USING btree ("replan_at") WHERE "decoders"."replan_at" is not null;--> statement-breakpoint
 CREATE INDEX "decoders_unconfirmed_index" ON "decoders" USING btree ("node_id") WHERE "decoders"."schedule_version" <> "decoders"."confirmed_version";--> statement-breakpoint
