@@ -2,6 +2,8 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
+const pages = ['index', 'phone'];
+
 // The `.web` endings are for the libraries' own browser builds; the app has no such files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // react-native-toast-message ships JSX in .js files.
@@ -41,6 +43,9 @@ export default defineConfig(({ mode }) => ({
     outDir: `${import.meta.dirname}/.cache/site`,
     emptyOutDir: true,
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes, input: [`${import.meta.dirname}/browser/phone.html`] },
+    rolldownOptions: {
+      moduleTypes,
+      input: pages.map((page) => `${import.meta.dirname}/browser/${page}.html`),
+    },
   },
 }));

@@ -1,0 +1,26 @@
+import { BrandMark } from '../../../mobile/src/components/BrandMark';
+import { ClockSection } from './ClockSection';
+import { FaultsSection } from './FaultsSection';
+import { NetworkSection } from './NetworkSection';
+import './panel.css';
+import { useDevRoute } from './useDevRoute';
+
+export function Panel() {
+  const { isError } = useDevRoute('/state');
+  return (
+    <aside className="panel" aria-label="Control panel">
+      <header className="row">
+        <BrandMark size={26} />
+        <h1>Afterglow</h1>
+        {isError ? (
+          <span role="alert">The backend has stopped</span>
+        ) : (
+          <span className="hint">Control panel</span>
+        )}
+      </header>
+      <NetworkSection />
+      <ClockSection />
+      <FaultsSection />
+    </aside>
+  );
+}
