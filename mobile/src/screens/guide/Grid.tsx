@@ -33,7 +33,7 @@ export function Grid({ channels }: { channels: Channel[] }) {
 
   const { fontScale } = useWindowDimensions();
   const height = Math.round(
-    ROW_HEIGHT * Math.max(1, 0.85 * Math.min(fontScale, MAX_CELL_TEXT_SCALE)),
+    ROW_HEIGHT * Math.max(1, 0.9 * Math.min(fontScale, MAX_CELL_TEXT_SCALE)),
   );
 
   const renderRow = useCallback(
@@ -57,6 +57,9 @@ export function Grid({ channels }: { channels: Channel[] }) {
         <View collapsable={false} testID="guide-grid" style={styles.grid}>
           <Ruler scroll={scroll} now={now} />
           <GridWindow channels={channels} scroll={scroll} scrollY={scrollY} rowHeight={height}>
+            <Lane aria-hidden scroll={scroll} style={styles.behindRows}>
+              <View style={[styles.nowLine, { left: (now - axis.from) * POINTS_PER_MS - 1 }]} />
+            </Lane>
             <FlashList
               ref={list}
               data={channels}
@@ -65,9 +68,6 @@ export function Grid({ channels }: { channels: Channel[] }) {
               maintainVisibleContentPosition={{ disabled: true }}
               onScroll={({ nativeEvent }) => scrollY.set(nativeEvent.contentOffset.y)}
             />
-            <Lane aria-hidden scroll={scroll} style={styles.overRows}>
-              <View style={[styles.nowLine, { left: (now - axis.from) * POINTS_PER_MS - 1 }]} />
-            </Lane>
           </GridWindow>
         </View>
       </GestureDetector>
@@ -77,13 +77,12 @@ export function Grid({ channels }: { channels: Channel[] }) {
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  overRows: { ...StyleSheet.absoluteFill, left: LOGO_COLUMN_WIDTH, pointerEvents: 'none' },
+  behindRows: { ...StyleSheet.absoluteFill, left: LOGO_COLUMN_WIDTH },
   nowLine: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     width: 2,
-    opacity: 0.7,
     backgroundColor: colors.ember,
   },
 });

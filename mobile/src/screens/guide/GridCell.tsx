@@ -73,7 +73,7 @@ export const ProgramCell = memo(function ProgramCell({
           <Text
             variant="label"
             color={phase === 'ended' ? colors.muted : colors.text}
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
           >
             {program.title}
@@ -122,9 +122,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.cell,
   },
   coming: { backgroundColor: colors.tile },
-  airing: { backgroundColor: colors.emberTint },
+  airing: { backgroundColor: colors.onAir },
   ended: { backgroundColor: colors.panel },
   loading: { backgroundColor: colors.skeleton },
   gap: { borderWidth: 1, borderColor: colors.skeleton },
-  label: { gap: 3, paddingLeft: 10, paddingRight: space.xs },
+  label: { gap: 2, paddingLeft: 10, paddingRight: space.xs },
 });

@@ -52,7 +52,7 @@ export function ProgramRow({
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => open(program)}
-      style={[styles.row, phase === 'airing' && styles.airing]}
+      style={styles.row}
     >
       {leading}
       <Column grow gap={space.xxs}>
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
-  airing: { borderColor: colors.emberTint, backgroundColor: colors.emberTint },
   detail: { flexShrink: 1 },
   progress: { marginTop: 6 },
 });
