@@ -36,6 +36,17 @@ export async function storeWebp(media: MediaStore, encoded: Buffer): Promise<str
   return name;
 }
 
+/** A stored image as a square PNG of about a kilobyte. */
+export async function readThumbnail(media: MediaStore, name: string, pixels: number) {
+  const image = await media.read(keyOf(name));
+  if (!image) return undefined;
+  const { default: sharp } = await import('sharp');
+  return sharp(image)
+    .resize(pixels, pixels, { fit: 'contain', background: 'transparent' })
+    .png({ colours: 16, dither: 0 })
+    .toBuffer();
+}
+
 export const imageUrl = (name: string | null) => (name ? `/${keyOf(name)}` : '');
 
 const getImage = defineRoute({
