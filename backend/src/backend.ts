@@ -20,6 +20,8 @@ import { imageRoute } from './platform/images';
 import { startJobs } from './platform/jobs';
 import { openStorage } from './platform/storage';
 import { recordingsFeature } from './recordings/feature';
+import { remindersFeature } from './reminders/feature';
+import { watchFeature } from './watch/feature';
 
 export interface Backend {
   platform: Platform;
@@ -49,6 +51,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     channelsFeature(lineup),
     origin,
     guideFeature(platform, lineup),
+    remindersFeature(platform, lineup),
+    watchFeature(platform, lineup),
     catalogueFeature(platform),
     decodersFeature(platform, link),
     recordingsFeature(platform, link),
