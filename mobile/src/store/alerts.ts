@@ -4,8 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSession } from './session';
 import { createStoredState, listOfReadable } from './storedState';
 
-/** `userId` is the account that set the alert. One set while signed out belongs to the phone. */
-const StoredAlert = Reminder.extend({ channelName: z.string(), userId: z.string().nullable() });
+const StoredAlert = Reminder.extend({
+  channelName: z.string(),
+  /** The account that set it. One that was set while signed out belongs to the phone. */
+  userId: z.string().nullable(),
+  /** The system has been told to show it at `fireAt`. */
+  handedOver: z.boolean(),
+});
 export type StoredAlert = z.infer<typeof StoredAlert>;
 
 export const useAlertStore = createStoredState(

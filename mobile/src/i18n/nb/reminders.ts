@@ -1,3 +1,70 @@
 import type { reminders as english } from '../en/reminders';
 
-export const reminders: typeof english = {};
+export const reminders: typeof english = {
+  title: 'Påminnelser',
+  alert: 'Varsel',
+  autoSwitch: 'Autobytte',
+  set: { alert: 'Varsel er satt', autoSwitch: 'Autobytte er satt' },
+  cancelled: { alert: 'Varselet er fjernet', autoSwitch: 'Autobyttet er fjernet' },
+  hint: { alert: '2 min før', autoSwitch: 'TV-en bytter selv' },
+  cancelNamed: {
+    alert: 'Fjern varselet for {{title}}',
+    autoSwitch: 'Fjern autobyttet til {{title}}',
+  },
+  clearNamed: 'Fjern {{title}} fra listen',
+  showOnTv: 'Vis på TV-en nå',
+  nowShowing: '{{decoder}} har byttet til denne kanalen.',
+  chooseDecoder: 'Hvilken dekoder?',
+  noDecoder: 'Husstanden har ingen dekoder. Kontakt kundeservice.',
+  willSwitch: '{{decoder}} bytter kl. {{time}}.',
+  decoderOffline: '{{decoder}} er frakoblet. Den må være på igjen når programmet starter.',
+  conflict: {
+    title: 'Hvilket vil du beholde?',
+    message: '{{decoder}} bytter allerede til {{title}} kl. {{time}}.',
+    keep: 'Behold {{title}}',
+    replace: 'Bytt til {{title}} i stedet',
+  },
+  refusal: {
+    program_ended: 'Programmet er slutt.',
+    tuners_busy: 'Alle tunerne tar opp, så dekoderen kan ikke bytte kanal.',
+    decoder_unreachable: 'Får ikke kontakt med dekoderen. Sjekk at den er på og tilkoblet.',
+  },
+  permission: {
+    section: 'Varslinger',
+    label: 'Programvarsler',
+    allowed: 'Tillatt',
+    denied: 'Ikke tillatt',
+    notSaved: 'Varselet ble ikke lagret, fordi varslinger ikke er tillatt.',
+    silenced: 'Varslinger er ikke tillatt, så varslene dine vises ikke.',
+    openSettings: 'Åpne telefonens innstillinger',
+    late: 'Varsler kan komme for sent, fordi telefonen ikke lar Afterglow stille alarmer.',
+    allowAlarms: 'Tillat alarmer',
+  },
+  notification: {
+    kind: 'Programvarsler',
+    startsAt: 'Starter kl. {{time}}',
+    moved: 'Flyttet til {{time}}. Varselet følger med.',
+    removed: 'Står ikke lenger i guiden. Varselet er fjernet.',
+  },
+  coming: 'Kommende',
+  earlier: 'Tidligere',
+  fired: { alert: 'Vist', autoSwitch: 'Byttet' },
+  missed: 'Uteble',
+  dropped: 'Utgått',
+  reason: {
+    left_guide: 'Programmet står ikke lenger i guiden.',
+    clash: 'Guiden ble endret, og et annet bytte hadde samme tid.',
+    tuners_busy: 'Alle tunerne tok opp.',
+  },
+  missedBecause: {
+    alert: 'Telefonen fikk ikke vist det i tide.',
+    autoSwitch: 'Fikk ikke kontakt med dekoderen.',
+  },
+  signInForSwitches: 'Logg inn for å se autobyttene dine utenfor hjemmet.',
+  empty: {
+    title: 'Ingen påminnelser ennå',
+    message:
+      'Velg et program i guiden for å få et varsel før det starter, eller la TV-en bytte til det.',
+    action: 'Åpne guiden',
+  },
+};
