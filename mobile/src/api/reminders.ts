@@ -1,12 +1,12 @@
 import {
   cancelAutoSwitch,
   listAutoSwitches,
+  Reminder,
   SwitchConflict,
   tuneDecoder,
-  type Reminder,
 } from '@afterglow/core/reminders/contract';
 import { isPending } from '@afterglow/core/reminders/rules';
-import { MINUTE } from '@afterglow/core/time';
+import { MINUTE, SECOND } from '@afterglow/core/time';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices, type Basics } from '../app/services';
@@ -19,6 +19,7 @@ export const autoSwitchesQuery = (api: Api) =>
   queryOptions({
     queryKey: ['household', 'auto-switches'],
     queryFn: () => api.call(listAutoSwitches, {}),
+    staleTime: 3 * SECOND,
   });
 
 /** Asks for nothing while the viewer is away and signed out. */
@@ -55,8 +56,12 @@ export async function setAutoSwitch(
   { api, queries }: Basics,
   { decoderId, programId, replace }: AutoSwitchWish,
 ) {
-  await api.call(tuneDecoder, { params: { id: decoderId }, body: { programId, replace } });
+  const stored = await api.call(tuneDecoder, {
+    params: { id: decoderId },
+    body: { programId, replace },
+  });
   await queries.invalidateQueries(autoSwitchesQuery(api));
+  return Reminder.parse(stored);
 }
 
 export async function removeAutoSwitch({ api, queries }: Basics, id: string) {

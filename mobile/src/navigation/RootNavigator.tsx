@@ -15,6 +15,7 @@ import { ProgramSheet } from '../screens/program/ProgramSheet';
 import { CancelSheet } from '../screens/recordings/CancelSheet';
 import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
 import { RecordSheet } from '../screens/recordings/RecordSheet';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { colors } from '../theme';
 import { navigator } from './navigator';
@@ -45,6 +46,7 @@ export function RootNavigator() {
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
         <Stack.Screen name="SetPin" component={SetPinScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
         <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />

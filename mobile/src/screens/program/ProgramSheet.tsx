@@ -10,6 +10,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { RecordButton } from '../recordings/RecordButton';
+import { ReminderActions } from '../reminders/ReminderActions';
 import { OtherShowings } from './OtherShowings';
 import { ProgramFacts } from './ProgramFacts';
 import { ProgramHeading } from './ProgramHeading';
@@ -43,6 +44,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
       <Column>
         <WatchActions program={program} now={now} />
         <RecordButton program={program} now={now} />
+        <ReminderActions program={program} now={now} />
       </Column>
       <OtherShowings programId={program.id} now={now} />
     </SheetFrame>

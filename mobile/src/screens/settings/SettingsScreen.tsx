@@ -4,6 +4,7 @@ import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../store/session';
 import { SignOutButton } from '../account/SignOutButton';
 import { DownloadSettings } from '../downloads/DownloadSettings';
+import { NotificationsSection } from '../reminders/NotificationsSection';
 import { AccountSection } from './AccountSection';
 import { PlaceSection } from './PlaceSection';
 
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <TopBar title={t('rows.Settings.label')} />
       <PageScroll>
         <AccountSection />
+        <NotificationsSection />
         <PlaceSection />
         <DownloadSettings />
         {signedIn && <SignOutButton />}
