@@ -2,6 +2,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { startAlerts } from '../alerts/startAlerts';
 import { createApi } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
 import { createServerClock } from '../api/serverClock';
@@ -14,6 +15,7 @@ import { UnderRetryBanner } from '../screens/launch/RetryBanner';
 import { askToSignInAgain } from '../session/requireSignIn';
 import { startSession } from '../session/startSession';
 import { colors } from '../theme';
+import { startWatchRelay } from '../watch/relay';
 import { ServicesContext, type Basics, type Services } from './services';
 
 function startServices(device: Device): Services {
@@ -25,6 +27,7 @@ function startServices(device: Device): Services {
   };
   const session = startSession(basics, askToSignInAgain);
   return { ...basics, session, downloads: startDownloads(basics) };
+  return { ...basics, session, alerts: startAlerts(basics, session) };
 }
 
 /** Starts the parts that need no screen, and returns the root component. */
@@ -32,6 +35,7 @@ export function createApp(device: Device) {
   startI18n();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   const services = startServices(device);
+  startWatchRelay(services);
 
   return function App() {
     return (

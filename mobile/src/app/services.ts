@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import type { Alerts } from '../alerts/alerts';
 import type { Api } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
 import type { DownloadService } from '../downloads/startDownloads';
@@ -17,6 +18,7 @@ export interface Basics {
 export interface Services extends Basics {
   session: SessionService;
   downloads: DownloadService;
+  alerts: Alerts;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,1 +1,20 @@
-export const watch = {};
+export const watch = {
+  channels: 'On now',
+  noChannels: 'There are no channels yet.',
+  now: 'Now',
+  undo: 'Undo',
+  tapToCancel: 'Tap to cancel',
+  askToCancel: 'Do you want to cancel?',
+  recordingSet: 'Recording set',
+  seriesSet: 'Series set',
+  conflict: 'Conflict',
+  switched: 'On TV now',
+  alertShownNow: 'It starts very soon, so the alert is shown now.',
+  alreadyStarted: 'This program has already started.',
+  failed: 'That did not work',
+  signIn: { title: 'Sign in on your phone', text: 'Your decoders need your account.' },
+  allowNotifications: {
+    title: 'Allow notifications on your phone',
+    text: 'In Afterglow, open Menu, then Settings.',
+  },
+};

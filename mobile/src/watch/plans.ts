@@ -1,0 +1,35 @@
+import type { Program } from '@afterglow/core/guide/contract';
+import {
+  decodersQuery,
+  recordingsByProgram,
+  recordingsQuery,
+  seriesRulesQuery,
+} from '../api/recordings';
+import { autoSwitchesQuery, pendingByProgram } from '../api/reminders';
+import type { Services } from '../app/services';
+import { useSession } from '../store/session';
+
+export type Plans = ReturnType<Awaited<ReturnType<typeof loadPlans>>>;
+
+/** Gives a function that tells what is already set on a program. */
+export async function loadPlans({ api, queries, alerts }: Services) {
+  const [decoders = [], recordings = [], rules = [], switches = []] =
+    useSession.getState().householdId === null
+      ? []
+      : await Promise.all([
+          queries.fetchQuery(decodersQuery(api)),
+          queries.fetchQuery(recordingsQuery(api)),
+          queries.fetchQuery(seriesRulesQuery(api)),
+          queries.fetchQuery(autoSwitchesQuery(api)),
+        ]);
+  const recorded = recordingsByProgram(recordings.filter(({ state }) => state !== 'failed'));
+  const reminded = pendingByProgram([...alerts.list(), ...switches]);
+
+  return ({ id, seriesId, channelId }: Program) => ({
+    ...reminded.get(id),
+    recording: recorded.get(id),
+    rule: rules.find((rule) => rule.seriesId === seriesId && rule.channelId === channelId),
+    decoderOf: (plan: { decoderId: string | null }) =>
+      decoders.find((decoder) => decoder.id === plan.decoderId),
+  });
+}
