@@ -2,10 +2,12 @@ import { AppRegistry } from 'react-native';
 import { createApp } from '../../../mobile/src/app/createApp';
 import { backendUrl } from '../backend-url';
 import { browserFiles } from './browserFiles';
+import { browserWatch } from '../watch/radio';
 import { browserNetwork } from './browserNetwork';
 import { BrowserPicture } from './BrowserPicture';
 import { BrowserVideo } from './BrowserVideo';
 import { browserSecrets } from './browserSecrets';
+import { browserNotifications } from './notifications/browserNotifications';
 
 // A phone has its fonts with it, offline too.
 document.fonts.forEach((font) => void font.load().catch(console.warn));
@@ -15,6 +17,8 @@ const App = createApp({
   secrets: browserSecrets,
   network: browserNetwork,
   files: browserFiles,
+  notifications: browserNotifications,
+  watch: browserWatch,
   Picture: BrowserPicture,
   Video: BrowserVideo,
 });
