@@ -6,7 +6,7 @@ import {
   isPending,
   type AlertedProgram,
 } from '@afterglow/core/reminders/rules';
-import { HOUR } from '@afterglow/core/time';
+import { HOUR, MINUTE } from '@afterglow/core/time';
 import { create } from 'zustand';
 import { ApiError, refusalCodeOf } from '../api/ApiError';
 import type { Basics } from '../app/services';
@@ -15,6 +15,9 @@ import { belongsTo, useAlertStore, type StoredAlert } from '../store/alerts';
 import { useSession } from '../store/session';
 import { createAlertLedger } from './ledger';
 import { guideChanged } from './wording';
+
+/** Guides shift many programs by a minute or two; an alert follows those without a word. */
+const NOTABLE_MOVE_MS = 5 * MINUTE;
 
 /** What the system allowed when it was last asked. */
 export const useNotificationAccess = create<NotificationAccess>(() => ({
@@ -42,17 +45,21 @@ export function createAlerts({ device: { notifications }, api, clock }: Basics) 
         if (refusalCodeOf(error) === 'not_found') return null;
         throw error;
       });
-    const alert = list().find((candidate) => candidate.programId === programId);
-    if (!alert) return;
-    const followed = followProgram(alert, program, clock.now());
-    const isNews = followed.fireAt !== alert.fireAt || followed.state !== alert.state;
-    if (!isNews && followed.title === alert.title) return;
+    const isOutdated = (alert: StoredAlert) =>
+      alert.programId === programId &&
+      isOurs(alert) &&
+      (program ? program.start !== alert.start || program.title !== alert.title : isPending(alert));
+    if (!list().some(isOutdated)) return;
 
-    const update = { ...followed, ...(isNews && { handedOver: false }) };
-    await change((alerts) =>
-      alerts.map((old) => (old.id === alert.id && isOurs(old) ? { ...old, ...update } : old)),
-    );
-    if (isNews) await notifications.show(guideChanged({ ...alert, ...update }));
+    const news: StoredAlert[] = [];
+    function update(alert: StoredAlert) {
+      const followed = { ...alert, ...followProgram(alert, program, clock.now()) };
+      const isMoved = Math.abs(startOf(followed) - startOf(alert)) >= NOTABLE_MOVE_MS;
+      if (isMoved || !program) news.push(followed);
+      return followed;
+    }
+    await change((alerts) => alerts.map((alert) => (isOutdated(alert) ? update(alert) : alert)));
+    for (const alert of news) await notifications.show(guideChanged(alert));
   }
 
   return {
