@@ -51,11 +51,11 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     channelsFeature(lineup),
     origin,
     guideFeature(platform, lineup),
-    remindersFeature(platform, lineup),
-    watchFeature(platform, lineup),
     catalogueFeature(platform),
     decodersFeature(platform, link),
     recordingsFeature(platform, link),
+    remindersFeature(platform, lineup),
+    watchFeature(platform, lineup),
   ];
 
   const handlers = features.flatMap((feature) => feature.routes ?? []);
