@@ -77,12 +77,12 @@ export const recordProgram = (services: Services, target: Target<'record'>) =>
 export function askToCancel({ recordingId, ruleId }: Target<'askToCancel'>): WatchScreen {
   const rows: WatchRow[] = [];
   if (recordingId) {
-    const label = t(`recordings:cancel.${ruleId ? 'confirmEpisode' : 'confirmSingle'}`);
+    const label = t(`recordings:cancel.confirm.${ruleId ? 'episode' : 'single'}`);
     rows.push(button('record', label, { to: 'cancelRecording', id: recordingId }));
   }
   if (ruleId)
     rows.push(
-      button('series', t('recordings:cancel.confirmSeries'), { to: 'cancelSeries', id: ruleId }),
+      button('series', t('recordings:cancel.confirm.series'), { to: 'cancelSeries', id: ruleId }),
     );
   return { tone: 'plain', title: t('watch:askToCancel'), rows };
 }
