@@ -26,8 +26,12 @@ function startServices(device: Device): Services {
     clock: createServerClock(),
   };
   const session = startSession(basics, askToSignInAgain);
-  return { ...basics, session, downloads: startDownloads(basics) };
-  return { ...basics, session, alerts: startAlerts(basics, session) };
+  return {
+    ...basics,
+    session,
+    downloads: startDownloads(basics),
+    alerts: startAlerts(basics, session),
+  };
 }
 
 /** Starts the parts that need no screen, and returns the root component. */
