@@ -1,46 +1,54 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { exitWith } from '@afterglow/backend/platform/fatal';
-import { createServer } from 'vite';
+import { listen } from '@afterglow/backend/platform/http/listen';
 import { dropDatabase, ensureDatabase } from './backend/database';
 import { startDevBackend } from './backend/dev-backend';
-import { tellBackendUrl } from './backend/tell-backend-url';
+import { startPages } from './pages';
 
-const port = Number(process.env.PORT || 4000);
-const appPort = Number(process.env.APP_PORT || 5173);
+async function freePort(setting: string, usual: number) {
+  const wanted = process.env[setting] || usual;
+  const probe = await listen(createServer(), Number(wanted), '127.0.0.1').catch(({ code }) => {
+    const problem = code === 'EADDRINUSE' ? 'is taken' : 'cannot be used';
+    throw new Error(
+      `Port ${wanted} ${problem}. Set ${setting} to a free one, such as\n  ${setting}=${usual + 10} npm run dev`,
+    );
+  });
+  await probe.close();
+  return probe.port;
+}
 
-// Named after the port, so that two checkouts can run side by side.
-const name = `afterglow_dev_${port}`;
-const dataDir = `${import.meta.dirname}/.cache/${name}`;
-const secretFile = `${dataDir}/secret`;
-
-async function start() {
+/** Named after the port, so that two checkouts can run side by side. */
+async function prepareData(port: number) {
+  const name = `afterglow_dev_${port}`;
+  const folder = `${import.meta.dirname}/.cache/${name}`;
+  const secretFile = `${folder}/secret`;
   if (!existsSync(secretFile)) {
     // A database whose media folder has gone would point at pictures that no longer exist.
     await ensureDatabase(name).then(() => dropDatabase(name));
-    await mkdir(dataDir, { recursive: true });
+    await mkdir(folder, { recursive: true });
     await writeFile(secretFile, randomBytes(32).toString('base64'), { mode: 0o600 });
   }
-  const backend = await startDevBackend({
+  return {
     databaseUrl: await ensureDatabase(name),
-    mediaDir: `${dataDir}/media`,
+    mediaDir: `${folder}/media`,
     secret: await readFile(secretFile, 'utf8'),
-    port,
-  });
-  const pages = await createServer({
-    configFile: `${import.meta.dirname}/vite.config.ts`,
-    logLevel: 'warn',
-    server: { host: '127.0.0.1', port: appPort, strictPort: true },
-    plugins: [
-      {
-        name: 'backend-url',
-        configureServer: (server) => void server.middlewares.use(tellBackendUrl(backend.url)),
-      },
-    ],
-  });
-  await pages.listen();
-  console.log(`\nAfterglow is running at http://127.0.0.1:${appPort}/\n`);
+  };
 }
 
-await start().catch(exitWith);
+async function run() {
+  // The ports come first: if one is taken, the database may belong to a world that is running.
+  const [port, appPort] = [await freePort('PORT', 4000), await freePort('APP_PORT', 5173)];
+  const [backend, pages] = await Promise.all([
+    startDevBackend({ ...(await prepareData(port)), port }),
+    startPages(appPort, `http://127.0.0.1:${port}`),
+  ]);
+  console.log(`\nAfterglow is running at http://127.0.0.1:${appPort}/\n`);
+
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await Promise.all([pages.close(), backend.stop()]);
+}
+
+await run().then(() => process.exit(0), exitWith);
