@@ -16,7 +16,7 @@ export interface Showing {
 
 /** New episodes air from this hour on; earlier showings repeat the evening before. */
 const PREMIERE_HOUR = 18;
-const SEASONS = 6;
+const SEASONS = [1, 2, 3, 4, 5, 6];
 const FIRST_DAY = new Date(1970, 0, 1);
 
 export function genreAt({ genres }: SampleChannel, moment: number) {
@@ -39,23 +39,28 @@ function blocksOf({ genres }: SampleChannel, day: Date) {
     }));
 }
 
-function episodeOf(channel: SampleChannel, genre: Genre, [title, , premise]: Show, start: number) {
-  if (!genre.episodes) return {};
+/** Every episode of a show's seasons, in the order in which the channel airs them, one a day. */
+function planRun(channel: SampleChannel, { episodes = [], form }: Genre, [title, , premise]: Show) {
   const random = seededRandom(channel.id, title);
-  const isRepeat = new Date(start).getHours() < PREMIERE_HOUR;
-  const count =
-    differenceInCalendarDays(start, FIRST_DAY) + Math.floor(random(0, 99)) - Number(isRepeat);
-  const [episodeTitle, story] = cycle(shuffled(genre.episodes, random), count);
-  const perSeason = genre.episodes.length;
-  const numbering = {
-    season: (Math.floor(count / perSeason) % SEASONS) + 1,
-    episode: (count % perSeason) + 1,
-  };
-  return {
-    episodeTitle,
-    synopsis: `${premise} ${story}`,
-    ...(genre.form === 'series' && { numbering }),
-  };
+  const order = shuffled(episodes, random);
+  const run = SEASONS.flatMap((season) =>
+    order.map(([episodeTitle, story], index) => ({
+      episodeTitle,
+      synopsis: `${premise} ${story}`,
+      numbering: form === 'series' ? { season, episode: index + 1 } : undefined,
+    })),
+  );
+  const headStart = random(0, 99);
+  return run.map((_, day) => cycle(run, day + headStart));
+}
+
+const runs = new Map<string, ReturnType<typeof planRun>>();
+
+function episodeOf(channel: SampleChannel, genre: Genre, show: Show, dayNumber: number) {
+  const key = `${channel.id}/${show[0]}`;
+  const run = runs.get(key) ?? planRun(channel, genre, show);
+  runs.set(key, run);
+  return cycle(run, dayNumber);
 }
 
 /** Takes the first show that fits and sends it to the back of the queue. */
@@ -68,6 +73,7 @@ function takeNext(queue: Show[], minutesLeft: number) {
 
 /** A channel's programs from one local midnight to the next. The same day is always the same. */
 export function scheduleFor(channel: SampleChannel, day: Date): Showing[] {
+  const dayNumber = differenceInCalendarDays(day, FIRST_DAY);
   return blocksOf(channel, day).flatMap(({ genre, hour, from, to }) => {
     // Series keep their slots through the week, while films change daily.
     const edition = genre.form === 'films' ? day.toDateString() : String(isWeekend(day));
@@ -81,13 +87,14 @@ export function scheduleFor(channel: SampleChannel, day: Date): Showing[] {
       const [title, minutes, synopsis] = show ?? [filler[0], minutesLeft, filler[1]];
       // A show runs over rather than leave a sliver after it.
       const end = start + (minutesLeft - minutes < 15 ? minutesLeft : minutes) * MINUTE;
+      const isRepeat = new Date(start).getHours() < PREMIERE_HOUR;
       showings.push({
         title,
         start,
         end,
         synopsis,
         category,
-        ...(show && episodeOf(channel, genre, show, start)),
+        ...(show && episodeOf(channel, genre, show, isRepeat ? dayNumber - 1 : dayNumber)),
       });
       start = end;
     }
