@@ -62,11 +62,11 @@ export async function openTrackWriter({ db, media, index, lease }: CopyContext, 
     changedAt = performance.now();
   }
 
-  function appendGap(durationsMs: number[]) {
+  function appendGap(durationsMs: number[], init: string | null) {
     if (!tip || durationsMs.length === 0) return;
     const end = durationsMs.reduce((sum, ms) => sum + ms, tip.end);
     const firstSequence = sequenceAfter(tip);
-    const gap = { ...tip, firstSequence, start: tip.end, end, durationsMs, gap: true };
+    const gap = { ...tip, firstSequence, start: tip.end, end, durationsMs, init, gap: true };
     publish(runFor(gap), gap);
   }
 
@@ -92,7 +92,8 @@ export async function openTrackWriter({ db, media, index, lease }: CopyContext, 
         if (init) await media.put(keyOf(run, 'init'), init);
       }
       await media.put(keyOf(run, sequence), bytes);
-      appendGap(gapsMs);
+      // The gap names the new init segment, which will outlast it.
+      appendGap(gapsMs, part.init);
       publish(run, part);
     },
 
@@ -102,7 +103,7 @@ export async function openTrackWriter({ db, media, index, lease }: CopyContext, 
      */
     keepAlive() {
       const silentMs = performance.now() - changedAt;
-      if (tip && silentMs > KEEP_ALIVE_TARGETS * tip.targetSec * SECOND) appendGap([1]);
+      if (tip && silentMs > KEEP_ALIVE_TARGETS * tip.targetSec * SECOND) appendGap([1], tip.init);
     },
   };
 }

@@ -26,9 +26,13 @@ const tag = (name: string, attributes: Attributes) =>
 
 /** Labels are all that a viewer gets of a feed's own text, so they cannot hold an address. */
 const label = (text?: string) =>
-  text && `"${text.replace(/["\p{C}]|\/\/.*/gsu, '').slice(0, 200)}"`;
+  text &&
+  `"${text
+    .replace(/["\p{C}]/gu, '')
+    .replace(/\/\/.*/s, '')
+    .slice(0, 200)}"`;
 
-const rate = (bitsPerSecond = 0) => bitsPerSecond > 0 && Math.ceil(Math.min(bitsPerSecond, 1e9));
+const amount = (value = 0) => (value >= 1 && value < 1e9 ? Number(value.toFixed(3)) : 0);
 
 const renditionTag = (rendition: types.Rendition, track?: string) =>
   tag('MEDIA', {
@@ -47,11 +51,11 @@ const renditionTag = (rendition: types.Rendition, track?: string) =>
 
 const variantTag = ({ resolution, ...variant }: Partial<types.Variant>) =>
   tag('STREAM-INF', {
-    BANDWIDTH: rate(variant.bandwidth) || NOMINAL_BANDWIDTH,
-    'AVERAGE-BANDWIDTH': rate(variant.averageBandwidth),
+    BANDWIDTH: Math.ceil(amount(variant.bandwidth)) || NOMINAL_BANDWIDTH,
+    'AVERAGE-BANDWIDTH': Math.ceil(amount(variant.averageBandwidth)),
     CODECS: label(variant.codecs),
-    RESOLUTION: resolution && `${resolution.width}x${resolution.height}`,
-    'FRAME-RATE': variant.frameRate,
+    RESOLUTION: resolution && `${amount(resolution.width)}x${amount(resolution.height)}`,
+    'FRAME-RATE': amount(variant.frameRate),
     'VIDEO-RANGE': ['SDR', 'HLG', 'PQ'].find((range) => range === variant.videoRange),
     AUDIO: label(variant.audio?.[0]?.groupId),
     SUBTITLES: label(variant.subtitles?.[0]?.groupId),

@@ -96,7 +96,8 @@ export function reflect(
   }
 
   // At first sight, only its dates can tell that a feed has stopped.
-  const edge = runs.at(-1)?.end ?? now;
-  const heardAt = mirror || edge > now - MINUTE / 2 ? now : edge;
+  const edge = runs.findLast(({ gap }) => !gap)?.end ?? 0;
+  const isAlive = mirror ? added.some(({ media }) => media) : edge > now - MINUTE / 2;
+  const heardAt = isAlive ? now : edge;
   return { runs, heardAt, listedFrom, newest: added.at(-1) };
 }

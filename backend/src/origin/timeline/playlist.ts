@@ -1,5 +1,5 @@
 import { SECOND, toIso } from '@afterglow/core/time';
-import { runHolding, runsFrom, sequenceAt, type Run } from './runs';
+import { runHolding, runsFrom, sequenceDuring, type Run } from './runs';
 
 /** The least that the standard lets a delta update list, in target durations. */
 const SKIP_BOUNDARY = 6;
@@ -30,7 +30,7 @@ export function writePlaylist(runs: Run[], first: number, asDelta: boolean): str
   const listed = runsFrom(runs, first);
   const targetSec = listed.reduce((most, run) => Math.max(most, run.targetSec), 1);
   const skipUntil = (listed.at(-1)?.end ?? 0) - SKIP_BOUNDARY * targetSec * SECOND;
-  const firstKept = asDelta ? Math.max(sequenceAt(listed, skipUntil + 1) - 1, first) : first;
+  const firstKept = asDelta ? Math.max(sequenceDuring(listed, skipUntil), first) : first;
   const skipped = firstKept - first;
   const kept = runsFrom(listed, firstKept);
   const lastSkipped = runHolding(listed, firstKept - 1);

@@ -49,6 +49,8 @@ export function sequenceAt(runs: Run[], time: number) {
   return sequence;
 }
 
+export const sequenceDuring = (runs: Run[], time: number) => sequenceAt(runs, time + 1) - 1;
+
 /** The runs from segment `sequence` on, with the first one cut to begin there. */
 export function runsFrom<R extends Run>(runs: R[], sequence: number): R[] {
   const [first, ...rest] = runs.filter((run) => sequenceAfter(run) > sequence);

@@ -1,6 +1,6 @@
 import type { ChannelSignal } from '@afterglow/core/channels/contract';
 import { HOUR, MINUTE, SECOND, toIso } from '@afterglow/core/time';
-import { runsFrom, sequenceAfter, sequenceAt, type Timeline } from './runs';
+import { runsFrom, sequenceAfter, sequenceAt, sequenceDuring, type Timeline } from './runs';
 
 export const MIN_LISTED_SEGMENTS = 6;
 
@@ -26,7 +26,7 @@ export function listedRange({ runs, listedFrom = 0 }: Timeline, hours: number, n
 export function firstServed({ runs, heardAt }: Timeline, hours: number, now: number) {
   const then = now - GRACE_MS;
   const arrivalLag = heardAt - (runs.at(-1)?.end ?? heardAt);
-  const nextThen = sequenceAt(runs, then - arrivalLag) - 1;
+  const nextThen = sequenceDuring(runs, then - arrivalLag);
   const byCount = nextThen - MIN_LISTED_SEGMENTS;
   return hours > 0 ? Math.min(sequenceAt(runs, then - hours * HOUR), byCount) : byCount;
 }
