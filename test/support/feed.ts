@@ -39,17 +39,18 @@ const MADE_UP = {
 
 /**
  * A feed server that tests script. `files` maps a path to its content, or to a function that
- * answers the request. Any other segment is made up, and holds `take` and its own path.
+ * answers the request. Any other segment is made up, and holds the take's name and its own path.
  */
 export async function startFeed() {
+  let take = 'first';
   const server = createServer((request, response) => {
     const path = request.url.split('?')[0];
     feed.requests.push({ url: request.url, headers: request.headers });
-    const file = feed.files[path] ?? MADE_UP[path.split('.').at(-1)]?.(`${feed.take} ${path}`);
+    const file = feed.files[path] ?? MADE_UP[path.split('.').at(-1)]?.(`${take} ${path}`);
     if (typeof file === 'function') file(request, response);
     else response.writeHead(file === undefined ? 404 : 200).end(file);
   });
   const { url, close } = await listen(server, 0, '127.0.0.1');
-  const feed = { url, files: {}, requests: [], take: 'first', stop: close };
+  const feed = { url, files: {}, requests: [], retake: (name) => void (take = name), stop: close };
   return feed;
 }

@@ -2,6 +2,16 @@ import { parse, setOptions } from 'hls-parser';
 
 setOptions({ silent: true });
 
+/** A media playlist's segments, each with its `start` and `end`. */
+export function segmentsOf(playlist) {
+  let end;
+  return parse(playlist).segments.map((segment) => {
+    const start = segment.programDateTime?.getTime() ?? end;
+    end = start + Math.round(segment.duration * 1000);
+    return { ...segment, start, end };
+  });
+}
+
 /** Asks for a channel's stream as the client's viewer, and reads it as a player would. */
 export async function tuneIn(api, channelId) {
   const { status, body } = await api.get(`/channels/${channelId}/stream`);
@@ -9,16 +19,11 @@ export async function tuneIn(api, channelId) {
   const urlOf = (file) => new URL(file, body.url).href;
   const get = (file) => api.get(urlOf(file));
 
-  /** Empty until the track is served. Each has its `start` and its `file` under the stream. */
+  /** Empty until the track is served. Each has its `file` under the stream. */
   async function segments(track = 'v0') {
     const playlist = await get(`${track}/index.m3u8`);
     if (playlist.status !== 200) return [];
-    let end;
-    return parse(playlist.body).segments.map((segment) => {
-      const start = segment.programDateTime?.getTime() ?? end;
-      end = start + Math.round(segment.duration * 1000);
-      return { ...segment, start, end, file: `${track}/${segment.uri}` };
-    });
+    return segmentsOf(playlist.body).map((one) => ({ ...one, file: `${track}/${one.uri}` }));
   }
 
   const media = async (track) => (await segments(track)).filter(({ gap }) => !gap);
