@@ -24,12 +24,14 @@ interface Props {
   header?: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** Another sheet lies over it, from behind which it must not stick out. */
+  covered?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
 
 /** A bottom sheet for a route that is presented over the screen before it. */
-export function SheetFrame({ title, header, footer, onClose, children }: Props) {
+export function SheetFrame({ title, header, footer, covered, onClose, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const lowered = useSharedValue(RISE_DISTANCE);
@@ -44,7 +46,12 @@ export function SheetFrame({ title, header, footer, onClose, children }: Props) 
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }, rising]}
+        style={[
+          styles.sheet,
+          { paddingBottom: Math.max(bottom, space.lg) },
+          covered && styles.covered,
+          rising,
+        ]}
       >
         <Row gap={space.md} style={styles.header}>
           <Column grow>
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outlineMedium,
     backgroundColor: colors.panel,
   },
+  covered: { opacity: 0 },
   header: { paddingHorizontal: space.lg, paddingTop: space.gutter, paddingBottom: space.md },
   close: { alignSelf: 'flex-start' },
   content: { paddingHorizontal: space.lg, gap: space.md },

@@ -3,7 +3,7 @@ export const recordings = {
   record: 'Record',
   recordTitle: 'Record {{title}}',
   list: '{{first}} and {{last}}',
-  storageFull: 'Storage is full on {{decoder}}. Delete something on it before the program starts.',
+  storageFull: 'Storage on {{decoder}} is too full for this. Delete something there to make room.',
   decoder: {
     label: 'Decoder',
     online: 'Online',

@@ -5,7 +5,7 @@ export const recordings: typeof english = {
   record: 'Ta opp',
   recordTitle: 'Ta opp {{title}}',
   list: '{{first}} og {{last}}',
-  storageFull: 'Lagringen er full på {{decoder}}. Slett noe der før programmet starter.',
+  storageFull: 'Lagringen på {{decoder}} er for full til dette. Slett noe der for å få plass.',
   decoder: {
     label: 'Dekoder',
     online: 'Tilkoblet',

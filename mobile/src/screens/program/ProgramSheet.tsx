@@ -1,4 +1,5 @@
 import { SECOND } from '@afterglow/core/time';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '../../api/ApiError';
 import { useProgram } from '../../api/guide';
@@ -19,6 +20,7 @@ import { WatchActions } from './WatchActions';
 export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
   const { t } = useTranslation('guide');
   const now = useNow(10 * SECOND);
+  const focused = useIsFocused();
   const query = useProgram(route.params.programId);
   const { data: program } = query;
   const gone = refusalCodeOf(query.error) === 'not_found';
@@ -36,6 +38,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
   return (
     <SheetFrame
       key={program.id}
+      covered={!focused}
       title={program.title}
       header={<ProgramHeading program={program} now={now} />}
       onClose={navigation.goBack}

@@ -8,6 +8,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { showNotice } from '../../components/notices';
 import { SheetFrame } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { formatDayAndTime, formatEpisode, joinDetails } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme';
 import { describeRecordingFailure } from './wording';
@@ -67,6 +68,11 @@ export function CancelSheet({ route, navigation }: ScreenProps<'CancelRecording'
       footer={footer}
       onClose={navigation.goBack}
     >
+      {'start' in target && (
+        <Text variant="strong">
+          {joinDetails(formatEpisode(target), formatDayAndTime(target.start, services.clock.now()))}
+        </Text>
+      )}
       <Text color={colors.dim}>{t(`cancel.${questionFor(target)}`)}</Text>
       {cancellation.error && (
         <InlineNotice tone="error" message={describeRecordingFailure(cancellation.error)} />

@@ -27,7 +27,7 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
   const { t } = useTranslation('recordings');
   const { data: recordings = [] } = useRecordings();
   return (
-    <Column gap={space.gutter}>
+    <Column gap={space.gutter} style={{ marginTop: space.xs }}>
       <Column role="radiogroup" aria-label={t('decoder.label')}>
         <SectionLabel>{t('decoder.label')}</SectionLabel>
         {decoders.map((option) => (

@@ -54,8 +54,9 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
     );
   }
 
+  const nameOf = (id: string) => decoders.find((listed) => listed.id === id)?.name ?? '';
   const remarksOn = (accepted: AcceptedRecording) =>
-    describeAccepted(accepted, decoders.find(({ id }) => id === accepted.decoderId)?.name ?? '');
+    describeAccepted(accepted, nameOf(accepted.decoderId));
 
   function closeIfAllIsWell(accepted: AcceptedRecording) {
     const remarks = remarksOn(accepted);
@@ -64,11 +65,7 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
     navigation.goBack();
   }
 
-  const send = (change?: Partial<RecordingRequest>) =>
-    request.mutate(
-      { decoderId: decoder.id, programId: program.id, kind, ...change },
-      { onSuccess: closeIfAllIsWell },
-    );
+  const send = (asked: RecordingRequest) => request.mutate(asked, { onSuccess: closeIfAllIsWell });
 
   if (request.data) {
     return (
@@ -84,11 +81,17 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
   }
 
   const conflict = conflictOf(request.error);
-  if (conflict) {
+  const refused = request.variables;
+  if (conflict && refused) {
     const back = <Button look="secondary" label={t('common:back')} onPress={request.reset} />;
     return (
       <SheetFrame {...frame} footer={back}>
-        <ConflictWays conflict={conflict} decoderName={decoder.name} now={now} onWayOut={send} />
+        <ConflictWays
+          conflict={conflict}
+          decoderName={nameOf(refused.decoderId)}
+          now={now}
+          onWayOut={(change) => send({ ...refused, replace: [], ...change })}
+        />
       </SheetFrame>
     );
   }
@@ -103,7 +106,7 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
         icon={CircleDot}
         label={t(kind === 'series' ? 'form.confirmSeries' : 'record')}
         busy={request.isPending}
-        onPress={() => send()}
+        onPress={() => send({ decoderId: decoder.id, programId: program.id, kind })}
       />
     </>
   );
