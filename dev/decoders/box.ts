@@ -28,7 +28,7 @@ export function createBox({ clock, tuners = 2, diskMin = 6000, channelId = null 
   const finishedAt = new Map<string, number>();
   const unacknowledged = new Map<string, RecordingReport>();
   const answered = new Map<string, TuneOutcome>();
-  const disk: (ScheduleEntry & { minutes: number })[] = [];
+  const disk: (ScheduleEntry & { from: number; until: number; minutes: number })[] = [];
   const switches: { channelId: string; at: number }[] = [];
   const state = { channelId, diskFull: false };
 
@@ -48,7 +48,7 @@ export function createBox({ clock, tuners = 2, diskMin = 6000, channelId = null 
     capturing.delete(id);
     finishedAt.set(id, Date.parse(entry.end));
     if (Math.max(from, Date.parse(entry.start)) < Math.min(until, Date.parse(entry.end))) {
-      disk.push({ ...entry, minutes: Math.round((until - from) / MINUTE) });
+      disk.push({ ...entry, from, until, minutes: Math.round((until - from) / MINUTE) });
       unacknowledged.set(id, {
         id,
         state: 'done',

@@ -4,6 +4,7 @@ import { households } from '../context/tables';
 import type { Database } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Storage } from '../platform/storage';
+import { explainRecordings } from '../recordings/explanation';
 import { isActiveAt } from './sign-ins';
 import { signIns, users } from './tables';
 
@@ -61,5 +62,6 @@ export async function describeHousehold({ db, clock }: Storage, name: string) {
       hasPin: pinHash !== null,
       devices,
     })),
+    decoders: await explainRecordings(db, household.id, clock.now()),
   };
 }

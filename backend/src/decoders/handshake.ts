@@ -5,6 +5,7 @@ import { MINUTE } from '@afterglow/core/time';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Platform } from '../platform/feature';
+import { limitedAddress } from '../platform/http/rate-limit';
 import { credentialIn } from './credentials';
 import { markConnected, type Presence } from './presence';
 
@@ -26,7 +27,7 @@ export function createHandshake(platform: Platform, nodeId: string) {
     const credential = credentialIn(request.headers.authorization);
     if (!credential) return 401;
 
-    const address = platform.sourceAddress(request);
+    const address = limitedAddress(platform)(request);
     const wrongSoFar = () => wrongByAddress.get(address) ?? 0;
     if (wrongSoFar() >= MAX_WRONG_CREDENTIALS_PER_MINUTE) return 429;
     if (inTurn.pendingCount >= MAX_WAITING) return 503;

@@ -1,5 +1,6 @@
 import type { Decoder } from '@afterglow/core/decoders/contract';
 import { eq, sql } from 'drizzle-orm';
+import { households } from '../context/tables';
 import type { Database } from '../platform/database';
 import { orNotFound, Refusal } from '../platform/refusal';
 import { isOnline } from './presence';
@@ -34,3 +35,14 @@ export async function commandableDecoder(db: Database, householdId: string, id: 
   if (decoder.revoked) throw new Refusal('decoder_revoked', 'This decoder has been disconnected');
   return decoder;
 }
+
+/** Decoders as the operator sees them: one household's, or everyone's. */
+export const surveyDecoders = (db: Database, householdId?: string) =>
+  db
+    .select({ ...decoderFields, household: households.reference, lastSeenAt: decoders.lastSeenAt })
+    .from(decoders)
+    .innerJoin(households, eq(households.id, decoders.householdId))
+    .where(householdId === undefined ? undefined : eq(decoders.householdId, householdId))
+    .orderBy(decoders.position);
+
+export type SurveyedDecoder = Awaited<ReturnType<typeof surveyDecoders>>[number];

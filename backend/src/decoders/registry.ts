@@ -1,6 +1,6 @@
 import { typedText } from '@afterglow/core/api/fields';
 import { MAX_TUNERS } from '@afterglow/core/decoders/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { announce } from '../platform/announcements';
 import { onlyRow } from '../platform/database';
@@ -62,9 +62,14 @@ export async function reissueCredential(storage: Storage, id: string) {
   return { ...(await replaceCredential(storage, id, hashCredential(credential))), credential };
 }
 
-/** Forgets the decoder, with its recordings, rules and auto-switches. */
+/** Forgets a decoder, with its recordings, rules and auto-switches. It must be revoked first. */
 export async function removeDecoder({ db }: Storage, id: string) {
-  const [removed] = await db.delete(decoders).where(eq(decoders.id, id)).returning(summary);
-  await announce(db, CREDENTIALS_CHANGED);
+  const [removed] = await db
+    .delete(decoders)
+    .where(and(eq(decoders.id, id), isNull(decoders.credentialHash)))
+    .returning(summary);
+  if (!removed && (await db.$count(decoders, eq(decoders.id, id))) > 0) {
+    throw new Refusal('invalid_request', `This decoder is in use. First: decoders revoke ${id}`);
+  }
   return orNotFound(removed, 'decoder');
 }

@@ -2,6 +2,7 @@ import type { describeHousehold, searchHouseholds } from '../accounts/households
 import type { importHouseholds } from '../accounts/import-households';
 import type { locateAddress } from '../context/network-claims';
 import { table } from './command';
+import { wordRecordings } from './decoder-wording';
 import { describeWarnings } from './warnings';
 
 type ResultOf<Work extends (...input: never[]) => unknown> = Awaited<ReturnType<Work>>;
@@ -78,5 +79,6 @@ export function wordHousehold(household: ResultOf<typeof describeHousehold>) {
         devices,
       ]),
     ),
+    ...wordRecordings(household.decoders),
   ];
 }

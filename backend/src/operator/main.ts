@@ -15,6 +15,7 @@ const TOPICS: Topic[] = [
     summary: 'Households, their networks and their accounts',
     load: () => import('./households'),
   },
+  { name: 'decoders', summary: 'Set-top boxes', load: () => import('./decoders') },
   { name: 'titles', summary: 'Films and series', load: () => import('./titles') },
   {
     name: 'billing',

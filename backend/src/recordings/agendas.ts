@@ -1,3 +1,4 @@
+import { groupBy } from '@afterglow/core/collections';
 import type { Showing } from '@afterglow/core/recordings/booking';
 import type { Agenda } from '@afterglow/core/recordings/planner';
 import { and, gt, inArray, or, sql } from 'drizzle-orm';
@@ -24,17 +25,6 @@ export const isOnSchedule = inArray(recordings.state, ['scheduled', 'recording']
 
 export interface StoredAgenda extends Agenda {
   bookings: RecordingRow[];
-}
-
-/** Gives a function that finds the items with a key. */
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
-  const groups = new Map<string | null, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return (key: string) => groups.get(key) ?? [];
 }
 
 /** Of the history, only what concerns a program or an episode that is still to be shown. */
@@ -79,13 +69,12 @@ export async function loadAgendas(
   const ofProgram = groupBy(showings, (showing) => showing.programId);
   const ofSeries = groupBy(showings, (showing) => showing.seriesId);
 
-  return ({ id, tuners }: Pick<DecoderRow, 'id' | 'tuners'>): StoredAgenda => ({
-    tuners,
-    bookings: bookingsOn(id),
-    rules: rulesOn(id),
-    showings: [
-      ...bookingsOn(id).flatMap(({ programId }) => ofProgram(programId)),
-      ...rulesOn(id).flatMap(({ seriesId }) => ofSeries(seriesId)),
-    ],
-  });
+  return ({ id, tuners }: Pick<DecoderRow, 'id' | 'tuners'>): StoredAgenda => {
+    const own = { bookings: bookingsOn.get(id) ?? [], rules: rulesOn.get(id) ?? [] };
+    const concerned = [
+      ...own.bookings.flatMap(({ programId }) => ofProgram.get(programId) ?? []),
+      ...own.rules.flatMap(({ seriesId }) => ofSeries.get(seriesId) ?? []),
+    ];
+    return { tuners, showings: concerned, ...own };
+  };
 }

@@ -39,6 +39,7 @@ export function recordingsFeature(platform: Platform, link: DecoderLink): Featur
       handle(listRecordings, ({ viewer }) => recordingsOf(db, viewer.householdId, clock.now())),
       handle(createRecording, async ({ viewer, body, response }) => {
         const accepted = await requestRecording(platform, viewer.householdId, body);
+        replanning.wake();
         if (accepted.queued) response.status(202);
         return accepted;
       }),

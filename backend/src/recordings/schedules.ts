@@ -1,3 +1,4 @@
+import { groupBy } from '@afterglow/core/collections';
 import type { DecoderStatus, RecordingReport } from '@afterglow/core/decoders/protocol';
 import { applyReports } from '@afterglow/core/recordings/reports';
 import { toIso } from '@afterglow/core/time';
@@ -7,7 +8,7 @@ import { decoders } from '../decoders/tables';
 import { isAnyOf, rowsOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
 import type { Storage } from '../platform/storage';
-import { groupBy, isOnSchedule } from './agendas';
+import { isOnSchedule } from './agendas';
 import { replan } from './plans';
 import { recordings } from './tables';
 
@@ -36,8 +37,9 @@ export async function loadSchedules(db: Database, decoderIds: string[]) {
   const rowsFor = groupBy(rows, (row) => row.decoderId);
 
   return (decoderId: string) => {
-    const [first] = rowsFor(decoderId);
-    const entries = rowsFor(decoderId).flatMap(({ entry }) => entry ?? []);
+    const own = rowsFor.get(decoderId) ?? [];
+    const [first] = own;
+    const entries = own.flatMap(({ entry }) => entry ?? []);
     return (
       first && {
         version: first.version,

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import {
   cancelled,
   episodeOf,
@@ -44,11 +45,7 @@ const earliestFirst = (a: Showing, b: Showing) =>
 
 /** The rule's episodes in order of airing, each as its showings from best to worst. */
 function episodesOf(rule: Rule, candidates: Booking[], now: number) {
-  const episodes = new Map<string, Booking[]>();
-  for (const showing of candidates.sort(earliestFirst)) {
-    const episode = episodeOf(showing);
-    episodes.set(episode, [...(episodes.get(episode) ?? []), showing]);
-  }
+  const episodes = groupBy(candidates.sort(earliestFirst), episodeOf);
   function rank(showing: Booking) {
     const missedItsStart = showing.start < now && !isActive(showing);
     if (missedItsStart) return 2;
