@@ -2,7 +2,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
-const pages = ['index', 'phone'];
+const pages = ['index', 'phone', 'watch'];
 
 // The `.web` endings are for the libraries' own browser builds; the app has no such files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];

@@ -25,11 +25,14 @@ export function FramedPhone() {
 
   return (
     <main ref={stage} className="stage">
-      <div ref={frame} className="frame" data-landscape={landscape} style={{ scale }}>
-        <div className="glass">
-          <StatusBar />
-          <iframe title="Phone" src="phone.html" allow="autoplay; fullscreen" />
+      <div ref={frame} className="devices" style={{ scale }}>
+        <div className="frame" data-landscape={landscape}>
+          <div className="glass">
+            <StatusBar />
+            <iframe title="Phone" src="phone.html" allow="autoplay; fullscreen" />
+          </div>
         </div>
+        <iframe className="watch" title="Watch" src="watch.html" />
       </div>
       <button className="rotate" onClick={() => setLandscape(!landscape)}>
         <RotateCw size={15} /> Rotate

@@ -32,11 +32,25 @@
   right: 20px;
 }
 
-.frame {
+.devices {
   position: absolute;
   top: 50%;
   left: 50%;
   translate: -50% -50%;
+  display: flex;
+  align-items: center;
+  gap: 36px;
+  width: max-content;
+
+  .watch {
+    width: 260px;
+    height: 412px;
+    border: 0;
+  }
+}
+
+.frame {
+  position: relative;
   padding: 3px;
   border-radius: 60px;
   background: linear-gradient(160deg, #6c7689, #232a36 22%, #1a1f29 70%, #b5694a);
