@@ -1,0 +1,19 @@
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { space } from '../../theme';
+
+export function ChipRow(props: ScrollViewProps) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter },
+});

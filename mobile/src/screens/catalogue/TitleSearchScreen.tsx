@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStorefront } from '../../api/titles';
+import { Row } from '../../components/layout';
+import { Screen, usePageEndPadding } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { TopBar } from '../../components/TopBar';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
+import { space } from '../../theme';
+import { BrowseChips } from './BrowseChips';
+import { PosterRow } from './cards/CardRow';
+import { TitleResults } from './cards/TitleResults';
+
+const SUGGESTED_CATEGORIES = 12;
+
+function Suggestions() {
+  const { t } = useTranslation('catalogue');
+  const { categories = [], rows = [] } = useStorefront().data ?? {};
+  const paddingBottom = usePageEndPadding();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+      <Row wrap style={styles.chips}>
+        <BrowseChips categories={categories.slice(0, SUGGESTED_CATEGORIES)} />
+      </Row>
+      <PosterRow heading={t('newReleases')} titles={rows[0]?.titles ?? []} />
+    </ScrollView>
+  );
+}
+
+export function TitleSearchScreen() {
+  const { t } = useTranslation('catalogue');
+  const [typed, setTyped] = useState('');
+  const q = useSearchTerm(typed);
+  return (
+    <Screen>
+      <TopBar>
+        <SearchField label={t('search')} value={typed} onChange={setTyped} />
+      </TopBar>
+      {q === null ? <Suggestions /> : <TitleResults filter={{ q }} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0, paddingHorizontal: space.gutter, paddingVertical: space.md },
+});

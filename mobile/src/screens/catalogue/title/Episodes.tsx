@@ -1,0 +1,106 @@
+import type { Title, TitleDetail } from '@afterglow/core/catalogue/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { entitlementFor, useLibrary } from '../../../api/entitlements';
+import { Artwork } from '../../../components/Artwork';
+import { Chip } from '../../../components/Chip';
+import { Column, Row } from '../../../components/layout';
+import { showNotice } from '../../../components/notices';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { colors, radius, space } from '../../../theme';
+import { ChipRow } from '../ChipRow';
+import { lengthOf } from '../wording';
+
+function EpisodeRow({ episode, playable }: { episode: Title; playable: boolean }) {
+  const { t } = useTranslation('catalogue');
+  const { navigate } = useAppNavigation();
+  const Glyph = playable ? Play : Lock;
+  function open() {
+    if (playable) navigate('TitlePlayer', { titleId: episode.id });
+    else showNotice('info', t('unlockEpisodes'));
+  }
+  return (
+    <Column gap={6}>
+      <Row>
+        <Touchable onPress={open} style={styles.episode}>
+          <Artwork url={episode.backdropUrl} name="" style={styles.still}>
+            <View style={styles.disc}>
+              <Glyph size={15} color={colors.text} fill={playable ? colors.text : 'none'} />
+            </View>
+          </Artwork>
+          <Column grow gap={space.xxs}>
+            <Text variant="strong" numberOfLines={2}>
+              {`${episode.episode}. ${episode.name}`}
+            </Text>
+            <Text variant="detail" color={colors.muted}>
+              {lengthOf(episode)}
+            </Text>
+          </Column>
+        </Touchable>
+      </Row>
+      {!!episode.synopsis && (
+        <Text variant="detail" color={colors.dim}>
+          {episode.synopsis}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function Episodes({ title }: { title: TitleDetail }) {
+  const { t } = useTranslation('catalogue');
+  const held = entitlementFor(useLibrary().library, title);
+  const [chosen, setChosen] = useState<number>();
+  const { seasons } = title;
+  const season = seasons.find(({ number }) => number === chosen) ?? seasons[0];
+  return (
+    <Column>
+      <Column gap={space.xxs}>
+        <Text role="heading" variant="heading">
+          {t('episodes')}
+        </Text>
+        {!held && (
+          <Text variant="detail" color={colors.muted}>
+            {t('seriesTerms', { count: seasons.flatMap(({ episodes }) => episodes).length })}
+          </Text>
+        )}
+      </Column>
+      {seasons.length > 1 && (
+        <View style={styles.toTheEdges}>
+          <ChipRow role="radiogroup" aria-label={t('seasons', { count: seasons.length })}>
+            {seasons.map(({ number }) => (
+              <Chip
+                key={number}
+                label={t('season', { number })}
+                selected={number === season?.number}
+                onPress={() => setChosen(number)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <Column gap={space.gutter}>
+        {season?.episodes.map((episode) => (
+          <EpisodeRow key={episode.id} episode={episode} playable={!!held} />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -space.gutter },
+  episode: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  still: { width: 120, height: 68, borderRadius: radius.cell },
+  disc: {
+    position: 'absolute',
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrimLight,
+  },
+});
