@@ -1,3 +1,4 @@
+import { decimalsIn } from '@afterglow/core/catalogue/money';
 import { MINUTE } from '@afterglow/core/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from 'i18next';
@@ -50,6 +51,13 @@ export const formatPercent = (fraction: number) =>
 export function formatBytes(bytes: number): string {
   const [amount, unit] = bytes >= 1e9 ? [bytes / 1e9, 'GB'] : [bytes / 1e6, 'MB'];
   return `${amount.toLocaleString(undefined, { maximumFractionDigits: amount < 100 ? 1 : 0 })} ${unit}`;
+}
+
+/** A whole amount drops its decimals, as on a price tag. */
+export function formatPrice(decimal: string, currency: string): string {
+  const amount = Number(decimal);
+  const minimumFractionDigits = Number.isInteger(amount) ? 0 : decimalsIn(currency);
+  return amount.toLocaleString(undefined, { style: 'currency', currency, minimumFractionDigits });
 }
 
 /** "S3 E12", either half alone, or an empty string. */

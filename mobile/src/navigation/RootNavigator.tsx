@@ -7,6 +7,11 @@ import { useEffect } from 'react';
 import { NewPasswordScreen } from '../screens/account/NewPasswordScreen';
 import { SetPinScreen } from '../screens/account/SetPinScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { BrowseScreen } from '../screens/catalogue/BrowseScreen';
+import { LibraryScreen } from '../screens/catalogue/LibraryScreen';
+import { SaleSheet } from '../screens/catalogue/sale/SaleSheet';
+import { TitleScreen } from '../screens/catalogue/title/TitleScreen';
+import { TitleSearchScreen } from '../screens/catalogue/TitleSearchScreen';
 import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { ChannelScheduleScreen } from '../screens/guide/ChannelScheduleScreen';
 import { GuideSearchScreen } from '../screens/guide/GuideSearchScreen';
@@ -51,10 +56,15 @@ export function RootNavigator() {
         <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
         <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />
         <Stack.Screen name="Recordings" component={RecordingsScreen} />
+        <Stack.Screen name="Browse" component={BrowseScreen} />
+        <Stack.Screen name="TitleSearch" component={TitleSearchScreen} />
+        <Stack.Screen name="Title" component={TitleScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Group screenOptions={SHEET}>
           <Stack.Screen name="Program" component={ProgramSheet} />
           <Stack.Screen name="Record" component={RecordSheet} />
           <Stack.Screen name="CancelRecording" component={CancelSheet} />
+          <Stack.Screen name="Sale" component={SaleSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

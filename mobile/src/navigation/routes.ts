@@ -1,3 +1,5 @@
+import type { Title, TitleFilter } from '@afterglow/core/catalogue/contract';
+import type { SaleType } from '@afterglow/core/catalogue/sales-contract';
 import type { Recording, SeriesRule } from '@afterglow/core/recordings/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -33,7 +35,10 @@ export type RootRoutes = {
   Reminders: undefined;
 
   // Film and Series
+  Browse: Pick<TitleFilter, 'kind' | 'category'>;
+  TitleSearch: undefined;
   Title: { titleId: string };
+  Sale: { title: Title; type: SaleType; price: string };
   Library: undefined;
 
   // Playback and downloads

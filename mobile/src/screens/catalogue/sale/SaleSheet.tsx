@@ -60,7 +60,7 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
 
   function openPinScreen() {
     sale.reset();
-    navigation.navigate('Pin');
+    navigation.navigate('SetPin');
   }
 
   const sideBySide = width > height;
