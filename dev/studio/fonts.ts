@@ -3,9 +3,9 @@ import { GlobalFonts } from '@napi-rs/canvas';
 
 const ofTheApp = (name: string) => `${import.meta.dirname}/../../mobile/assets/fonts/${name}.ttf`;
 
-const packaged = (name: string, weight = 400) =>
+const packaged = (name: string, weight = 400, style = 'normal') =>
   fileURLToPath(
-    import.meta.resolve(`@fontsource/${name}/files/${name}-latin-${weight}-normal.woff2`),
+    import.meta.resolve(`@fontsource/${name}/files/${name}-latin-${weight}-${style}.woff2`),
   );
 
 const FILES = {
@@ -21,6 +21,11 @@ const FILES = {
   slab: packaged('alfa-slab-one'),
   roman: packaged('cinzel', 900),
   deco: packaged('josefin-sans', 700),
+  airy: packaged('josefin-sans'),
+  book: packaged('cormorant-garamond', 700),
+  italic: packaged('cormorant-garamond', 700, 'italic'),
+  antique: packaged('im-fell-english'),
+  typed: packaged('courier-prime', 700),
 };
 export type Font = keyof typeof FILES;
 
