@@ -7,8 +7,8 @@ import {
   type License,
 } from '@afterglow/core/catalogue/playback-contract';
 import type { Entitlement } from '@afterglow/core/catalogue/sales-contract';
-import { HOUR, SECOND, toIso } from '@afterglow/core/time';
-import { createGrants, type Grant } from '../origin/grants';
+import { SECOND, toIso } from '@afterglow/core/time';
+import { createGrants, GRANT_LIFETIME_MS, type Grant } from '../origin/grants';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/feature';
 import { handle, type RouteHandler } from '../platform/http/handler';
@@ -18,8 +18,6 @@ import { findEntitlement, historyOf } from './entitlements';
 import type { TitleRow } from './tables';
 import { episodesOf, findTitle } from './titles';
 import { downloadFile, downloadFolder, findVideo, MASTER_PLAYLIST, streamFolder } from './videos';
-
-const GRANT_LIFETIME_MS = 12 * HOUR;
 
 const folderGrant = (viewer: Viewer, subject: string, expiresAt: number): Grant => ({
   kind: 'stored',

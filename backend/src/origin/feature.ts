@@ -6,7 +6,7 @@ import {
   type ChannelStream,
 } from '@afterglow/core/channels/contract';
 import { mayWatch } from '@afterglow/core/channels/rights';
-import { HOUR, toIso } from '@afterglow/core/time';
+import { toIso } from '@afterglow/core/time';
 import type { Request } from 'express';
 import type { Lineup } from '../channels/lineup';
 import type { ChannelRow } from '../channels/tables';
@@ -19,15 +19,13 @@ import { startIngest } from './copy/ingest';
 import { pruneArchive, pruning } from './copy/pruning';
 import { FeedFault } from './feed/client';
 import { LEAD_TRACK } from './feed/layout';
-import { createGrants } from './grants';
+import { createGrants, GRANT_LIFETIME_MS } from './grants';
 import { startBroadcasts } from './play/broadcasts';
 import { MASTER_PLAYLIST } from './play/channel-files';
 import { createPlayListener } from './play/play';
 import { allowedChannel } from './play/rights';
 import { NOTHING_HELD } from './timeline/runs';
 import { signalOf } from './timeline/window';
-
-const GRANT_LIFETIME_MS = 12 * HOUR;
 
 export interface Origin extends Feature {
   /** Answers what `isPlayRequest` picks out, ahead of the API. */

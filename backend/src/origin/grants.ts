@@ -1,6 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { HOUR } from '@afterglow/core/time';
 import type { Request } from 'express';
 import type { GrantHolder } from '../context/admission';
+
+export const GRANT_LIFETIME_MS = 12 * HOUR;
 
 /** Permission to fetch one channel's or one title's media until `expiresAt`. */
 export interface Grant extends GrantHolder {

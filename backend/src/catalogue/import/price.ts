@@ -1,8 +1,9 @@
 import { decimalsIn, toMinorUnits } from '@afterglow/core/catalogue/money';
 import { Refusal } from '../../platform/refusal';
 
-// Either plain digits or groups of three, then decimals after another mark, or the dash of "49,-".
-const AMOUNT = /^(\d{1,9}|\d{1,3}([ .,'])\d{3}(?:\2\d{3})?)(?:(?!\2)[.,](\d{1,4}|[-–]))?$/;
+// The dash of "49,-" stands for no decimals.
+const PLAIN = /^(?<whole>\d{1,9})([.,](?<fraction>\d+|[-–]))?$/;
+const GROUPED = /^(?<whole>\d{1,3}([ .,'])\d{3}(\2\d{3})?)([.,](?<fraction>\d{1,2}|[-–]))?$/;
 const THOUSANDS_OR_DECIMALS = /^\d{1,3}[.,]\d{3}$/;
 
 function withoutSymbol(typed: string, currency: string): string {
@@ -25,7 +26,7 @@ export function parsePrice(typed: string, currency: string): number {
       `"${typed}" can be read two ways: leave out thousands marks`,
     );
   }
-  const [, whole, , fraction = ''] = AMOUNT.exec(amount) ?? [];
+  const { whole, fraction = '' } = (PLAIN.exec(amount) ?? GROUPED.exec(amount))?.groups ?? {};
   const digitsOf = (part: string) => part.replace(/\D/g, '');
   const minorUnits = whole
     ? toMinorUnits(`${digitsOf(whole)}.${digitsOf(fraction)}`, currency)
