@@ -9,6 +9,7 @@ import { Refusal } from '@afterglow/backend/platform/refusal';
 import { readSettings } from '@afterglow/backend/platform/settings';
 import cors from 'cors';
 import express from 'express';
+import { seedCatalogue } from '../catalogue/seed';
 import { startHeadEnd } from '../head-end/head-end';
 import { startDevDecoders } from '../decoders/dev-decoders';
 import { seedHouseholds } from '../households/seed';
@@ -53,6 +54,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
 
   const guide = await keepGuideCurrent(backend.platform, headEnd.url);
   await seedHouseholds(backend.platform);
+  await seedCatalogue(backend.platform);
   await backend.admission.catchUp();
 
   const controls = express().use(express.json());
