@@ -1,0 +1,40 @@
+import { HOUR } from '@afterglow/core/time';
+import { expect, test } from 'vitest';
+import { button, expectVisible, useWorld } from '../support/journey';
+
+const world = useWorld();
+
+test('the control panel changes the world, and the framed phone notices at once', async () => {
+  const desk = await world.openPhone({
+    path: '/',
+    viewport: { width: 1440, height: 920 },
+    // Without its periodic checks, the app asks again only if the panel makes it.
+    prepare: (page) => page.addInitScript('if (parent !== window) setInterval = () => 0'),
+  });
+  await expectVisible(desk.frameLocator('iframe[title=Phone]').getByRole('tab', { name: 'Guide' }));
+
+  async function contextAfter(name) {
+    const answer = desk.waitForResponse('**/context');
+    await button(desk, name).click();
+    return (await answer).json();
+  }
+  expect(await contextAfter('Away')).toMatchObject({ context: 'away' });
+  const { serverTime } = await contextAfter('+48 h');
+  expect(Date.parse(serverTime)).toBeGreaterThan(Date.now() + 47 * HOUR);
+
+  await desk.getByLabel('Cut feed').selectOption('3');
+  await button(desk, 'Slow').click();
+  await expect
+    .poll(async () => (await world.api().get('/dev/state')).body)
+    .toMatchObject({ cutChannel: 3, delayMs: 2000 });
+
+  await button(desk, 'Rotate').click();
+  const { width, height } = await desk.getByTitle('Phone', { exact: true }).boundingBox();
+  expect(width).toBeGreaterThan(height);
+});
+
+test('at phone size the same address is the app alone', async () => {
+  const phone = await world.openPhone({ path: '/' });
+  await expectVisible(phone.getByRole('tab', { name: 'Guide' }));
+  expect(await phone.locator('iframe, aside').count()).toBe(0);
+});
