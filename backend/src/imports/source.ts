@@ -45,7 +45,9 @@ async function download(address: string, timeoutMs: number) {
 
 export async function openBytes(source: Source, timeoutMs: number): Promise<Readable> {
   if (typeof source !== 'string') return Readable.from(source, { objectMode: false });
-  return isWebAddress(source) ? download(source, timeoutMs) : createReadStream(source);
+  return isWebAddress(source)
+    ? download(source, timeoutMs)
+    : createReadStream(source, { highWaterMark: 2 ** 18 });
 }
 
 export async function* upTo<Chunk extends string | Buffer>(

@@ -36,7 +36,10 @@ function settleSlot(rivals: GuideEntry[], nextStart: number, onFlaw: OnFlaw): Gu
   });
 }
 
-/** Puts one channel's entries in order, so that at most one program is on at any moment. */
+/**
+ * Puts one channel's entries in order, so that at most one program is on at any moment.
+ * The entries themselves become the airings, which saves copying a large guide.
+ */
 export function layOut(entries: GuideEntry[], onFlaw: OnFlaw): ListedAiring[] {
   const possible = entries.filter((entry) => {
     if (entry.stop === null || entry.stop > entry.start) return true;
@@ -45,6 +48,7 @@ export function layOut(entries: GuideEntry[], onFlaw: OnFlaw): ListedAiring[] {
   });
   possible.sort((a, b) => a.start - b.start);
   const slots = [...groupBy(possible, ({ start }) => start)];
+  const foldedTitles = new Map<string, string>();
 
   return slots.map(([start, rivals], index) => {
     const nextStart = slots[index + 1]?.[0] ?? Number.MAX_SAFE_INTEGER;
@@ -53,11 +57,8 @@ export function layOut(entries: GuideEntry[], onFlaw: OnFlaw): ListedAiring[] {
     const stop = endIsGuessed ? start + GUESSED_LENGTH : (entry.stop ?? nextStart);
     if (endIsGuessed) onFlaw('no-end', entry);
     if (stop > nextStart) onFlaw('overlap', entry);
-    return {
-      foldedTitle: foldText(entry.title),
-      end: Math.min(stop, nextStart),
-      endIsGuessed,
-      ...entry,
-    };
+    const foldedTitle = foldedTitles.get(entry.title) ?? foldText(entry.title);
+    foldedTitles.set(entry.title, foldedTitle);
+    return Object.assign(entry, { foldedTitle, end: Math.min(stop, nextStart), endIsGuessed });
   });
 }

@@ -5,6 +5,7 @@ import { MEGABYTE, readText, type Source } from '../../imports/source';
 import type { Warn } from '../../imports/warnings';
 import { Refusal } from '../../platform/refusal';
 import { readXmltv, type XmltvChannel, type XmltvOptions } from '../xmltv/reader';
+import { fromLine, toLine } from './entry-lines';
 import { createSpool } from './spool';
 
 const MAX_SIZE = 2000 * MEGABYTE;
@@ -45,7 +46,7 @@ export async function withGuideFile<Result>(
   warn: Warn,
   use: (guide: GuideFile) => Promise<Result>,
 ): Promise<Result> {
-  const spool = await createSpool<GuideEntry>();
+  const spool = await createSpool();
   const declared = new Map<string, XmltvChannel>();
   let [count, latestMoment] = [0, -Infinity];
 
@@ -59,7 +60,7 @@ export async function withGuideFile<Result>(
   function onEntry(channelId: string, entry: GuideEntry) {
     demandAtMost(
       MAX_CHANNEL_SIZE / MEGABYTE,
-      spool.add(channelId, entry) / MEGABYTE,
+      spool.add(channelId, toLine(entry)) / MEGABYTE,
       'MB of programs on one channel',
     );
     demandAtMost(MAX_CHANNELS, spool.pileCount(), 'channels');
@@ -69,7 +70,7 @@ export async function withGuideFile<Result>(
   }
 
   const airingsOn = async (channelId: string) =>
-    layOut(await spool.read(channelId), (flaw, { title, start }) =>
+    layOut((await spool.read(channelId)).map(fromLine), (flaw, { title, start }) =>
       warn(flaw, `Channel ${channelId}: "${title}" at ${toIso(start)} ${FLAWS[flaw]}`),
     );
 

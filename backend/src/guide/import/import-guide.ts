@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
 import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import { reviseChannel } from '@afterglow/core/guide/revision';
 import { DAY, MINUTE, toIso } from '@afterglow/core/time';
 import { lte } from 'drizzle-orm';
 import type pg from 'pg';
 import { fetchLogos } from '../../channels/logos';
-import { channels } from '../../channels/tables';
+import { channels, type ChannelRow } from '../../channels/tables';
 import { recordImport } from '../../imports/history';
 import type { Source } from '../../imports/source';
 import { collectWarnings, type Warn, type Warned } from '../../imports/warnings';
@@ -45,6 +46,17 @@ interface Import extends Pick<ReadOptions, 'onProgress'> {
   guide: GuideFile;
   warn: Warn;
 }
+
+interface Pair {
+  guideId: string;
+  targets: ChannelRow[];
+}
+
+/** Gives the results in order, while the next few are already on their way. */
+const loadingAhead = <Item, Loaded>(
+  items: Item[],
+  load: (item: Item) => Promise<Loaded>,
+): AsyncIterable<Loaded> => Readable.from(items).map(load, { concurrency: 2 });
 
 /** Which of our channels each of the guide's fills. Reports those left over on either side. */
 async function pairChannels(tx: Database, { guide, warn }: Import) {
@@ -89,12 +101,21 @@ async function applyGuide(tx: Database, connection: pg.PoolClient, work: Import)
     );
   }
 
-  for (const [index, { guideId, targets }] of pairs.entries()) {
-    work.onProgress?.(`Storing channel ${index + 1} of ${pairs.length}`);
-    const reading = guide.airingsOn(guideId);
-    for (const { id, guideShiftMin } of targets) {
-      // Other writers are waiting their turn, so a second connection sees the same programs.
-      const [listed, stored] = await Promise.all([reading, storedOn(storage.pool, id)]);
+  // Other writers are waiting their turn, so a second connection sees the same programs.
+  const load = ({ guideId, targets }: Pair) =>
+    Promise.all([
+      guide.airingsOn(guideId),
+      Promise.all(
+        targets.map(async (target) => ({
+          ...target,
+          stored: await storedOn(storage.pool, target.id),
+        })),
+      ),
+    ]);
+
+  for await (const [listed, targets] of loadingAhead(pairs, load)) {
+    work.onProgress?.(`Stored ${counts.channels} channels`);
+    for (const { id, guideShiftMin, stored } of targets) {
       const shift = guideShiftMin * MINUTE;
       const airings = listed
         .map((airing) =>

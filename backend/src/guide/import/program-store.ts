@@ -4,15 +4,17 @@ import type { Revision } from '@afterglow/core/guide/revision';
 import { toIso } from '@afterglow/core/time';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import { memoize } from '../../imports/memoize';
 
 const BATCH_ROWS = 2000;
 
-const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
-
+/** A guide's texts have no control characters, which leaves only the backslash to escape. */
 const cell = (value: string | number | null) =>
-  typeof value === 'string'
-    ? value.replace(/[\\\t\n\r]/g, (special) => ESCAPES[special] ?? '')
+  typeof value === 'string' && value.includes('\\')
+    ? value.replaceAll('\\', '\\\\')
     : (value ?? '\\N');
+
+const timeCell = memoize(toIso);
 
 const COPY = `copy programs (id, channel_id, start, "end", title, folded_title, synopsis, episode_title,
   season, episode, category, content_id, series_id, episode_key, restart_blocked) from stdin`;
@@ -21,8 +23,8 @@ const copyLine = (channelId: string, program: StoredAiring) =>
   [
     program.id,
     channelId,
-    toIso(program.start),
-    toIso(program.end),
+    timeCell(program.start),
+    timeCell(program.end),
     cell(program.title),
     program.foldedTitle,
     cell(program.synopsis),

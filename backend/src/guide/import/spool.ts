@@ -12,8 +12,8 @@ interface Pile {
   written: { position: number; length: number }[];
 }
 
-/** Sorts items into piles in a temporary file, so that only one pile need be in memory at a time. */
-export async function createSpool<Item>() {
+/** Sorts lines into piles in a temporary file, so that only one pile need be in memory at a time. */
+export async function createSpool() {
   const name = path.join(tmpdir(), `afterglow-${randomUUID()}`);
   const file = await open(name, 'ax+', 0o600);
   // An open file needs no name, and without one not even a killed process leaves it behind.
@@ -27,13 +27,12 @@ export async function createSpool<Item>() {
     pileCount: () => piles.size,
 
     /** Returns the pile's size so far, in characters. */
-    add(key: string, item: Item): number {
+    add(key: string, line: string): number {
       let pile = piles.get(key);
       if (!pile) piles.set(detached(key), (pile = { size: 0, waiting: [], written: [] }));
-      const json = JSON.stringify(item);
-      pile.waiting.push(json);
-      waitingLength += json.length;
-      return (pile.size += json.length);
+      pile.waiting.push(line);
+      waitingLength += line.length;
+      return (pile.size += line.length);
     },
 
     async drain() {
@@ -42,7 +41,7 @@ export async function createSpool<Item>() {
       const blocks = [...piles.values()]
         .filter(({ waiting }) => waiting.length > 0)
         .map(({ waiting, written }) => {
-          const block = Buffer.from(waiting.splice(0).join());
+          const block = Buffer.from(waiting.splice(0).join('\n'));
           written.push({ position: fileLength, length: block.length });
           fileLength += block.length;
           return block;
@@ -50,15 +49,15 @@ export async function createSpool<Item>() {
       await file.appendFile(Buffer.concat(blocks));
     },
 
-    async read(key: string): Promise<Item[]> {
+    async read(key: string): Promise<string[]> {
       const { written = [], waiting = [] } = piles.get(key) ?? {};
       const blocks = await Promise.all(
         written.map(async ({ position, length }) => {
           const { buffer } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
-          return buffer.toString();
+          return buffer.toString().split('\n');
         }),
       );
-      return JSON.parse(`[${[...blocks, ...waiting].join()}]`) as Item[];
+      return ([] as string[]).concat(...blocks, waiting);
     },
 
     close: () => file.close(),

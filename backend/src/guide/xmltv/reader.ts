@@ -1,28 +1,18 @@
 import type { GuideEntry } from '@afterglow/core/guide/timeline';
-import { decodeHTMLStrict } from 'entities';
+import { memoize } from '../../imports/memoize';
 import { detached, oneLine } from '../../imports/text';
 import type { Warn } from '../../imports/warnings';
 import { readEpisodeNumber } from './episodes';
-import { readRecords, type XmlField, type XmlRecord } from './records';
-import { createTimeReader } from './times';
+import { readRecords, type FieldName, type XmlElement, type XmlRecord } from './records';
+import { parseTime } from './times';
 
 const MAX_NAME_LENGTH = 300;
 const MAX_SYNOPSIS_LENGTH = 4000;
 const MAX_ADDRESS_LENGTH = 2000;
-const MAX_TIME_LENGTH = 40;
+const MAX_TIME_LENGTH = 60;
 const MAX_CHANNEL_NAMES = 10;
 
-const FIELDS = new Set([
-  'title',
-  'sub-title',
-  'desc',
-  'category',
-  'keyword',
-  'episode-num',
-  'series-id',
-  'display-name',
-  'icon',
-]);
+const FILM_ID = /^MV\d{8}/;
 const FILM_CATEGORY =
   /^((feature |tv |spiel|spille|lång)?(film|movie)s?|filme|elokuva|cin[eé]ma|cine|pel[ií]cula|ταιν[ίι]α)$/iu;
 
@@ -46,63 +36,59 @@ interface Listener {
   drain(): Promise<void>;
 }
 
-const attribute = (
-  of: Pick<XmlField, 'attributes'> | undefined,
-  name: string,
-  maxLength = MAX_NAME_LENGTH,
-) => oneLine(decodeHTMLStrict(of?.attributes[name] ?? ''), maxLength);
-
-const textOf = (field: XmlField | undefined, maxLength = MAX_NAME_LENGTH) =>
+const textOf = (field: XmlElement | undefined, maxLength = MAX_NAME_LENGTH) =>
   (field && oneLine(field.text, maxLength)) || null;
 
-const named = ({ fields }: XmlRecord, name: string) =>
-  fields.filter((field) => field.name === name && field.text.trim());
+const isFilled = (field: XmlElement, name: FieldName) =>
+  field.name === name && field.text.trim() !== '';
+
+const saysFilm = ({ name, text }: XmlElement) =>
+  (name === 'category' || name === 'keyword') && FILM_CATEGORY.test(text.trim());
 
 /** Guides write Norwegian as `no` or `nb`, and may add a region to any language. */
-const languageOf = (tag = '') =>
+const languageOf = (tag: string) =>
   tag
     .toLowerCase()
     .replace(/[-_].*/, '')
     .replace(/^n[bn]$/, 'no');
 
-function inLanguage(fields: XmlField[], language?: string | null) {
-  if (!language || fields.length < 2) return fields[0];
+function inLanguage(fields: XmlElement[], name: FieldName, language?: string | null) {
+  if (!language) return fields.find((field) => isFilled(field, name));
+  const versions = fields.filter((field) => isFilled(field, name));
+  if (versions.length < 2) return versions[0];
   return (
-    fields.find(({ attributes }) => languageOf(attributes.lang) === languageOf(language)) ??
-    fields.find(({ attributes }) => attributes.lang === undefined) ??
-    fields.find(({ attributes }) => attributes.lang === '') ??
-    fields[0]
+    versions.find(({ lang }) => lang && languageOf(lang) === languageOf(language)) ??
+    versions.find(({ lang }) => lang === null) ??
+    versions.find(({ lang }) => lang === '') ??
+    versions[0]
   );
 }
 
-const toChannel = (record: XmlRecord): XmltvChannel => ({
-  id: detached(attribute(record, 'id')),
-  names: named(record, 'display-name')
-    .slice(0, MAX_CHANNEL_NAMES)
-    .map((field) => detached(textOf(field) ?? '')),
-  logoUrl: detached(
-    attribute(
-      record.fields.find(({ name }) => name === 'icon'),
-      'src',
-      MAX_ADDRESS_LENGTH,
-    ),
-  ),
-});
+const toChannel = ({ element, fields }: XmlRecord): XmltvChannel =>
+  detached({
+    id: oneLine(element.id ?? '', MAX_NAME_LENGTH),
+    names: fields
+      .filter((field) => isFilled(field, 'display-name'))
+      .slice(0, MAX_CHANNEL_NAMES)
+      .map(({ text }) => oneLine(text, MAX_NAME_LENGTH)),
+    logoUrl: oneLine(fields.find(({ name }) => name === 'icon')?.src ?? '', MAX_ADDRESS_LENGTH),
+  });
 
 function toEntry(
-  record: XmlRecord,
+  { element, fields }: XmlRecord,
   start: number,
   stop: number | null,
   language?: string | null,
 ): GuideEntry {
-  const text = (name: string, maxLength?: number) =>
-    textOf(inLanguage(named(record, name), language), maxLength);
-  const numbers = named(record, 'episode-num');
-  const numberIn = (system: string) =>
-    textOf(numbers.find(({ attributes }) => (attributes.system ?? 'onscreen') === system));
+  const text = (name: FieldName, maxLength?: number) =>
+    textOf(inLanguage(fields, name, language), maxLength);
+  const numbers = fields.filter(({ name }) => name === 'episode-num');
+  const numberIn = (wanted: string) =>
+    textOf(numbers.find(({ system }) => (system ?? 'onscreen') === wanted));
   const { season, episode, part } = readEpisodeNumber(numberIn('xmltv_ns'), numberIn('onscreen'));
   const title = text('title') ?? '';
   const episodeTitle = text('sub-title');
+  const contentId = numberIn('dd_progid');
   return {
     start,
     stop,
@@ -113,13 +99,10 @@ function toEntry(
     season,
     episode,
     part,
-    contentId: numberIn('dd_progid'),
+    contentId,
     publishedSeriesId: numberIn('dd_seriesid') ?? text('series-id'),
-    isFilm:
-      [...named(record, 'category'), ...named(record, 'keyword')].some((field) =>
-        FILM_CATEGORY.test(field.text.trim()),
-      ) || /^MV\d{8}/.test(numberIn('dd_progid') ?? ''),
-    sharesSlot: /\/\s*[2-9]/.test(record.attributes.clumpidx ?? ''),
+    isFilm: fields.some(saysFilm) || FILM_ID.test(contentId ?? ''),
+    sharesSlot: element.clumpidx !== null && !element.clumpidx.endsWith('/1'),
   };
 }
 
@@ -130,15 +113,15 @@ export async function readXmltv(
   listener: Listener,
   warn: Warn,
 ) {
-  const readTime = createTimeReader(zone);
+  const readTime = memoize((written: string) => parseTime(written, zone));
 
   function readProgram(record: XmlRecord) {
     const warnHere: Warn = (kind, message) => warn(kind, `Line ${record.line}: ${message}`);
-    const channelId = attribute(record, 'channel');
+    const channelId = oneLine(record.element.channel ?? '', MAX_NAME_LENGTH);
     if (!channelId) return warnHere('no-channel', 'a program names no channel and was skipped');
 
-    const writtenStart = attribute(record, 'start', MAX_TIME_LENGTH);
-    const writtenStop = attribute(record, 'stop', MAX_TIME_LENGTH);
+    const writtenStart = record.element.start?.slice(0, MAX_TIME_LENGTH) ?? '';
+    const writtenStop = record.element.stop?.slice(0, MAX_TIME_LENGTH);
     const start = readTime(writtenStart);
     const stop = writtenStop ? readTime(writtenStop) : null;
     if (Number.isNaN(start) || Number.isNaN(stop)) {
@@ -159,10 +142,10 @@ export async function readXmltv(
     listener.onEntry(channelId, entry);
   }
 
-  for await (const records of readRecords(text, FIELDS, warn)) {
+  for await (const records of readRecords(text, warn)) {
     for (const record of records) {
-      if (record.name === 'programme') readProgram(record);
-      else if (record.name === 'channel') listener.onChannel(toChannel(record));
+      if (record.element.name === 'programme') readProgram(record);
+      else if (record.element.name === 'channel') listener.onChannel(toChannel(record));
     }
     await listener.drain();
   }

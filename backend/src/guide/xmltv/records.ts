@@ -1,142 +1,204 @@
 import { decodeHTMLStrict } from 'entities';
-import { Parser } from 'htmlparser2';
+import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 import type { Warn } from '../../imports/warnings';
 import { Refusal } from '../../platform/refusal';
+import { TextWindow } from './text-window';
 
 const MAX_DEPTH = 32;
-const MAX_TAG_LENGTH = 1_000_000;
-const MAX_FIELDS = 200;
-const MAX_TEXT_LENGTH = 20_000;
+const MAX_ELEMENT_LENGTH = 1_000_000;
 
 const [ROOT, RECORD, FIELD] = [1, 2, 3];
-const UNKNOWN_ESCAPE = /&(?!amp;|lt;|gt;|quot;|apos;|#\d+;|#x[\da-f]+;)(\w+;)?/gi;
+const UNKNOWN_ESCAPE = /&(?!amp;|lt;|gt;|quot;|apos;|#\d+;|#x[\da-f]+;)(\w{1,40};)?/gi;
 
-export interface XmlField {
+const FIELDS = [
+  'title',
+  'desc',
+  'sub-title',
+  'category',
+  'episode-num',
+  'icon',
+  'keyword',
+  'series-id',
+  'display-name',
+] as const;
+const ATTRIBUTES = ['lang', 'start', 'stop', 'channel', 'system', 'src', 'clumpidx', 'id'] as const;
+
+export type FieldName = (typeof FIELDS)[number];
+type AttributeName = (typeof ATTRIBUTES)[number];
+
+/** With its attributes and text decoded. */
+export interface XmlElement extends Record<AttributeName, string | null> {
   name: string;
-  /** As written: pass a value to `decodeHTMLStrict` to use it. */
-  attributes: Record<string, string | undefined>;
   text: string;
 }
 
-/** A child of `<tv>`, such as a `<programme>`, with those of its own children that were asked for. */
-export interface XmlRecord extends Omit<XmlField, 'text'> {
+/** A child of `<tv>`, such as a `<programme>`, with those of its own children that we use. */
+export interface XmlRecord {
+  element: XmlElement;
   line: number;
-  fields: XmlField[];
+  fields: XmlElement[];
 }
 
-/** Tells the line of a position in streamed text. Positions must be asked for in order. */
-function createLineCounter() {
-  let [chunk, chunkStart, line, nextBreak] = ['', 0, 1, -1];
-  function lineAt(position: number) {
-    while (nextBreak >= 0 && chunkStart + nextBreak < position) {
-      line++;
-      nextBreak = chunk.indexOf('\n', nextBreak + 1);
+const elementNamed = (name: string): XmlElement => ({
+  name,
+  text: '',
+  lang: null,
+  start: null,
+  stop: null,
+  channel: null,
+  system: null,
+  src: null,
+  clumpidx: null,
+  id: null,
+});
+
+const refusal = (message: string) => new Refusal('invalid_request', message);
+
+const tag = (name = '') => `<${name.slice(0, 40)}>`;
+
+/** Works on the tokenizer's positions, so that what a guide says beyond our needs costs little. */
+class RecordBuilder implements TokenizerCallbacks {
+  readonly finished: XmlRecord[] = [];
+  private readonly window = new TextWindow();
+  private readonly open: string[] = [];
+  private sawRoot = false;
+  private neededFrom = 0;
+  private record: XmlRecord | null = null;
+  private field: XmlElement | null = null;
+  /** The element whose start tag is being read, if we use it. */
+  private opening: XmlElement | null = null;
+  private attribute: AttributeName | undefined;
+  /** Values and texts are decoded only when whole, since a chunk may end inside an entity. */
+  private value = '';
+  private text = '';
+
+  constructor(private readonly warn: Warn) {}
+
+  beforeChunk(chunk: string) {
+    this.window.advance(chunk, this.neededFrom);
+    if (this.window.length - chunk.length > MAX_ELEMENT_LENGTH) {
+      this.refuse(
+        this.neededFrom,
+        `an element may be ${MAX_ELEMENT_LENGTH} characters long at most`,
+      );
     }
-    return line;
   }
-  /** Returns where the chunk starts. */
-  function add(next: string) {
-    lineAt(Infinity);
-    [chunkStart, chunk, nextBreak] = [chunkStart + chunk.length, next, next.indexOf('\n')];
-    return chunkStart;
+
+  onend() {
+    if (!this.sawRoot) throw refusal('This is not an XMLTV guide: it is empty, or has no <tv>');
+    if (this.open.length > 0) this.refuse(Infinity, 'the guide is cut off before </tv>');
   }
-  return { add, lineAt };
+
+  onopentagname(start: number, end: number) {
+    const name = this.window.slice(start, end);
+    const depth = this.open.push(name);
+    const fieldName = depth === FIELD && FIELDS.find((known) => known === name);
+    this.opening = null;
+    if (depth === ROOT) {
+      if (name !== 'tv')
+        throw refusal(`This is not an XMLTV guide: it has ${tag(name)} in place of <tv>`);
+      this.sawRoot = true;
+    } else if (depth === RECORD) {
+      this.opening = elementNamed(name);
+      this.record = { element: this.opening, line: this.window.lineAt(start), fields: [] };
+    } else if (fieldName) {
+      this.opening = this.field = elementNamed(fieldName);
+      this.record?.fields.push(this.field);
+    } else if (name === 'programme') {
+      this.refuse(start, `${tag(this.open.at(-2))} is never closed`);
+    } else if (depth > MAX_DEPTH) {
+      this.refuse(start, `elements may be nested ${MAX_DEPTH} deep at most`);
+    } else if (this.field && (name === 'br' || name === 'p')) this.text += ' ';
+  }
+
+  onattribname(start: number, end: number) {
+    const name = this.opening && this.window.slice(start, end);
+    this.attribute = ATTRIBUTES.find((known) => known === name);
+    this.value = '';
+  }
+
+  onattribdata(start: number, end: number) {
+    if (this.attribute) this.value += this.window.slice(start, end);
+  }
+
+  onattribend() {
+    if (this.opening && this.attribute) this.opening[this.attribute] = this.decode(this.value);
+  }
+
+  ontext(start: number, end: number) {
+    if (this.field) this.text += this.window.slice(start, end);
+  }
+
+  oncdata(start: number, end: number, markerLength: number) {
+    this.flushText();
+    if (this.field) this.field.text += this.window.slice(start, end - markerLength);
+  }
+
+  onclosetag(start: number, end: number) {
+    const name = this.window.slice(start, end);
+    const depth = this.open.lastIndexOf(name) + 1;
+    // Markup inside a field, such as <br> in a synopsis, need not be balanced.
+    if (depth >= FIELD || (depth > 0 && depth === this.open.length)) this.close(depth, end);
+    else if (depth > 0) this.refuse(start, `${tag(this.open[depth])} is never closed`);
+    else if (this.open.length < FIELD) this.refuse(start, `${tag(`/${name}`)} closes nothing`);
+  }
+
+  onselfclosingtag(end: number) {
+    this.close(this.open.length, end);
+  }
+
+  onopentagend() {}
+  oncomment() {}
+  ondeclaration() {}
+  onprocessinginstruction() {}
+  onattribentity() {}
+  ontextentity() {}
+
+  private close(depth: number, position: number) {
+    while (this.open.length >= depth) this.open.pop();
+    if (depth === FIELD) {
+      this.flushText();
+      this.field = null;
+    } else if (depth === RECORD && this.record) {
+      this.finished.push(this.record);
+      this.neededFrom = position;
+    }
+  }
+
+  private flushText() {
+    if (this.field) this.field.text += this.decode(this.text);
+    this.text = '';
+  }
+
+  private decode(written: string) {
+    if (!written.includes('&')) return written;
+    const stray = written
+      .match(UNKNOWN_ESCAPE)
+      ?.find((escape) => decodeHTMLStrict(escape) === escape);
+    if (stray)
+      this.warn(
+        'ampersand',
+        `Line ${this.record?.line}: "${stray}" is not valid XML and was kept as written`,
+      );
+    return decodeHTMLStrict(written);
+  }
+
+  private refuse(position: number, problem: string): never {
+    throw refusal(`Line ${this.window.lineAt(position)}: ${problem}`);
+  }
 }
 
 /**
  * Streams the records of an XMLTV document, a few at a time. Stray ampersands and HTML entities,
  * which real guides have, are forgiven; a broken structure is not. No DTD is read.
  */
-export async function* readRecords(
-  text: AsyncIterable<string>,
-  fieldNames: Set<string>,
-  warn: Warn,
-): AsyncGenerator<XmlRecord[]> {
-  const lines = createLineCounter();
-  const finished: XmlRecord[] = [];
-  let record: XmlRecord | undefined;
-  let field: XmlField | undefined;
-  let [depth, lastOpenedAt, inCdata, sawRoot] = [0, 0, false, false];
-  /** Text is decoded only when whole, since a chunk may end inside an entity. */
-  let undecoded = '';
-
-  const line = () => lines.lineAt(parser.endIndex);
-  function refuse(message: string): never {
-    throw new Refusal('invalid_request', message);
-  }
-
-  function checkEscapes(written: string) {
-    const stray = written
-      .match(UNKNOWN_ESCAPE)
-      ?.find((escape) => decodeHTMLStrict(escape) === escape);
-    if (stray)
-      warn('ampersand', `Line ${line()}: "${stray}" is not valid XML and was kept as written`);
-  }
-
-  function flushText() {
-    if (!field) return;
-    if (undecoded.includes('&')) checkEscapes(undecoded);
-    field.text += decodeHTMLStrict(undecoded);
-    undecoded = '';
-  }
-
-  const parser: Parser = new Parser(
-    {
-      onopentag(name, attributes) {
-        lastOpenedAt = parser.endIndex;
-        depth++;
-        if (depth === ROOT) {
-          if (name !== 'tv')
-            refuse(`This is not an XMLTV guide: it has <${name.slice(0, 40)}> in place of <tv>`);
-          sawRoot = true;
-        } else if (depth === RECORD) {
-          record = { name, attributes, line: line(), fields: [] };
-        } else if (
-          depth === FIELD &&
-          record &&
-          fieldNames.has(name) &&
-          record.fields.length < MAX_FIELDS
-        ) {
-          record.fields.push((field = { name, attributes, text: '' }));
-          if (attributes.src?.includes('&')) checkEscapes(attributes.src);
-        } else if (name === 'programme') {
-          refuse(`Line ${line()}: a <programme> starts inside another element`);
-        } else if (depth > MAX_DEPTH) {
-          refuse(`Line ${line()}: elements may be nested ${MAX_DEPTH} deep at most`);
-        } else if (field && name === 'br') undecoded += ' ';
-      },
-      onclosetag(name, isImplied) {
-        // Markup inside a field, such as <br> in a synopsis, need not be closed.
-        const isSelfClosing = parser.endIndex === lastOpenedAt;
-        if (isImplied && !isSelfClosing && depth <= FIELD)
-          refuse(`Line ${line()}: <${name.slice(0, 40)}> is never closed`);
-        if (depth === FIELD) {
-          flushText();
-          field = undefined;
-        } else if (depth === RECORD && record) finished.push(record);
-        depth--;
-      },
-      ontext(piece) {
-        if (!field || field.text.length + undecoded.length > MAX_TEXT_LENGTH) return;
-        if (inCdata) field.text += piece;
-        else undecoded += piece;
-      },
-      oncdatastart() {
-        flushText();
-        inCdata = true;
-      },
-      oncdataend: () => void (inCdata = false),
-    },
-    { xmlMode: true, decodeEntities: false },
-  );
-
+export async function* readRecords(text: AsyncIterable<string>, warn: Warn) {
+  const builder = new RecordBuilder(warn);
+  const tokenizer = new Tokenizer({ xmlMode: true, decodeEntities: false }, builder);
   for await (const chunk of text) {
-    if (lines.add(chunk) - parser.startIndex > MAX_TAG_LENGTH) {
-      refuse(`A tag or comment may be ${MAX_TAG_LENGTH} characters long at most`);
-    }
-    parser.write(chunk);
-    yield finished.splice(0);
+    builder.beforeChunk(chunk);
+    tokenizer.write(chunk);
+    yield builder.finished.splice(0);
   }
-  if (!sawRoot) refuse('This is not an XMLTV guide: it is empty, or has no <tv> element');
-  if (depth > 0) refuse(`The guide is cut off: it ends on line ${line()}, before </tv>`);
+  tokenizer.end();
 }

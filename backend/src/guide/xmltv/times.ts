@@ -1,7 +1,5 @@
 import { HOUR, MINUTE } from '@afterglow/core/time';
 import { tzOffset } from '@date-fns/tz';
-import { LRUCache } from 'lru-cache';
-import { detached } from '../../imports/text';
 
 /** XMLTV's own form, `20270115200000 +0100`, and ISO 8601, which some publishers write instead. */
 const TIME =
@@ -28,7 +26,8 @@ function fromWallClock(wall: number, zone: string): number {
   return wall - offsetAt(wall - offsetAt(wall - 24 * HOUR));
 }
 
-function parseTime(text: string, defaultZone?: string | null): number {
+/** Epoch milliseconds, or NaN. A time that names no zone is in `defaultZone`, or else UTC. */
+export function parseTime(text: string, defaultZone?: string | null): number {
   const [, year, month, day, hour = 0, minute = 0, second = 0, zone] = TIME.exec(text.trim()) ?? [];
   const wall = Date.UTC(Number(year), Number(month) - 1, Number(day), +hour, +minute, +second);
   const date = new Date(wall - +hour * HOUR);
@@ -37,15 +36,4 @@ function parseTime(text: string, defaultZone?: string | null): number {
   if (!exists) return NaN;
   if (zone) return wall - offsetOf(zone.toUpperCase());
   return defaultZone ? fromWallClock(wall, defaultZone) : wall;
-}
-
-/** Gives epoch milliseconds, or NaN. A time that names no zone is in `defaultZone`, or else UTC. */
-export function createTimeReader(defaultZone?: string | null) {
-  // All channels use the same few thousand times.
-  const times = new LRUCache<string, number>({ max: 20_000 });
-  return (text: string) => {
-    let time = times.get(text);
-    if (time === undefined) times.set(detached(text), (time = parseTime(text, defaultZone)));
-    return time;
-  };
 }
