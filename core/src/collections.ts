@@ -9,3 +9,6 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   }
   return groups;
 }
+
+/** The item of a list that has exactly one. */
+export const only = <Item>(items: Item[] = []) => (items.length === 1 ? items[0] : undefined);

@@ -37,23 +37,25 @@ export interface LineupEntry {
 /** All that the lines of one entry say, by lower-case attribute name. */
 type Facts = Map<string, string>;
 
+const factName = (key: string) => key.toLowerCase().replace(/^http-/, '');
+
 function readInfo(line: string): Facts {
   const facts: Facts = new Map();
   for (const [, key = 'name', ...values] of line.matchAll(ATTRIBUTE_OR_NAME)) {
     const value = values.find(Boolean)?.trim();
-    if (value) facts.set(key.toLowerCase(), value);
+    if (value && !facts.has(factName(key))) facts.set(factName(key), value);
   }
   return facts;
 }
 
 function readOption(line: string, facts: Facts) {
   const [, key = 'extgrp', value] = /^#(?:EXTGRP:|EXTVLCOPT:([\w-]+)=)(.+)/i.exec(line) ?? [];
-  if (value) facts.set(key.toLowerCase(), value.replaceAll('"', ''));
+  if (value) facts.set(factName(key), value.replaceAll('"', ''));
 }
 
 function toEntry(facts: Facts, addressLine: string, warn: Warn): LineupEntry | null {
   const [url = '', options] = addressLine.split('|');
-  for (const [key, value] of new URLSearchParams(options)) facts.set(key.toLowerCase(), value);
+  for (const [key, value] of new URLSearchParams(options)) facts.set(factName(key), value);
 
   const text = (...keys: string[]) =>
     keys.map((key) => oneLine(facts.get(key) ?? '', MAX_NAME_LENGTH)).find(Boolean) ?? null;
@@ -79,7 +81,7 @@ function toEntry(facts: Facts, addressLine: string, warn: Warn): LineupEntry | n
 
   const headers: Record<string, string> = {};
   for (const [key, value] of facts) {
-    const header = HEADER_NAMES.get(key.replace(/^http-/, ''));
+    const header = HEADER_NAMES.get(key);
     if (header) headers[header] = oneLine(value, MAX_LINE_LENGTH);
   }
   const shiftHours = numeric(['tvg-shift'], (hours) => Math.abs(hours) <= 24);

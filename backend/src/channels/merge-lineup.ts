@@ -1,3 +1,4 @@
+import { groupBy, only } from '@afterglow/core/collections';
 import { foldText } from '@afterglow/core/text';
 import type { Warn } from '../imports/warnings';
 import type { LineupEntry } from './m3u';
@@ -24,24 +25,15 @@ const asListed = (row: ChannelRow): Listed => ({
   url: row.feedUrl,
 });
 
-/** A clue that fits several items maps to null, since it tells nothing. */
-function byClue<Item>(items: Item[], clueOf: (item: Item) => unknown[] | null) {
-  const found = new Map<string, Item | null>();
-  for (const item of items) {
-    const clue = clueOf(item)?.join('\n');
-    if (clue) found.set(clue, found.has(clue) ? null : item);
-  }
-  return found;
-}
-
 function recognise(stored: ChannelRow[], entries: LineupEntry[]) {
   const known = new Map<LineupEntry, ChannelRow>();
   const missing = new Set(stored);
   for (const clueOf of CLUES) {
-    const rows = byClue(stored, (row) => clueOf(asListed(row)));
-    for (const [clue, entry] of byClue(entries, clueOf)) {
-      const row = rows.get(clue);
-      if (entry && row && !known.has(entry) && missing.delete(row)) known.set(entry, row);
+    const rows = groupBy(stored, (row) => clueOf(asListed(row))?.join('\n'));
+    for (const [clue, alike] of groupBy(entries, (entry) => clueOf(entry)?.join('\n'))) {
+      // A clue that fits several channels tells nothing.
+      const [entry, row] = [only(alike), only(rows.get(clue))];
+      if (clue && entry && row && !known.has(entry) && missing.delete(row)) known.set(entry, row);
     }
   }
   return { known, missing: [...missing] };

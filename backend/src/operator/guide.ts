@@ -9,6 +9,7 @@ import { followedGuide, followGuide, unfollowGuide } from '../guide/refresh';
 import { setProgramRestart } from '../guide/restart';
 import { importHistory } from '../imports/history';
 import { report, table, withStorage } from './command';
+import { withProgress } from './progress';
 import { describeWarnings } from './warnings';
 
 const NO_LOGOS = ['--no-logos', 'fetch nothing that the file names'] as const;
@@ -25,13 +26,6 @@ const wholeNumberUpTo = (max: number) => (text: string) => {
   if (/^[1-9]\d*$/.test(text) && Number(text) <= max) return Number(text);
   throw new InvalidArgumentError(`Give a whole number from 1 to ${max}.`);
 };
-
-/** Shows the work's progress on one line of a terminal, and clears it afterwards. */
-async function withProgress<Result>(work: (onProgress: (step: string) => void) => Promise<Result>) {
-  const show = (step: string) =>
-    void (process.stderr.isTTY && process.stderr.write(`\r\x1b[K${step}`));
-  return work(show).finally(() => show(''));
-}
 
 const describeImport = (result: GuideReport) => [
   `Programs: ${result.added} added, ${result.changed} changed, ${result.removed} removed, ${result.unchanged} unchanged, ${result.tooOld} too old to keep.`,

@@ -1,5 +1,5 @@
-import { groupBy } from '../collections';
-import { HOUR } from '../time';
+import { groupBy, only } from '../collections';
+import { DAY, HOUR } from '../time';
 import type { Airing } from './airing';
 import { areDifferentEpisodes, isRetitled } from './likeness';
 
@@ -37,6 +37,33 @@ function mayMove(old: Airing, by: number, lookAlikes: Airing[]) {
   const neighbour = lookAlikes[index + step] ?? lookAlikes[index - step];
   const spacing = neighbour ? Math.abs(neighbour.start - old.start) : Infinity;
   return Math.abs(by) <= Math.min(MAX_MOVE, spacing * MAX_SHARE_OF_SPACING);
+}
+
+/** How far all the showings moved together, or 0. Evenly spaced ones may just have rolled on. */
+function sharedMoveOf(olds: Airing[], nexts: Airing[], lookAlikes: Airing[]) {
+  const movesTo = (later: Airing[]) => [
+    ...new Set(later.map(({ start }, index) => start - (olds[index]?.start ?? NaN))),
+  ];
+  const by = olds.length === nexts.length && only(movesTo(nexts));
+  if (!by || Math.abs(by) > MAX_MOVE) return 0;
+  const isUneven = movesTo(olds.slice(1)).length > 1;
+  return isUneven || olds.every((old) => mayMove(old, by, lookAlikes)) ? by : 0;
+}
+
+/** What can be taken for nothing else may move any distance. */
+function isUnmistakable(
+  old: Airing & { seriesId?: string | null },
+  next: Airing,
+  lookAlikes: Airing[],
+) {
+  if (old.episode !== null) return true;
+  const by = next.start - old.start;
+  const isAnotherDaysEdition =
+    Math.abs(by) > DAY / 2 && Math.abs(by - Math.round(by / DAY) * DAY) <= HOUR;
+  return (
+    lookAlikes.length === 1 &&
+    (old.episodeTitle !== null || (!old.seriesId && !isAnotherDaysEdition))
+  );
 }
 
 const shareSlot = (a: Airing, b: Airing) =>
@@ -86,15 +113,14 @@ export function matchPrograms<Old extends Airing, Next extends Airing>(
       return { showings, olds: showings.filter((old) => !moves.has(old)), nexts };
     });
 
-    // What can be taken for nothing else may move any distance.
     for (const { showings, olds, nexts } of keyOf === contentOf ? groups : []) {
-      const isDistinct = showings.length === 1 || olds[0]?.episode !== null;
-      if (isDistinct && olds.length === 1 && nexts.length === 1) pair(olds[0], nexts[0]);
+      const [old, next] = [only(olds), only(nexts)];
+      if (old && next && isUnmistakable(old, next, showings)) pair(old, next);
     }
 
     // When an overrun pushes the evening back, the news is pushed as far as the programs around it.
     const landmarks = [...showingsBefore.values()]
-      .flatMap((showings) => (showings.length === 1 ? showings : []))
+      .flatMap((showings) => only(showings) ?? [])
       .filter((old) => moves.has(old));
     const driftsAround = ({ start }: Old) =>
       around(landmarks, start)
@@ -103,22 +129,16 @@ export function matchPrograms<Old extends Airing, Next extends Airing>(
         .filter((drift) => Math.abs(drift) <= MAX_MOVE);
 
     for (const { showings, olds, nexts } of groups) {
-      const sharedMove = new Set(
-        olds.map((old, index) => (nexts[index]?.start ?? NaN) - old.start),
-      );
-      const movedTogether = olds.length === nexts.length && sharedMove.size === 1;
-      const candidates = olds.flatMap((old) => {
-        const drifts = driftsAround(old);
-        if (movedTogether)
-          drifts.push(...[...sharedMove].filter((by) => mayMove(old, by, showings)));
-        return [...drifts, 0].flatMap((drift) =>
+      const sharedMove = sharedMoveOf(olds, nexts, showings);
+      const candidates = olds.flatMap((old) =>
+        [...driftsAround(old), sharedMove, 0].flatMap((drift) =>
           around(nexts, old.start + drift).map((next) => ({
             old,
             next,
             off: next.start - old.start - drift,
           })),
-        );
-      });
+        ),
+      );
       candidates.sort((a, b) => Math.abs(a.off) - Math.abs(b.off));
       for (const { old, next, off } of candidates) if (mayMove(old, off, showings)) pair(old, next);
     }

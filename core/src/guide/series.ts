@@ -6,6 +6,7 @@ import type { Airing, ListedAiring, StoredAiring } from './airing';
 const FILM_LENGTH = { min: 70 * MINUTE, max: 240 * MINUTE };
 /** An "episode" listed on more days than this is a label that the guide puts on every showing. */
 const MAX_DAYS_OF_ONE_EPISODE = 4;
+const KEYED_SYNOPSIS_LENGTH = 60;
 /** The one form of content id that is known to name an episode. */
 const EPISODE_ID = /^EP\d{8}\.?(?!0000)\d{4}$/;
 
@@ -106,26 +107,25 @@ export function findSeries(
 }
 
 function claimedEpisode(airing: ListedAiring): string | null {
-  const { season, episode, episodeTitle, contentId, part } = airing;
+  const { season, episode, episodeTitle, contentId, synopsis, part } = airing;
   const ofPart = part > 1 ? ` part ${part}` : '';
-  if (episode !== null) return `s${season ?? ''}e${episode}${ofPart}`;
+  if (season !== null && episode !== null) return `s${season}e${episode}${ofPart}`;
   if (contentId && EPISODE_ID.test(contentId)) return contentId.replace('.', '') + ofPart;
-  return hasEpisodeTitle(airing) ? `"${foldText(episodeTitle ?? '')}"${ofPart}` : null;
+  if (episode === null && episodeTitle === null) return null;
+  // Every season has an episode 3, and may have a "Final", so the story must agree too.
+  return `"${foldText(`${episode ?? episodeTitle}${ofPart} ${synopsis.slice(0, KEYED_SYNOPSIS_LENGTH)}`)}"`;
 }
 
-function areOneEpisode(showings: ListedAiring[]) {
+const isInWords = (key: string) => key.startsWith('"');
+
+function areOneEpisode(showings: ListedAiring[], key: string) {
   if (showings.length === 1) return true;
-  const described = showings.filter(({ synopsis }) => synopsis);
-  const isFullyNumbered = showings.every(
-    ({ season, episode }) => season !== null && episode !== null,
+  const days = countDistinct(showings, ({ start }) => Math.floor(start / DAY));
+  const titles = countDistinct(showings.filter(hasEpisodeTitle), ({ episodeTitle }) =>
+    foldText(episodeTitle ?? ''),
   );
-  return (
-    countDistinct(showings, ({ start }) => Math.floor(start / DAY)) <= MAX_DAYS_OF_ONE_EPISODE &&
-    countDistinct(showings.filter(hasEpisodeTitle), ({ episodeTitle }) =>
-      foldText(episodeTitle ?? ''),
-    ) <= 1 &&
-    (isFullyNumbered || countDistinct(described, ({ synopsis }) => synopsis) <= 1)
-  );
+  const storiesDiffer = isInWords(key) && countDistinct(showings, ({ synopsis }) => synopsis) > 1;
+  return days <= MAX_DAYS_OF_ONE_EPISODE && titles <= 1 && !storiesDiffer;
 }
 
 /**
@@ -136,9 +136,9 @@ export function findEpisodeKeys(members: ListedAiring[]): Map<ListedAiring, stri
   const keys = new Map<ListedAiring, string>();
   const claims = groupBy(members, claimedEpisode);
   for (const [key, showings] of claims) {
+    if (key === null || !areOneEpisode(showings, key)) continue;
     // "Highlights" under every showing is a subtitle of the series.
-    const mayBeSubtitle = key?.startsWith('"') && claims.size === 1;
-    if (key === null || mayBeSubtitle || !areOneEpisode(showings)) continue;
+    if (isInWords(key) && claims.size === 1 && showings[0]?.episode === null) continue;
     for (const showing of showings) keys.set(showing, key);
   }
   return keys;

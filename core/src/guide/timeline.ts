@@ -3,6 +3,7 @@ import { foldText } from '../text';
 import { HOUR } from '../time';
 import type { ListedAiring } from './airing';
 
+const MAX_SHARERS = 4;
 const GUESSED_LENGTH = HOUR;
 /** A program with no stop time runs until the next one, unless that is further off than this. */
 const MAX_IMPLIED_LENGTH = 12 * HOUR;
@@ -21,16 +22,29 @@ type OnFlaw = (flaw: Flaw, entry: GuideEntry) => void;
 
 /** Of entries that start together, keeps the best described, and then the best fitting. */
 function settleSlot(rivals: GuideEntry[], nextStart: number, onFlaw: OnFlaw): GuideEntry {
-  const misfit = ({ stop }: GuideEntry) => Math.abs((stop ?? nextStart) - nextStart);
+  const meritsOf = ({ synopsis, stop }: GuideEntry) =>
+    [
+      synopsis !== '',
+      stop !== null,
+      (stop ?? nextStart) >= nextStart,
+      -Math.abs((stop ?? nextStart) - nextStart),
+    ].map(Number);
   return rivals.reduce((kept, rival) => {
-    const isRepeat = foldText(kept.title) === foldText(rival.title);
-    if (kept.sharesSlot && rival.sharesSlot && !kept.title.split(' / ').includes(rival.title)) {
+    const sharers = kept.title.split(' / ');
+    if (
+      kept.sharesSlot &&
+      rival.sharesSlot &&
+      sharers.length < MAX_SHARERS &&
+      !sharers.includes(rival.title)
+    ) {
       return { ...kept, title: `${kept.title} / ${rival.title}` };
     }
+    const toBeat = meritsOf(kept);
     const lead =
-      Number(rival.synopsis !== '') - Number(kept.synopsis !== '') ||
-      Number(rival.stop !== null) - Number(kept.stop !== null) ||
-      misfit(kept) - misfit(rival);
+      meritsOf(rival)
+        .map((merit, index) => merit - (toBeat[index] ?? 0))
+        .find(Boolean) ?? 0;
+    const isRepeat = foldText(kept.title) === foldText(rival.title);
     onFlaw(isRepeat ? 'duplicate' : 'same-start', lead > 0 ? kept : rival);
     return lead > 0 ? rival : kept;
   });

@@ -1,4 +1,4 @@
-import { groupBy } from '@afterglow/core/collections';
+import { groupBy, only } from '@afterglow/core/collections';
 import { foldText } from '@afterglow/core/text';
 import type { ChannelRow } from '../../channels/tables';
 import type { GuideFile } from './guide-file';
@@ -23,7 +23,6 @@ export function mapChannels(ours: ChannelRow[], { declared, idsWithPrograms }: G
     ({ key }) => key,
   );
   byName.delete('');
-  const only = <Item>(items: Item[] = []) => (items.length === 1 ? items[0] : undefined);
 
   return groupBy(ours, ({ guideId, name, listedName, pinned }) => {
     const byId =

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@afterglow/core/time';
+import { DAY, HOUR, MINUTE } from '@afterglow/core/time';
 import { tzOffset } from '@date-fns/tz';
 
 /** XMLTV's own form, `20270115200000 +0100`, and ISO 8601, which some publishers write instead. */
@@ -23,7 +23,8 @@ function offsetOf(zone: string): number {
 /** The offset on that very date. A time that a clock change repeats is read as the first. */
 function fromWallClock(wall: number, zone: string): number {
   const offsetAt = (moment: number) => tzOffset(zone, new Date(moment)) * MINUTE;
-  return wall - offsetAt(wall - offsetAt(wall - 24 * HOUR));
+  const [before, after] = [offsetAt(wall - DAY), offsetAt(wall + DAY)];
+  return wall - ([before, after].find((offset) => offsetAt(wall - offset) === offset) ?? before);
 }
 
 /** Epoch milliseconds, or NaN. A time that names no zone is in `defaultZone`, or else UTC. */
