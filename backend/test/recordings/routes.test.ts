@@ -236,7 +236,7 @@ describe('a new guide', () => {
 
   test('moves a recording without losing or doubling it, and says when its program has gone', async () => {
     const decoder = await install();
-    const news = { title: 'The Morning News', start: at('09:00'), end: at('10:30') };
+    const news = { title: 'The Mornign News', start: at('09:00'), end: at('10:30') };
     const { publish, listed } = await startChannel('news', [news]);
     const { id } = (await viewer.record(decoder, listed[0])).body;
 
@@ -245,7 +245,7 @@ describe('a new guide', () => {
       { start: at('09:00:45') },
       { end: at('10:28') },
       { start: at('09:40') },
-      { title: 'The Early News' },
+      { title: 'The Morning News' },
     ]) {
       await publish([Object.assign(news, change)]);
       const expected = [{ id, title: news.title, start: toIso(news.start), end: toIso(news.end) }];

@@ -43,6 +43,10 @@ const oldestFirst = (a: Request, b: Request) =>
 const earliestFirst = (a: Showing, b: Showing) =>
   a.start - b.start || (a.programId < b.programId ? -1 : 1);
 
+/** Otherwise each loser's last minutes would be recorded once its rival ends, and pass for it. */
+const isTooLateToJoin = ({ reason, start, end }: Booking, now: number) =>
+  reason === 'conflict' && now - start > (end - start) / 10;
+
 /** The rule's episodes in order of airing, each as its showings from best to worst. */
 function episodesOf(rule: Rule, candidates: Booking[], now: number) {
   const episodes = groupBy(candidates.sort(earliestFirst), episodeOf);
@@ -81,7 +85,7 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
 
   function place(booking: Booking): boolean {
     const rest = booking.start < now ? { ...booking, start: now } : booking;
-    if (!fits(placed, rest, agenda.tuners)) return false;
+    if (isTooLateToJoin(booking, now) || !fits(placed, rest, agenda.tuners)) return false;
     if (!isActive(booking)) Object.assign(booking, SCHEDULED);
     placed.push(booking);
     covered.add(episodeOf(booking));

@@ -142,7 +142,9 @@ test(
 test(
   'nothing is in conflict while a tuner is free for it',
   always(({ bookings, tuners, now }) => {
-    for (const loser of bookings.filter(({ reason, end }) => reason === 'conflict' && end > now)) {
+    for (const loser of bookings.filter(
+      ({ reason, start }) => reason === 'conflict' && start >= now,
+    )) {
       expect(peakChannels([...bookings.filter(isActive), loser], now)).toBeGreaterThan(tuners);
     }
   }),

@@ -72,6 +72,14 @@ describe('a guide change', () => {
     expect(desk.cancel('Match').verdicts()).toMatchObject({ E1: 'scheduled' });
   });
 
+  test('leaves the loser unrecorded when the tuner is free only for its last minutes', () => {
+    const desk = createDesk(1, [film('20:00'), match('22:00')])
+      .request('Film')
+      .request('Match');
+    desk.relist(match('20:10')).plan({ now: at('20:35') });
+    expect(desk.report('Film', DONE).verdicts()).toEqual({ Film: 'done', Match: 'conflict' });
+  });
+
   test('never interrupts what is being recorded', () => {
     const desk = createDesk(1, [drama('E1', '1', 0), film('21:00')])
       .request('Film')
