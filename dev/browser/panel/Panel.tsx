@@ -1,5 +1,6 @@
 import { BrandMark } from '../../../mobile/src/components/BrandMark';
 import { ClockSection } from './ClockSection';
+import { DecodersSection } from './DecodersSection';
 import { FaultsSection } from './FaultsSection';
 import { NetworkSection } from './NetworkSection';
 import './panel.css';
@@ -20,6 +21,7 @@ export function Panel() {
       </header>
       <NetworkSection />
       <ClockSection />
+      <DecodersSection />
       <FaultsSection />
     </aside>
   );
