@@ -92,10 +92,16 @@ async function inBatches<Entry>(entries: Entry[], store: (batch: Entry[]) => Pro
 /** Stores the whole CSV file or nothing. Households and accounts that it leaves out are kept. */
 export async function importHouseholds({ db, clock }: Storage, source: Source) {
   const { households, accounts } = await readHouseholdFile(source);
-  const tallies = await changeHouseholds(db, async (tx) => ({
-    households: await inBatches(households, (batch) => storeHouseholds(tx, batch, clock.now())),
-    accounts: await inBatches(accounts, (batch) => storeAccounts(tx, batch)),
-  }));
+  const tallies = await changeHouseholds(db, async (tx) => {
+    const stored = {
+      households: await inBatches(households, (batch) => storeHouseholds(tx, batch, clock.now())),
+      accounts: await inBatches(accounts, (batch) => storeAccounts(tx, batch)),
+    };
+    // Every node reads the new rows at once, before PostgreSQL would have counted them by itself.
+    if (stored.households.added >= BATCH_SIZE)
+      await tx.execute(sql`analyze households, household_networks, users`);
+    return stored;
+  });
 
   const [warned, warn] = collectWarnings();
   for (const shared of await sharedNetworks(db)) {

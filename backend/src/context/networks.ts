@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIPv4, isIPv6 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
@@ -11,9 +11,10 @@ const SHORTEST_PREFIX = { ipv4: 8, ipv6: 32 };
 
 /** An IPv4 address in IPv6 form is read as IPv4. Null for anything that is not an address. */
 export function parseAddress(text: string): Address | null {
-  if (!isIP(text)) return null;
-  if (!text.includes(':')) return new ipaddr.IPv4(text.split('.').map(Number));
-  return ipaddr.process(text.replace(/%.*/, ''));
+  // The library's parser takes microseconds, which the usual forms need not pay on every segment.
+  const dotted = text.replace(/^::ffff:/, '');
+  if (isIPv4(dotted)) return new ipaddr.IPv4(dotted.split('.').map(Number));
+  return isIPv6(text) ? ipaddr.process(text.replace(/%.*/, '')) : null;
 }
 
 /** An address or a prefix as an operator types it, turned into its one CIDR spelling. */
