@@ -4,11 +4,9 @@ import { orNotFound } from '@afterglow/backend/platform/refusal';
 import type { Storage } from '@afterglow/backend/platform/storage';
 import logins from '../accounts.json' with { type: 'json' };
 import { ADDRESSES } from '../backend/conditions';
+import { NEWCOMER } from './newcomer';
 
 const [home = '', other = '', otherEquipment = ''] = logins.map(({ username }) => username);
-
-/** A second member of the home household, who has yet to activate the account. */
-export const NEWCOMER = 'jonas';
 
 const HOUSEHOLDS = `household,networks,username,email,equipment
 100231,${ADDRESSES.home} 2001:db8:aa:bb00::/56,${home},${home}@example.com,printed-logo

@@ -2,6 +2,8 @@ import { BrandMark } from '../../../mobile/src/components/BrandMark';
 import { ClockSection } from './ClockSection';
 import { DecodersSection } from './DecodersSection';
 import { FaultsSection } from './FaultsSection';
+import { LoginsSection } from './LoginsSection';
+import { MailboxSection } from './MailboxSection';
 import { NetworkSection } from './NetworkSection';
 import './panel.css';
 import { useDevRoute } from './useDevRoute';
@@ -20,6 +22,8 @@ export function Panel() {
         )}
       </header>
       <NetworkSection />
+      <LoginsSection />
+      <MailboxSection />
       <ClockSection />
       <DecodersSection />
       <FaultsSection />
