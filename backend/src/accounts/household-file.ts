@@ -9,6 +9,19 @@ import { readCsv, refuseProblems } from '../platform/csv';
 
 const MAX_SIZE = 200 * MEGABYTE;
 
+// A spreadsheet writes these in place of many different values, which would merge households.
+const LOST_VALUE = /^(\d[.,]\d+e[+-]?\d+|#[a-z/0]+[!?]|#?n\/a|nan|null)$/i;
+
+const Reference = z
+  .string()
+  .normalize('NFKC')
+  .max(200)
+  .regex(/[\p{L}\p{N}]/u, 'Needs a name or a number')
+  .refine(
+    (text) => !LOST_VALUE.test(text),
+    'The spreadsheet has lost this value. Keep the column as text',
+  );
+
 export const Email = z
   .email({ pattern: /^[^\s@",;:<>()]+@[^\s@",;:<>()]+$/, error: 'Is not an email address' })
   .max(254);
@@ -25,7 +38,7 @@ const orEmpty = (schema: z.ZodType<string, string>) =>
     .pipe(schema.nullable());
 
 const Row = z.object({
-  household: z.string().normalize().min(1, 'Is empty').max(200),
+  household: Reference,
   networks: NetworkList,
   username: orEmpty(Username),
   email: orEmpty(Email),

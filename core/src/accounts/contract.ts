@@ -13,7 +13,13 @@ const digits = (length: number) =>
     .overwrite((typed) => typed.replace(/\s/g, ''))
     .regex(new RegExp(`^\\d{${length}}$`), `Must be ${length} digits`);
 
-export const Username = typedText(254).trim().toLowerCase().normalize().min(1);
+export const Username = z
+  .string()
+  .trim()
+  .normalize('NFKC')
+  .toLowerCase()
+  .max(254)
+  .regex(/^\P{Cc}+$/u, 'Must be one line of text');
 export const Pin = digits(PIN_LENGTH);
 const Password = typedText(200).normalize();
 const MailedCode = digits(CODE_LENGTH);
