@@ -18,7 +18,7 @@ async function serve() {
     settings,
     log,
     clock: Date,
-    mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL) : null,
+    mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
     sourceAddress: sourceAddressBehind(settings.TRUSTED_PROXIES),
   });
   const server = createServer(backend.onRequest).on('upgrade', backend.onUpgrade);

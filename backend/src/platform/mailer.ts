@@ -10,8 +10,8 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(url: string): Mailer {
-  const transport = createTransport(url);
+export function createSmtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport(url, { from });
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -1,3 +1,4 @@
+import { hostname } from 'node:os';
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -43,6 +44,10 @@ const Settings = StorageSettings.extend({
   TRUSTED_PROXIES: list,
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'Must hold an email address')
+    .default(`Afterglow <no-reply@${hostname()}>`),
 });
 export type Settings = z.infer<typeof Settings>;
 
