@@ -20,6 +20,20 @@ export type Tune = 'calm' | 'bright' | 'urgent' | 'dark';
 export const CLIPS = {
   aurora: 'calm',
   balloons: 'bright',
+  city: 'dark',
+  concert: 'urgent',
+  desert: 'dark',
+  football: 'urgent',
+  kitchen: 'bright',
+  lighthouse: 'calm',
+  newsroom: 'urgent',
+  quiz: 'bright',
+  racing: 'urgent',
+  reef: 'calm',
+  skiing: 'urgent',
+  space: 'dark',
+  train: 'bright',
+  weather: 'calm',
 } as const satisfies Record<string, Tune>;
 export type ClipName = keyof typeof CLIPS;
 export const CLIP_NAMES = Object.keys(CLIPS) as ClipName[];

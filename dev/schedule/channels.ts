@@ -20,7 +20,7 @@ const GROUPS: Record<string, Record<string, Genre[]>> = {
     Lumo: [music, cartoons, quiz, crime, travel, quiz, film, music],
     Sekstant: [science, nature, winter, ocean, science, ocean, football, crime],
     Syv: [thriller, food, motor, film, quiz, crime, music, film],
-    Byen: [crime, travel, food, music, food, travel, crime, quiz],
+    Byen: [music, travel, food, music, food, travel, crime, quiz],
   },
   News: { 'Norda 24': [news], Isobar: [weather], 'Globus News': [news] },
   Sport: {

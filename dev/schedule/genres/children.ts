@@ -2,7 +2,7 @@ import type { Genre } from './genre';
 
 export const toddlers: Genre = {
   category: 'Children',
-  clip: 'balloons',
+  clip: 'train',
   form: 'series',
   shows: [
     ['The Little Red Express', 25, 'All aboard with Bear, Rabbit and Frog.'],
@@ -28,7 +28,7 @@ export const toddlers: Genre = {
 
 export const cartoons: Genre = {
   category: 'Children',
-  clip: 'aurora',
+  clip: 'reef',
   form: 'series',
   shows: [
     ['Tilda Turtle', 25, 'The slowest detective in the sea always gets there.'],

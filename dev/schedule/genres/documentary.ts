@@ -30,7 +30,7 @@ export const nature: Genre = {
 
 export const ocean: Genre = {
   category: 'Nature',
-  clip: 'aurora',
+  clip: 'reef',
   form: 'series',
   shows: [
     ['Reef City', 50, 'The most crowded neighbourhood in the sea.'],
@@ -56,7 +56,7 @@ export const ocean: Genre = {
 
 export const science: Genre = {
   category: 'Science',
-  clip: 'balloons',
+  clip: 'space',
   form: 'series',
   shows: [
     ['Worlds Next Door', 60, 'A tour of the planets with those who steer the probes.'],

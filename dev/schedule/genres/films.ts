@@ -2,7 +2,7 @@ import type { Genre } from './genre';
 
 export const film: Genre = {
   category: 'Film',
-  clip: 'balloons',
+  clip: 'desert',
   form: 'films',
   shows: [
     ['The Long Way to Solace', 115, 'A widow drives forty horses across a desert to pay a debt.'],
@@ -27,7 +27,7 @@ export const film: Genre = {
 
 export const thriller: Genre = {
   category: 'Film',
-  clip: 'aurora',
+  clip: 'city',
   form: 'films',
   shows: [
     ['The Midnight Courier', 105, 'She has one rule, and tonight she opens the parcel.'],

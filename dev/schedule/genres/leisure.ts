@@ -30,7 +30,7 @@ export const travel: Genre = {
 
 export const food: Genre = {
   category: 'Food',
-  clip: 'aurora',
+  clip: 'kitchen',
   form: 'series',
   shows: [
     ['One Pan', 30, 'Good dinners with hardly any washing-up.'],
@@ -57,7 +57,7 @@ export const food: Genre = {
 
 export const music: Genre = {
   category: 'Music',
-  clip: 'aurora',
+  clip: 'concert',
   form: 'coverage',
   shows: [
     ['Live at the Boathouse', 75, 'A full set from the best small stage in the country.'],

@@ -2,7 +2,7 @@ import type { Genre } from './genre';
 
 export const news: Genre = {
   category: 'News',
-  clip: 'aurora',
+  clip: 'newsroom',
   form: 'coverage',
   bulletin: [
     'News on the Hour',
@@ -24,7 +24,7 @@ export const news: Genre = {
 
 export const weather: Genre = {
   category: 'News',
-  clip: 'balloons',
+  clip: 'weather',
   form: 'coverage',
   bulletin: ['The Forecast', 20, 'Wind, rain and temperatures for the next five days.'],
   shows: [

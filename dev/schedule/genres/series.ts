@@ -2,7 +2,7 @@ import type { Genre } from './genre';
 
 export const drama: Genre = {
   category: 'Drama',
-  clip: 'balloons',
+  clip: 'lighthouse',
   form: 'series',
   shows: [
     ['The Keepers of Skarv', 60, 'Three generations tend the last staffed light on the coast.'],
@@ -32,7 +32,7 @@ export const drama: Genre = {
 
 export const crime: Genre = {
   category: 'Crime',
-  clip: 'aurora',
+  clip: 'city',
   form: 'series',
   shows: [
     ['Night Line', 60, 'Transit detectives work the hours when the city sleeps.'],
@@ -61,7 +61,7 @@ export const crime: Genre = {
 
 export const entertainment: Genre = {
   category: 'Entertainment',
-  clip: 'balloons',
+  clip: 'quiz',
   form: 'series',
   shows: [
     ['The Golden Question', 60, 'Twelve questions stand between one player and a million.'],

@@ -2,7 +2,7 @@ import type { Genre } from './genre';
 
 export const football: Genre = {
   category: 'Sport',
-  clip: 'aurora',
+  clip: 'football',
   form: 'coverage',
   shows: [
     ['Coastal League Live', 135, 'Top-flight football, with build-up from the touchline.'],
@@ -28,7 +28,7 @@ export const football: Genre = {
 
 export const motor: Genre = {
   category: 'Sport',
-  clip: 'balloons',
+  clip: 'racing',
   form: 'coverage',
   shows: [
     ['Formula Polar: Race', 135, 'Every lap, from the grid to the flag.'],
@@ -51,7 +51,7 @@ export const motor: Genre = {
 
 export const winter: Genre = {
   category: 'Sport',
-  clip: 'aurora',
+  clip: 'skiing',
   form: 'coverage',
   shows: [
     ['Alpine Tour: Downhill', 105, 'Two minutes at motorway speed.'],
