@@ -25,8 +25,8 @@ export function stars(t: number, count: number, bottom: number) {
   });
 }
 
-/** Land from the bottom of the frame up to a jagged skyline. `pan` slides it by whole frames. */
-export function ridge(seed: string, base: number, height: number, peaks = 6, pan = 0): Point[] {
+/** Land from the bottom of the frame up to a jagged skyline, two frames wide. */
+export function ridge(seed: string, base: number, height: number, peaks = 6): Point[] {
   const random = seededRandom(seed);
   const octaves = times(5, (octave) =>
     times(peaks * 2 ** octave, (index) => random(0, 0.65) + (index % 2) * 0.35),
@@ -37,7 +37,7 @@ export function ridge(seed: string, base: number, height: number, peaks = 6, pan
       const at = (step / steps) * heights.length;
       return sum + mix(cycle(heights, at), cycle(heights, at + 1), wrap(at)) * 0.45 ** octave;
     }, 0);
-    return [(step / steps - wrap(pan)) * WIDTH, base - (rise / 1.5) * height];
+    return [(step / steps) * WIDTH, base - (rise / 1.5) * height];
   });
   return [...skyline, [2 * WIDTH, HEIGHT], [-WIDTH, HEIGHT]];
 }
