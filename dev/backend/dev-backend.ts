@@ -52,9 +52,10 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   await seedChannels(outside, headEnd.url);
   const backend = await startBackend(outside);
 
-  const guide = await keepGuideCurrent(backend.platform, headEnd.url);
-  await seedHouseholds(backend.platform);
-  await seedCatalogue(backend.platform);
+  const [guide] = await Promise.all([
+    keepGuideCurrent(backend.platform, headEnd.url),
+    seedHouseholds(backend.platform).then(() => seedCatalogue(backend.platform)),
+  ]);
   await backend.admission.catchUp();
 
   const controls = express().use(express.json());
