@@ -45,6 +45,13 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
 }
 
+/** As a player shows it: 4:05, or 1:04:05. */
+export const formatPlayTime = (ms: number) =>
+  new Date(Math.max(0, ms))
+    .toISOString()
+    .slice(11, 19)
+    .replace(/^(00:)?0?/, '');
+
 export const formatPercent = (fraction: number) =>
   fraction.toLocaleString(undefined, { style: 'percent' });
 

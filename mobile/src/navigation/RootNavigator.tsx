@@ -22,6 +22,7 @@ import { RecordingsScreen } from '../screens/recordings/RecordingsScreen';
 import { RecordSheet } from '../screens/recordings/RecordSheet';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TitlePlayerScreen } from '../screens/titlePlayer/TitlePlayerScreen';
 import { colors } from '../theme';
 import { navigator } from './navigator';
 import { openDownloadsWhenOffline } from './openDownloadsWhenOffline';
@@ -41,6 +42,15 @@ const SHEET: NativeStackNavigationOptions = {
   animation: 'fade',
 };
 
+const THEATRE: NativeStackNavigationOptions = {
+  animation: 'fade',
+  orientation: 'landscape',
+  navigationBarHidden: true,
+  autoHideHomeIndicator: true,
+  // The swipe back would fight the scrubber.
+  gestureEnabled: false,
+};
+
 export function RootNavigator() {
   useEffect(() => openDownloadsWhenOffline(), []);
   return (
@@ -53,6 +63,7 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="TitlePlayer" component={TitlePlayerScreen} options={THEATRE} />
         <Stack.Screen name="ChannelSchedule" component={ChannelScheduleScreen} />
         <Stack.Screen name="GuideSearch" component={GuideSearchScreen} />
         <Stack.Screen name="Recordings" component={RecordingsScreen} />

@@ -25,3 +25,8 @@ export const cardOf = (title: Title, series: Title | null): TitleCard =>
     posterUrl: (series ?? title).posterUrl,
     backdropUrl: title.backdropUrl || (series?.backdropUrl ?? ''),
   });
+
+export interface Playable {
+  titleId: string;
+  title: TitleCard;
+}

@@ -8,6 +8,7 @@ import { menu } from './menu';
 import { player } from './player';
 import { recordings } from './recordings';
 import { reminders } from './reminders';
+import { titlePlayer } from './titlePlayer';
 import { watch } from './watch';
 
 export const en = {
@@ -21,5 +22,6 @@ export const en = {
   player,
   recordings,
   reminders,
+  titlePlayer,
   watch,
 };

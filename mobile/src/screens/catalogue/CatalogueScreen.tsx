@@ -23,6 +23,7 @@ import { BrowseChips } from './BrowseChips';
 import { SkeletonCards } from './cards/CardGrid';
 import { PosterRow } from './cards/CardRow';
 import { ChipRow } from './ChipRow';
+import { ContinueWatching } from './ContinueWatching';
 import { Hero, useHeroHeight } from './Hero';
 
 function SearchButton() {
@@ -58,6 +59,7 @@ function Shelves({ hero, categories, rows }: Storefront) {
             <BrowseChips categories={categories} />
           </ChipRow>
           <Hero titles={hero} />
+          <ContinueWatching />
         </Column>
       }
       renderItem={({ item: { category, titles } }) => (

@@ -1,16 +1,15 @@
 import { MINUTE } from '@afterglow/core/time';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Column, Panel, Row } from '../../components/layout';
+import { PlayDisc } from '../../components/PlayDisc';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatBytes, formatDuration, formatEpisode, joinDetails } from '../../i18n/format';
+import { formatBytes, formatDuration, joinDetails } from '../../i18n/format';
 import { navigator } from '../../navigation/navigator';
 import { requireSignIn } from '../../session/requireSignIn';
 import type { StoredDownload } from '../../store/downloads';
@@ -18,7 +17,7 @@ import { colors, radius, space } from '../../theme';
 import { KeptArtwork } from './KeptArtwork';
 import { useLock } from './useLock';
 import { useNextStep } from './useNextStep';
-import { describeState, fractionOf, fullNameOf } from './wording';
+import { describeState, episodeLineOf, fractionOf, fullNameOf } from './wording';
 
 interface Props {
   download: StoredDownload;
@@ -81,25 +80,15 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
           {...(done && { 'aria-label': t('play', { name }), onPress: play })}
           style={styles.summary}
         >
-          <KeptArtwork download={download} kind="poster" style={styles.poster}>
-            {done && (
-              <View style={styles.playDisc}>
-                {lock ? (
-                  <Lock size={15} color={colors.text} />
-                ) : (
-                  <Play size={15} color={colors.text} fill={colors.text} />
-                )}
-              </View>
-            )}
+          <KeptArtwork titleId={titleId} title={title} kind="poster" style={styles.poster}>
+            {done && <PlayDisc locked={lock !== null} />}
           </KeptArtwork>
           <Column grow gap={space.xxs}>
             <Text variant="strong" numberOfLines={2}>
               {title.name}
             </Text>
             <Text variant="detail" color={colors.dim} numberOfLines={2}>
-              {title.episodeName
-                ? joinDetails(formatEpisode(title), title.episodeName)
-                : title.synopsis}
+              {episodeLineOf(title) || title.synopsis}
             </Text>
             <Text variant="caption" color={colors.muted}>
               {joinDetails(
@@ -132,15 +121,5 @@ const styles = StyleSheet.create({
   card: { padding: space.md },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   poster: { width: 64, height: 96, borderRadius: radius.cell },
-  playDisc: {
-    width: 34,
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.outlineStrong,
-    backgroundColor: colors.scrimLight,
-  },
   spread: { justifyContent: 'space-between' },
 });

@@ -1,6 +1,5 @@
 import type { Title, TitleDetail } from '@afterglow/core/catalogue/contract';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
+import type { Entitlement } from '@afterglow/core/catalogue/sales-contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,19 +8,26 @@ import { Artwork } from '../../../components/Artwork';
 import { Chip } from '../../../components/Chip';
 import { Column, Row } from '../../../components/layout';
 import { showNotice } from '../../../components/notices';
+import { PlayDisc } from '../../../components/PlayDisc';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { colors, radius, space } from '../../../theme';
+import { DownloadButton } from '../../downloads/DownloadButton';
 import { ChipRow } from '../ChipRow';
 import { lengthOf } from '../wording';
 
-function EpisodeRow({ episode, playable }: { episode: Title; playable: boolean }) {
+interface RowProps {
+  episode: Title;
+  series: Title;
+  held: Entitlement | undefined;
+}
+
+function EpisodeRow({ episode, series, held }: RowProps) {
   const { t } = useTranslation('catalogue');
   const { navigate } = useAppNavigation();
-  const Glyph = playable ? Play : Lock;
   function open() {
-    if (playable) navigate('TitlePlayer', { titleId: episode.id });
+    if (held) navigate('TitlePlayer', { titleId: episode.id });
     else showNotice('info', t('unlockEpisodes'));
   }
   return (
@@ -29,9 +35,7 @@ function EpisodeRow({ episode, playable }: { episode: Title; playable: boolean }
       <Row>
         <Touchable onPress={open} style={styles.episode}>
           <Artwork url={episode.backdropUrl} name="" style={styles.still}>
-            <View style={styles.disc}>
-              <Glyph size={15} color={colors.text} fill={playable ? colors.text : 'none'} />
-            </View>
+            <PlayDisc locked={!held} />
           </Artwork>
           <Column grow gap={space.xxs}>
             <Text variant="strong" numberOfLines={2}>
@@ -42,6 +46,7 @@ function EpisodeRow({ episode, playable }: { episode: Title; playable: boolean }
             </Text>
           </Column>
         </Touchable>
+        {held && <DownloadButton title={episode} series={series} entitlement={held} />}
       </Row>
       {!!episode.synopsis && (
         <Text variant="detail" color={colors.dim}>
@@ -86,7 +91,7 @@ export function Episodes({ title }: { title: TitleDetail }) {
       )}
       <Column gap={space.gutter}>
         {season?.episodes.map((episode) => (
-          <EpisodeRow key={episode.id} episode={episode} playable={!!held} />
+          <EpisodeRow key={episode.id} episode={episode} series={title} held={held} />
         ))}
       </Column>
     </Column>
@@ -97,10 +102,4 @@ const styles = StyleSheet.create({
   toTheEdges: { marginHorizontal: -space.gutter },
   episode: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   still: { width: 120, height: 68, borderRadius: radius.cell },
-  disc: {
-    position: 'absolute',
-    padding: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.scrimLight,
-  },
 });

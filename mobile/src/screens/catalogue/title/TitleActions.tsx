@@ -19,7 +19,9 @@ import { SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatEpisode } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePosition } from '../../../store/positions';
 import { colors, space } from '../../../theme';
+import { DownloadButton } from '../../downloads/DownloadButton';
 import { OfferButton } from '../sale/OfferButton';
 import { TimeLeft } from '../TimeLeft';
 import { formatRentalEnd } from '../wording';
@@ -30,14 +32,21 @@ const MENTION_ENDED_RENTAL_MS = 7 * DAY;
 function PlayButton({ title, disabled }: { title: TitleDetail; disabled?: boolean }) {
   const { t } = useTranslation('catalogue');
   const { navigate } = useAppNavigation();
-  const episode = title.seasons[0]?.episodes[0];
+  const position = usePosition(title.id);
+  const first = title.seasons[0]?.episodes[0] ?? title;
+  const episode = formatEpisode(position?.title ?? first);
+  const play = episode ? t('playEpisode', { episode }) : t('play');
   return (
     <Button
       icon={Play}
       look={disabled ? 'secondary' : 'primary'}
-      label={episode ? t('playEpisode', { episode: formatEpisode(episode) }) : t('play')}
+      label={
+        position?.positionSec && !disabled
+          ? t('resume', { ns: 'titlePlayer', episode }).trim()
+          : play
+      }
       disabled={disabled}
-      onPress={() => navigate('TitlePlayer', { titleId: (episode ?? title).id })}
+      onPress={() => navigate('TitlePlayer', { titleId: position?.titleId ?? first.id })}
     />
   );
 }
@@ -89,6 +98,7 @@ function Held({ title, held, now }: { title: TitleDetail; held: Entitlement; now
           <Badge tone="success" icon={Check} label={t('purchased')} />
         </Row>
         <PlayButton title={title} />
+        {title.kind === 'movie' && <DownloadButton title={title} entitlement={held} />}
       </>
     );
   }

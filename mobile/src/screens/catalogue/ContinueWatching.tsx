@@ -1,0 +1,71 @@
+import { MINUTE, SECOND } from '@afterglow/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLibrary } from '../../api/entitlements';
+import { Artwork } from '../../components/Artwork';
+import { PlayDisc } from '../../components/PlayDisc';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDuration, formatEpisode, joinDetails } from '../../i18n/format';
+import { navigator } from '../../navigation/navigator';
+import {
+  findPosition,
+  usePositions,
+  watchedFraction,
+  type PlaybackPosition,
+} from '../../store/positions';
+import { colors, radius } from '../../theme';
+import { CardRow } from './cards/CardRow';
+
+function StillCard({ position }: { position: PlaybackPosition }) {
+  const { t } = useTranslation('titlePlayer');
+  const { titleId, title, positionSec, durationSec } = position;
+  const duration = formatDuration(Math.max(MINUTE, (durationSec - positionSec) * SECOND));
+  return (
+    <Touchable onPress={() => navigator.navigate('TitlePlayer', { titleId })} style={styles.card}>
+      <Artwork url={title.backdropUrl} name="" style={styles.still}>
+        <PlayDisc />
+        <ProgressBar fraction={watchedFraction(position)} style={styles.progress} />
+      </Artwork>
+      <Text variant="label" numberOfLines={1}>
+        {title.name}
+      </Text>
+      <Text variant="caption" color={colors.muted} numberOfLines={1}>
+        {joinDetails(
+          formatEpisode(title),
+          positionSec > 0 ? t('timeLeft', { duration }) : t('upNext'),
+        )}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One card for each unfinished film or series that the household can still play. */
+export function ContinueWatching() {
+  const { t } = useTranslation('titlePlayer');
+  const stored = usePositions();
+  const items = useLibrary()
+    .library.flatMap(({ titleId }) => findPosition(titleId, stored) ?? [])
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+    .map((position) => ({ id: position.titleId, position }));
+  return (
+    <CardRow
+      heading={t('continueWatching')}
+      items={items}
+      renderCard={({ position }) => <StillCard position={position} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: 200 },
+  still: { aspectRatio: 16 / 9, marginBottom: 6, borderRadius: radius.card },
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.scrimLight,
+  },
+});
