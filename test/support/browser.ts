@@ -12,10 +12,12 @@ export const PHONE = {
   timezoneId: 'Europe/Oslo',
 };
 
+// The headless shell is Chromium without its windows, and starts quicker.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-  );
+  const folders = process.env.PATH.split(path.delimiter);
+  const candidates = BROWSERS.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!found) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return found;

@@ -27,4 +27,4 @@ export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: tr
 export const expectVisible = (locator) => locator.filter({ visible: true }).first().waitFor();
 
 export const expectGone = (locator) =>
-  expect.poll(() => locator.filter({ visible: true }).count()).toBe(0);
+  locator.filter({ visible: true }).first().waitFor({ state: 'detached' });
