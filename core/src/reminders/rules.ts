@@ -20,6 +20,9 @@ export const fireTimeOf = (reminder: Reminder) => Date.parse(reminder.fireAt);
 
 export const isPending = (reminder: Reminder) => reminder.state === 'pending';
 
+export const isDue = (reminder: Reminder, now: number) =>
+  isPending(reminder) && fireTimeOf(reminder) <= now;
+
 export const soonestFirst = (a: Reminder, b: Reminder) => fireTimeOf(a) - fireTimeOf(b);
 
 /** A program has at most one alert, so the two share an id. */

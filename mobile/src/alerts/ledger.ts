@@ -1,6 +1,7 @@
 import { startOf } from '@afterglow/core/guide/listings';
 import {
   fireTimeOf,
+  isDue,
   isPending,
   MAX_SCHEDULED_ALERTS,
   REMINDER_HISTORY_MS,
@@ -22,12 +23,11 @@ export function createAlertLedger(notifications: Notifications, clock: Clock) {
     const { allowed } = await notifications.checkAccess();
     const waitingIds = await notifications.waitingIds();
     const now = clock.now();
-    const isDue = (alert: StoredAlert) => isPending(alert) && fireTimeOf(alert) <= now;
     const mayShow = (alert: StoredAlert) =>
       allowed && belongsTo(useSession.getState().userId)(alert);
 
     async function settle(alert: StoredAlert): Promise<StoredAlert> {
-      if (!isDue(alert)) return alert;
+      if (!isDue(alert, now)) return alert;
       const wasShown = alert.handedOver && !waitingIds.includes(alert.id);
       if (!wasShown) {
         const tooLate = now > startOf(alert) + STILL_USEFUL_MS;

@@ -1,3 +1,5 @@
+import { isDue } from '@afterglow/core/reminders/rules';
+import { SECOND } from '@afterglow/core/time';
 import { focusManager } from '@tanstack/react-query';
 import type { Basics } from '../app/services';
 import { navigator, watchChannel } from '../navigation/navigator';
@@ -19,6 +21,10 @@ export function startAlerts(basics: Basics, { launched }: SessionService): Alert
   // Before that, neither the account nor the server's time is known.
   void launched.then(() => {
     reconcile();
+    // The system does not say when it has shown one, and the next in line needs its place.
+    setInterval(() => {
+      if (alerts.list().some((alert) => isDue(alert, basics.clock.now()))) reconcile();
+    }, 10 * SECOND);
     basics.clock.onJump(reconcile);
     focusManager.subscribe((focused) => focused && reconcile());
     useSession.subscribe((now, before) => {

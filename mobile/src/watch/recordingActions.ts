@@ -67,7 +67,7 @@ export const recordProgram = (services: Services, target: Target<'record'>) =>
       const rows = waysOut({ to, programId, kind, decoderId }, conflict, services.clock.now());
       return {
         tone: 'warning',
-        title: t('watch:conflict'),
+        title: t('watch:conflict', { decoder: name }),
         text: describeRecordingFailure(error),
         rows,
       };

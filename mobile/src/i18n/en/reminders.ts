@@ -32,6 +32,8 @@ export const reminders = {
     label: 'Program alerts',
     allowed: 'Allowed',
     denied: 'Not allowed',
+    ask: 'Allow notifications?',
+    notNow: 'Not now',
     notSaved: 'The alert was not saved, because notifications are not allowed.',
     silenced: 'Notifications are not allowed, so your alerts will not show.',
     openSettings: 'Open phone settings',

@@ -7,7 +7,7 @@ export const watch = {
   askToCancel: 'Do you want to cancel?',
   recordingSet: 'Recording set',
   seriesSet: 'Series set',
-  conflict: 'Conflict',
+  conflict: '{{decoder}} is busy',
   switched: 'On TV now',
   alertShownNow: 'It starts very soon, so the alert is shown now.',
   alreadyStarted: 'This program has already started.',

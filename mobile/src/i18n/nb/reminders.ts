@@ -34,6 +34,8 @@ export const reminders: typeof english = {
     label: 'Programvarsler',
     allowed: 'Tillatt',
     denied: 'Ikke tillatt',
+    ask: 'Vil du tillate varslinger?',
+    notNow: 'Ikke nå',
     notSaved: 'Varselet ble ikke lagret, fordi varslinger ikke er tillatt.',
     silenced: 'Varslinger er ikke tillatt, så varslene dine vises ikke.',
     openSettings: 'Åpne telefonens innstillinger',

@@ -9,7 +9,7 @@ export const watch: typeof english = {
   askToCancel: 'Vil du avbryte?',
   recordingSet: 'Opptak er satt',
   seriesSet: 'Serieopptak er satt',
-  conflict: 'Konflikt',
+  conflict: '{{decoder}} er opptatt',
   switched: 'På TV-en nå',
   alertShownNow: 'Det starter straks, så varselet vises nå.',
   alreadyStarted: 'Programmet har allerede startet.',

@@ -7,13 +7,13 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { space } from '../../theme';
 
 /** Says what keeps alerts from showing on time, if anything does, and leads to that setting. */
-export function AccessNotice({ whenDenied }: { whenDenied: 'notSaved' | 'silenced' }) {
+export function AccessNotice() {
   const { t } = useTranslation('reminders');
   const { notifications } = useServices().device;
   const { allowed, punctual } = useNotificationAccess();
   if (allowed && punctual) return null;
   return (
-    <InlineNotice tone="warning" message={t(`permission.${allowed ? 'late' : whenDenied}`)}>
+    <InlineNotice tone="warning" message={t(allowed ? 'permission.late' : 'permission.silenced')}>
       <Button
         compact
         look="secondary"

@@ -53,7 +53,7 @@ export function ReminderToggle({ type, setFor, busy, onPress }: Props) {
 const styles = StyleSheet.create({
   toggle: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '42%',
     maxWidth: '100%',
     minHeight: 52,
     flexDirection: 'row',

@@ -50,7 +50,7 @@ export function RemindersScreen() {
     <Screen>
       <TopBar title={t('title')} />
       <PageScroll>
-        {alerts.some(isPending) && <AccessNotice whenDenied="silenced" />}
+        {alerts.some(isPending) && <AccessNotice />}
         {!switches.isEnabled && (
           <InlineNotice tone="info" message={t('signInForSwitches')}>
             <Row>
