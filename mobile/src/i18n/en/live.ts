@@ -1,5 +1,6 @@
 export const live = {
   live: 'Live',
+  liveSign: 'LIVE',
   goLive: 'Go to live',
   restart: 'Restart',
   rewind: 'Rewind',

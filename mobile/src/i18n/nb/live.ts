@@ -2,6 +2,7 @@ import type { live as english } from '../en/live';
 
 export const live: typeof english = {
   live: 'Direkte',
+  liveSign: 'LIVE',
   goLive: 'Gå til direkte',
   restart: 'Fra start',
   rewind: 'Spol tilbake',

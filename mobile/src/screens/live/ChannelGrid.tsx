@@ -1,7 +1,7 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useOnAir } from '../../api/guide';
@@ -12,9 +12,7 @@ import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../store/settings';
 import { space } from '../../theme';
-import { ChannelStrip } from './ChannelStrip';
 import { ChannelTile, TILE_MARGIN } from './ChannelTile';
-import { NowAndNext } from './NowAndNext';
 import { SignInCard } from './SignInCard';
 
 const NARROWEST_TILE = 112;
@@ -23,6 +21,8 @@ const EDGE = space.gutter - TILE_MARGIN;
 interface Props {
   channels: Channel[];
   width: number;
+  /** Scrolls away above the grid. */
+  header: ReactNode;
 }
 
 /** All channels, the favourites, and each of the operator's groups, leaving out the empty. */
@@ -44,7 +44,7 @@ function useSelections(channels: Channel[]) {
   }, [channels, favouriteIds, t]);
 }
 
-export const ChannelGrid = memo(function ChannelGrid({ channels, width }: Props) {
+export const ChannelGrid = memo(function ChannelGrid({ channels, width, header }: Props) {
   const { t } = useTranslation('live');
   const { fontScale } = useWindowDimensions();
   const now = useNow(MINUTE);
@@ -64,8 +64,7 @@ export const ChannelGrid = memo(function ChannelGrid({ channels, width }: Props)
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap={space.md} style={styles.header}>
-          <NowAndNext />
-          <ChannelStrip channels={channels} />
+          {header}
           <Column gap={space.xs}>
             <Row style={styles.gutters}>
               <Text role="heading" variant="heading">

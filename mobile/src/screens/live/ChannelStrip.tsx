@@ -9,6 +9,7 @@ import { ChannelLogo } from '../../components/ChannelLogo';
 import { useSettings } from '../../store/settings';
 import { colors, radius, space } from '../../theme';
 import { ChannelButton } from './ChannelButton';
+import { useIsFavourite } from './FavouriteButton';
 import { favouritesFirst } from './tuning/lineup';
 import { useTuner } from './tuning/TunerContext';
 
@@ -18,7 +19,7 @@ const CELL_SIZE = LOGO_SIZE + 4 * RING;
 const EDGE = space.gutter - 2 * RING;
 
 const StripLogo = memo(function StripLogo({ channel }: { channel: Channel }) {
-  const favourite = useSettings((settings) => settings.favouriteChannelIds.includes(channel.id));
+  const favourite = useIsFavourite(channel.id);
   return (
     <ChannelButton channel={channel} label={channel.name} style={styles.ring}>
       <ChannelLogo channel={channel} size={LOGO_SIZE} />

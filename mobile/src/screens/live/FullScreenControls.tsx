@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '../../components/layout';
 import { space } from '../../theme';
 import { ChannelStrip } from './ChannelStrip';
-import { NowRow } from './NowAndNext';
+import { FavouriteButton } from './FavouriteButton';
+import { NowLink } from './NowAndNext';
 import { Timeline } from './Timeline';
 import { LiveButton, LiveTransport, RestartButton } from './timeshiftButtons';
 import type { Viewing } from './tuning/viewing';
@@ -32,7 +33,9 @@ export function FullScreenControls({
   return (
     <Column style={[styles.safeArea, useSafeAreaInsets()]}>
       <Row style={styles.row}>
-        <NowRow overVideo picture={picture} />
+        <NowLink picture={picture} />
+        <RestartButton viewing={viewing} picture={picture} />
+        <FavouriteButton look="overVideo" channelId={viewing.channelId} />
         {buttons.options}
       </Row>
       <Row style={[styles.row, styles.middle]}>
@@ -41,8 +44,7 @@ export function FullScreenControls({
         {buttons.next}
       </Row>
       <Column gap={space.xs}>
-        <Row gap={0} style={[styles.row, styles.timeline]}>
-          <RestartButton viewing={viewing} picture={picture} />
+        <Row gap={0} style={styles.timeline}>
           <Column grow>
             <Timeline viewing={viewing} picture={picture} onHold={onScrub} />
           </Column>
@@ -64,5 +66,5 @@ const styles = StyleSheet.create({
   },
   row: { paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
   middle: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
-  timeline: { alignItems: 'flex-start' },
+  timeline: { alignItems: 'flex-start', paddingRight: space.gutter },
 });

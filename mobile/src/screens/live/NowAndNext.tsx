@@ -2,18 +2,16 @@ import type { Program } from '@afterglow/core/guide/contract';
 import { endOf } from '@afterglow/core/guide/listings';
 import { MINUTE } from '@afterglow/core/time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ChannelLogo } from '../../components/ChannelLogo';
-import { IconButton } from '../../components/IconButton';
 import { Column, Panel, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDuration, formatTime, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { toggleFavouriteChannel, useSettings } from '../../store/settings';
 import { colors, space, TOUCH_TARGET } from '../../theme';
+import { FavouriteButton } from './FavouriteButton';
 import { useViewing } from './tuning/TunerContext';
 import { usePicture, type Picture } from './usePicture';
 
@@ -50,32 +48,21 @@ function ProgramLink({
   );
 }
 
-/** What is showing, which opens its details, and the channel's favourite toggle. */
-export function NowRow({ picture, overVideo }: { picture: Picture; overVideo?: boolean }) {
+/** What is showing. It opens the program's details. */
+export function NowLink({ picture }: { picture: Picture }) {
   const { t } = useTranslation('live');
-  const { channel, program } = picture;
-  const favourite = useSettings((settings) => settings.favouriteChannelIds.includes(channel.id));
+  const { program } = picture;
   const showing = <NowShowing picture={picture} />;
-  return (
-    <>
-      <View style={styles.growing}>
-        {program ? (
-          <ProgramLink program={program} aria-label={t('nowIs', { title: program.title })}>
-            {showing}
-          </ProgramLink>
-        ) : (
-          showing
-        )}
-      </View>
-      <IconButton
-        icon={Star}
-        label={t(favourite ? 'removeFavourite' : 'addFavourite')}
-        look={overVideo ? 'overVideo' : 'bare'}
-        filled={favourite}
-        color={favourite ? colors.ember : colors.text}
-        onPress={() => toggleFavouriteChannel(channel.id)}
-      />
-    </>
+  return program ? (
+    <ProgramLink
+      program={program}
+      aria-label={t('nowIs', { title: program.title })}
+      style={styles.growing}
+    >
+      {showing}
+    </ProgramLink>
+  ) : (
+    <View style={styles.growing}>{showing}</View>
   );
 }
 
@@ -86,7 +73,8 @@ export function NowAndNext() {
   return (
     <Panel gap={0} style={styles.panel}>
       <Row gap={0} style={styles.now}>
-        <NowRow picture={picture} />
+        <NowLink picture={picture} />
+        <FavouriteButton look="bare" channelId={picture.channel.id} />
       </Row>
       {next ? (
         <ProgramLink

@@ -1,13 +1,17 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import { judgeChannel } from '@afterglow/core/channels/rights';
+import { useMemo } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Column } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
 import { useSession } from '../../store/session';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 import { ChannelGrid } from './ChannelGrid';
+import { ChannelStrip } from './ChannelStrip';
 import { Deck } from './Deck';
+import { NowAndNext } from './NowAndNext';
 import { Player } from './Player';
 import { useInView, useRunning } from './tuning/useRunning';
 import type { Viewing } from './tuning/viewing';
@@ -36,12 +40,24 @@ export function Television({ viewing, channels }: { viewing: Viewing; channels: 
   useRunning(viewing, playing);
   const zapper = useZapper(channels);
 
-  const { fullScreen, landscape, toggle } = useFullScreen(playing);
+  const { fullScreen, landscape, isPhone, toggle } = useFullScreen(playing);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const width = window.width - left - right;
   const videoWidth = landscape ? videoWidthBeside(width, window.height - top - bottom) : width;
   const inset = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const hasRoomUnderVideo = landscape && !isPhone;
+
+  // The same element each time, so that a channel change does not render the grid again.
+  const overview = useMemo(
+    () => (
+      <Column gap={space.md}>
+        <NowAndNext />
+        <ChannelStrip channels={channels} />
+      </Column>
+    ),
+    [channels],
+  );
 
   return (
     <View style={[styles.page, landscape && styles.sideBySide, !fullScreen && inset]}>
@@ -57,10 +73,15 @@ export function Television({ viewing, channels }: { viewing: Viewing; channels: 
             <RightsNotice compact verdict={verdict} onOtherChannel={() => zapper.step(1)} />
           </View>
         )}
+        {!fullScreen && hasRoomUnderVideo && overview}
       </View>
       {!fullScreen && (
         <View style={[styles.growing, !landscape && styles.underVideo]}>
-          <ChannelGrid channels={channels} width={landscape ? width - videoWidth : width} />
+          <ChannelGrid
+            channels={channels}
+            width={landscape ? width - videoWidth : width}
+            header={!hasRoomUnderVideo && overview}
+          />
         </View>
       )}
     </View>

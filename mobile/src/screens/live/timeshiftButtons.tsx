@@ -24,7 +24,7 @@ interface Props {
 
 function Pill({ red, label, icon }: { red?: boolean; label: string; icon: ReactNode }) {
   return (
-    <Row gap={6} style={[styles.pill, red && styles.red]}>
+    <Row gap={space.xs} style={[styles.pill, red && styles.red]}>
       {icon}
       <Text variant="label" maxFontSizeMultiplier={1.1}>
         {label}
@@ -52,7 +52,7 @@ export function RestartButton({ viewing, picture: { restartFrom } }: Props) {
 /** A red sign at live; behind it, a button that returns there. */
 export function LiveButton({ viewing, picture }: Props) {
   const { t } = useTranslation('live');
-  const label = t('live').toUpperCase();
+  const label = t('liveSign');
   return picture.live ? (
     <View style={styles.target}>
       <Pill red label={label} icon={<View style={styles.dot} />} />
@@ -87,12 +87,14 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
     height: 32,
-    paddingHorizontal: space.md,
+    paddingLeft: space.sm,
+    paddingRight: 11,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
   red: { backgroundColor: colors.live, borderColor: colors.live },
-  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.text },
+  // As wide as the icon it replaces, so that the timeline beside it keeps its length.
+  dot: { width: 7, height: 7, margin: 3, borderRadius: radius.pill, backgroundColor: colors.text },
 });

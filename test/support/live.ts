@@ -1,0 +1,84 @@
+import { SECOND } from '@afterglow/core/time';
+import { parse, subDays } from 'date-fns';
+import { expect } from 'vitest';
+import { button, expectVisible } from './journey';
+
+export const WATCHED_VIDEO = 'video[data-standby=false]';
+
+export const picture = (phone, channelName = '') =>
+  phone.getByRole('img', { name: `Watching ${channelName}`.trim() });
+
+/** Passes once the watched player has decoded new frames. */
+export async function expectPlaying(phone, channelName) {
+  await expectVisible(picture(phone, channelName));
+  await phone.waitForFunction((selector) => {
+    const video = document.querySelector(selector);
+    if (!video?.videoWidth || video.paused || video.seeking) return false;
+    const playedFor = video.currentTime - video.firstSeenAt;
+    if (playedFor >= 0 && playedFor < 0.3) return false;
+    video.firstSeenAt = playedFor > 0 ? undefined : video.currentTime;
+    return playedFor > 0;
+  }, WATCHED_VIDEO);
+}
+
+/** Opens a phone that has been used before, with these of its settings. */
+export const openPhoneWith = (world, settings, device) =>
+  world.openPhone({
+    ...device,
+    prepare: (page) =>
+      page.addInitScript((state) => {
+        localStorage['afterglow.settings'] ??= JSON.stringify({ state, version: 1 });
+      }, settings),
+  });
+
+/**
+ * When the frame on screen was broadcast, and the earliest one played so far, as the sample
+ * channels' own subtitles have it. They must be switched on.
+ */
+export async function readBroadcastTime(phone, now = Date.now()) {
+  const found = await phone.waitForFunction((selector) => {
+    const video = document.querySelector(selector);
+    const cue = [...(video?.textTracks ?? [])].find(({ mode }) => mode === 'showing')
+      ?.activeCues[0];
+    if (!cue || video.seeking || video.played.length === 0) return false;
+    return { text: cue.text, sinceEarliest: cue.startTime - video.played.start(0) };
+  }, WATCHED_VIDEO);
+  const { text, sinceEarliest } = await found.jsonValue();
+  const today = parse(text, 'HH:mm:ss', now);
+  const shown = Number(today > now + 60 * SECOND ? subDays(today, 1) : today);
+  return { shown, earliest: shown - sinceEarliest * SECOND };
+}
+
+/** Drags the time indicator to a fraction of the timeline, where 0 is far left and 1 is live. */
+export async function dragTimeline(phone, fraction, whileHeld) {
+  const timeline = phone.getByRole('slider', { name: 'Timeline', disabled: false });
+  const { x, y, width, height } = await timeline.boundingBox();
+  const pointAt = (share) => [x + 16 + share * (width - 32), y + height / 2];
+  await phone.mouse.move(...pointAt((await timeline.getAttribute('aria-valuenow')) / 100));
+  await phone.mouse.down();
+  await phone.mouse.move(...pointAt(fraction), { steps: 4 });
+  await whileHeld?.();
+  await phone.mouse.up();
+}
+
+/** Drags the picture sideways by `distance` points. */
+export async function swipe(phone, distance, whileHeld) {
+  const { x, y, width, height } = await picture(phone).boundingBox();
+  const [from, level] = [x + (width - distance) / 2, y + height / 4];
+  await phone.mouse.move(from, level);
+  await phone.mouse.down();
+  await phone.mouse.move(from + distance, level, { steps: 5 });
+  await whileHeld?.();
+  await phone.mouse.up();
+}
+
+/** Presses a button over the video, where the controls hide by themselves. */
+export const pressOverVideo = (phone, name) =>
+  expect
+    .poll(async () => {
+      const control = button(phone, name);
+      if (!(await control.isVisible())) await phone.mouse.click(120, 100);
+      await control.click({ timeout: 3 * SECOND });
+      return true;
+    })
+    .toBe(true);
