@@ -22,7 +22,7 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   const element = useRef<HTMLVideoElement>(null);
   const player = useRef<Hls>(null);
   const { audioLanguage, subtitleLanguage } = props;
-  const onTracks = useEffectEvent(props.onTracks);
+  const onLoad = useEffectEvent(props.onLoad);
   const onFailure = useEffectEvent(props.onFailure);
 
   useImperativeHandle(ref, () => ({
@@ -32,6 +32,7 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   useLayoutEffect(() => {
     const video = element.current!;
     if (source.format === 'mp4') {
+      video.onloadedmetadata = () => onLoad({ audio: [], subtitles: [] });
       video.src = source.uri;
       video.currentTime = source.startSec ?? 0;
       return () => {
@@ -40,8 +41,8 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
       };
     }
     const hls = (player.current = new Hls({ startPosition: source.startSec ?? -1 }));
-    hls.on(Hls.Events.MANIFEST_PARSED, (_event, { audioTracks, subtitleTracks }) =>
-      onTracks({ audio: tracksOf(audioTracks), subtitles: tracksOf(subtitleTracks) }),
+    hls.once(Hls.Events.FRAG_PARSED, () =>
+      onLoad({ audio: tracksOf(hls.allAudioTracks), subtitles: tracksOf(hls.allSubtitleTracks) }),
     );
     hls.on(Hls.Events.ERROR, (_event, error) => {
       const failure = failureOf(error);
@@ -63,12 +64,8 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   useLayoutEffect(() => {
     const hls = player.current;
     if (!hls) return;
-    const choose = () => {
-      hls.subtitleTrack = hls.subtitleTracks.findIndex(({ lang }) => lang === subtitleLanguage);
-    };
-    choose();
-    hls.on(Hls.Events.SUBTITLE_TRACKS_UPDATED, choose);
-    return () => hls.off(Hls.Events.SUBTITLE_TRACKS_UPDATED, choose);
+    if (subtitleLanguage) hls.setSubtitleOption({ lang: subtitleLanguage });
+    else hls.subtitleTrack = -1;
   }, [subtitleLanguage]);
 
   useLayoutEffect(() => {

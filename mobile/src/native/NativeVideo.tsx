@@ -58,7 +58,7 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
       preventsDisplaySleepDuringVideoPlayback
       ignoreSilentSwitch="ignore"
       playWhenInactive
-      onLoad={(event) => props.onTracks(readTracks(event))}
+      onLoad={(event) => props.onLoad(readTracks(event))}
       onProgress={(event) => props.onProgress(readProgress(event))}
       onSeek={() => (seeking.current = false)}
       onEnd={props.onEnd}

@@ -32,10 +32,11 @@ export interface VideoHandle {
   seek(positionSec: number): void;
 }
 
-export interface VideoEvents {
+interface VideoEvents {
+  /** The first media has been read. */
+  onLoad(tracks: VideoTracks): void;
   /** About four times a second while there is a picture, and after each seek. */
   onProgress(progress: VideoProgress): void;
-  onTracks(tracks: VideoTracks): void;
   onEnd(): void;
   onFailure(failure: VideoFailure): void;
   /** The system paused or resumed: a call, unplugged headphones, or its own buttons. */

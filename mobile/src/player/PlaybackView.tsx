@@ -55,7 +55,7 @@ export function PlaybackView({ playback, allowsAirPlay, standby = false, onEnd }
         onFailure={playback.onFailure}
         onEnd={onEnd ?? (() => playback.onFailure('network'))}
         onSystemPause={followSystem}
-        onTracks={(tracks) => playback.store.setState({ tracks })}
+        onLoad={playback.onLoad}
         onElsewhere={(elsewhere) => playback.store.setState({ elsewhere })}
       />
     )

@@ -25,7 +25,9 @@ interface Props {
   /** Pins the thumb at the end. */
   locked?: boolean;
   describe(value: number): { title: string; detail?: string };
-  onHold(held: boolean): void;
+  onHold?(held: boolean): void;
+  /** The finger is moving, so `onSeek` will follow. */
+  onMove(): void;
   /** Where a finger rests or lifts. */
   onSeek(value: number): void;
 }
@@ -43,6 +45,7 @@ export function Scrubber({ from, to, value, notches = [], step, locked, ...props
     enabled: !locked,
     thumbX: xOf(value),
     onHold: props.onHold,
+    onMove: props.onMove,
     onSettle: (x) => props.onSeek(valueAt(x)),
   });
   const held = heldX !== null;

@@ -17,6 +17,8 @@ const STILL_MS = 2 * SECOND;
 /** Waiting this long is a fault. Each new try waits longer, so a slow link gets there in the end. */
 const PATIENCE_MS = 6 * SECOND;
 const LONGEST_BACKOFF_MS = 5 * SECOND;
+/** This long after a seek its first segment has been asked for, and the rest can be sharp. */
+const FIRST_REQUEST_MS = 60;
 
 export type Fault = VideoFailure | 'stalled';
 
@@ -42,7 +44,7 @@ export interface PlaybackState {
   paused: boolean;
   /** Faults since the picture last moved. */
   faults: number;
-  /** While a picture is awaited, the lowest rendition brings it soonest. */
+  /** The next segment should be of the lowest rendition, which brings a picture soonest. */
   hurried: boolean;
   /** In picture in picture, or on AirPlay. */
   elsewhere: boolean;
@@ -70,6 +72,7 @@ export function createPlayback(plan: PlaybackPlan) {
   let seen: { position: number; positionSec: number } | null = null;
   let sought: { position: number; reports: number } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let hurry: typeof timer;
   let turn = 0;
 
   /** Only one thing is awaited at a time: this drops the timer or the answer awaited before. */
@@ -137,7 +140,7 @@ export function createPlayback(plan: PlaybackPlan) {
     if (status === 'opening' || status === 'seeking') {
       if (!hasLanded(position)) return;
       sought = null;
-      set({ status: 'showing', position, hurried: false });
+      set({ status: 'showing', position });
     } else {
       // A paused player jumps to live by itself when the window passes it.
       if (paused || !moved) return;
@@ -156,6 +159,7 @@ export function createPlayback(plan: PlaybackPlan) {
     store,
     surface,
     onProgress,
+    onLoad: (tracks: VideoTracks) => set({ tracks, hurried: false }),
     onFailure: (failure: VideoFailure) => state().opened && fail(failure),
     stop,
 
@@ -167,19 +171,20 @@ export function createPlayback(plan: PlaybackPlan) {
     },
 
     /** A seek is coming, so the player can get its lowest rendition ready. */
-    expectSeek: (hurried: boolean) => state().status === 'showing' && set({ hurried }),
+    expectSeek() {
+      clearTimeout(hurry);
+      if (!state().hurried) set({ hurried: true });
+    },
 
     seek(position: number) {
       const { opened, status } = state();
+      clearTimeout(hurry);
+      hurry = setTimeout(() => set({ hurried: false }), FIRST_REQUEST_MS);
       if (status === 'showing' && seen && Math.abs(position - seen.position) <= SECOND) return;
       sought = { position, reports: seen ? 1 : 0 };
-      set({
-        position,
-        hurried: true,
-        ...(opened && status !== 'opening' && { status: 'seeking' }),
-      });
-      if (!opened) return;
+      if (!opened) return set({ position });
       steerTo(position);
+      set({ position, status: status === 'opening' ? status : 'seeking' });
       awaitMotion();
     },
 

@@ -10,12 +10,13 @@ const TREMOR = 1;
 interface Options {
   enabled: boolean;
   thumbX: number;
-  onHold(held: boolean): void;
+  onHold?(held: boolean): void;
+  onMove(): void;
   onSettle(x: number): void;
 }
 
 /** Follows a finger along a track, and tells where it rests or lifts. */
-export function useScrub({ enabled, thumbX, onHold, onSettle }: Options) {
+export function useScrub({ enabled, thumbX, onHold, onMove, onSettle }: Options) {
   const [heldX, setHeldX] = useState<number | null>(null);
   const finger = useRef({ x: 0, settled: true });
   const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -30,6 +31,7 @@ export function useScrub({ enabled, thumbX, onHold, onSettle }: Options) {
   function moveTo(x: number) {
     finger.current = { x, settled: false };
     setHeldX(x);
+    onMove();
     clearTimeout(rest.current);
     rest.current = setTimeout(settle, REST_MS);
   }
@@ -39,7 +41,7 @@ export function useScrub({ enabled, thumbX, onHold, onSettle }: Options) {
     disableReanimated: true,
     minDistance: 0,
     onBegin({ x }) {
-      onHold(true);
+      onHold?.(true);
       // Taking hold of the thumb moves nothing; a touch elsewhere on the track goes there.
       if (Math.abs(x - thumbX) > TOUCH_TARGET / 2) return moveTo(x);
       finger.current = { x, settled: true };
@@ -51,7 +53,7 @@ export function useScrub({ enabled, thumbX, onHold, onSettle }: Options) {
     onFinalize() {
       settle();
       setHeldX(null);
-      onHold(false);
+      onHold?.(false);
     },
   });
 

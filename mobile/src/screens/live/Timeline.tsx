@@ -31,11 +31,6 @@ export function Timeline({ viewing, picture, onHold }: Props) {
     });
   }
 
-  function hold(held: boolean) {
-    viewing.playback.expectSeek(held);
-    onHold?.(held);
-  }
-
   const caption = (text: string, color: string = colors.dim) => (
     <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
       {text}
@@ -53,7 +48,8 @@ export function Timeline({ viewing, picture, onHold }: Props) {
         notches={programs.map(startOf)}
         locked={locked}
         describe={(at) => ({ title: formatTime(at), detail: delayOf(at) })}
-        onHold={hold}
+        onHold={onHold}
+        onMove={viewing.playback.expectSeek}
         onSeek={viewing.moveTo}
       />
       <Row style={styles.captions}>

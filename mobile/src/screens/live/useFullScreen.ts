@@ -47,5 +47,5 @@ export function useFullScreen(available: boolean) {
     return () => back.remove();
   }, [navigation, fullScreen]);
 
-  return { fullScreen, landscape, toggle: () => ask(fullScreen ? 'inline' : 'full') };
+  return { fullScreen, landscape, isPhone, toggle: () => ask(fullScreen ? 'inline' : 'full') };
 }
