@@ -27,7 +27,7 @@ interface Props {
   describe(value: number): { title: string; detail?: string };
   onHold?(held: boolean): void;
   /** The finger is moving, so `onSeek` will follow. */
-  onMove(): void;
+  onMove?(): void;
   /** Where a finger rests or lifts. */
   onSeek(value: number): void;
 }

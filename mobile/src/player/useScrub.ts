@@ -11,7 +11,7 @@ interface Options {
   enabled: boolean;
   thumbX: number;
   onHold?(held: boolean): void;
-  onMove(): void;
+  onMove?(): void;
   onSettle(x: number): void;
 }
 
@@ -31,7 +31,7 @@ export function useScrub({ enabled, thumbX, onHold, onMove, onSettle }: Options)
   function moveTo(x: number) {
     finger.current = { x, settled: false };
     setHeldX(x);
-    onMove();
+    onMove?.();
     clearTimeout(rest.current);
     rest.current = setTimeout(settle, REST_MS);
   }
