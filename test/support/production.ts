@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { HOUR, SECOND, toIso } from '@afterglow/core/time';
-import { vi } from 'vitest';
 import { startEncoder } from './encoder';
 import { apiClient } from './http';
 import { createScratch } from './scratch';
@@ -70,6 +70,16 @@ const xmltvTime = (epochMs) => `${toIso(epochMs).replace(/\D/g, '').slice(0, 14)
 const programme = (title, start) =>
   `<programme channel="studio" start="${xmltvTime(start)}" stop="${xmltvTime(start + HOUR)}"><title>${title}</title></programme>`;
 
+async function firstSignal(api) {
+  const patience = AbortSignal.timeout(100 * SECOND);
+  for (;;) {
+    const [channel] = (await api.get('/channels')).body;
+    const signal = channel && (await api.get(`/channels/${channel.id}/signal`)).body;
+    if (signal?.held) return signal;
+    await sleep(200, null, { signal: patience });
+  }
+}
+
 /**
  * What an operator sets up, with nothing from dev/: the built backend copying one live encode,
  * a guide, and a household whose network is loopback. `program` starts a few seconds after the
@@ -94,14 +104,7 @@ export async function startLiveProduction({ env = {} } = {}) {
       importText(scratch, 'households', households),
     ]);
 
-    const { channelId, held } = await vi.waitUntil(
-      async () => {
-        const [channel] = (await backend.api().get('/channels')).body;
-        const signal = channel && (await backend.api().get(`/channels/${channel.id}/signal`)).body;
-        return signal?.held && signal;
-      },
-      { timeout: 100 * SECOND, interval: 200 },
-    );
+    const { channelId, held } = await firstSignal(backend.api());
     const start = Math.ceil(Date.parse(held.from) / SECOND) * SECOND + 4 * SECOND;
     const program = { title: 'Studio Hour', start };
     const guide = `<tv>${programme('Warm-up', start - HOUR)}${programme(program.title, start)}</tv>`;
