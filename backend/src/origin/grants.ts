@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { HOUR } from '@afterglow/core/time';
 import type { Request } from 'express';
+import { LRUCache } from 'lru-cache';
 import type { GrantHolder } from '../context/admission';
 
 export const GRANT_LIFETIME_MS = 12 * HOUR;
@@ -25,6 +26,8 @@ type Packed = [Grant['kind'], string, string | null, string | null, number];
 export function createGrants(secret: string): Grants {
   const signatureOf = (payload: string) =>
     createHmac('sha256', secret).update(`grant ${payload}`).digest('base64url').slice(0, 24);
+  // A viewer shows the same grant every second, so its signature is checked only once.
+  const verified = new LRUCache<string, Grant>({ max: 20_000 });
 
   return {
     urlFor(request, { kind, subject, householdId, signInId, expiresAt }, file) {
@@ -33,6 +36,8 @@ export function createGrants(secret: string): Grants {
       return `${request.protocol}://${request.host}/play/${payload}.${signatureOf(payload)}/${file}`;
     },
     open(token) {
+      const known = verified.get(token);
+      if (known) return known;
       const [payload = ''] = token.split('.', 1);
       const given = Buffer.from(token);
       const expected = Buffer.from(`${payload}.${signatureOf(payload)}`);
@@ -40,7 +45,9 @@ export function createGrants(secret: string): Grants {
       const [kind, subject, householdId, signInId, expiresAt] = JSON.parse(
         Buffer.from(payload, 'base64url').toString(),
       ) as Packed;
-      return { kind, subject, householdId, signInId, expiresAt };
+      const grant = { kind, subject, householdId, signInId, expiresAt };
+      verified.set(token, grant);
+      return grant;
     },
   };
 }
