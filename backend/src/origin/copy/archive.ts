@@ -59,19 +59,23 @@ export async function saveRuns(db: Database, runs: (StoredRun & Lease)[]) {
       where cardinality(excluded.durations_ms) > cardinality(${segmentRuns.durationsMs})`);
 }
 
-type FeedFacts = Partial<Pick<typeof feeds.$inferInsert, 'master' | 'tracks' | 'fault'>>;
+export type FeedFacts = Pick<typeof feeds.$inferSelect, 'master' | 'tracks' | 'fault'>;
 
-export async function describeFeed(db: Database, { channelId, term }: Lease, facts: FeedFacts) {
+export async function describeFeed(
+  db: Database,
+  { channelId, term }: Lease,
+  facts: Partial<FeedFacts>,
+) {
   await db
     .update(feeds)
     .set(facts)
     .where(and(eq(feeds.channelId, channelId), eq(feeds.term, term)));
 }
 
-export async function storedLayout(db: Database, channelId: string) {
-  const [layout] = await db
-    .select({ master: feeds.master, tracks: feeds.tracks })
+export async function factsOfFeed(db: Database, channelId: string) {
+  const [facts] = await db
+    .select({ master: feeds.master, tracks: feeds.tracks, fault: feeds.fault })
     .from(feeds)
     .where(eq(feeds.channelId, channelId));
-  return layout;
+  return facts;
 }

@@ -1,10 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MINUTE, SECOND } from '@afterglow/core/time';
 import type { ChannelRow } from '../../channels/tables';
 import { digestOf } from '../digest';
 import { createFeedClient, type Feed } from '../feed/client';
 import { readLayout } from '../feed/layout';
 import { needsRemux, remux } from '../feed/remux';
-import { describeFeed, storedLayout } from './archive';
+import { describeFeed, factsOfFeed, type FeedFacts } from './archive';
 import { createSiblings } from './siblings';
 import { createSupervisor } from './supervisor';
 import { openTrackCopy, type TrackCopy, type TrackSource } from './track-copy';
@@ -14,13 +15,20 @@ export type ChannelCopy = ReturnType<typeof startChannelCopy>;
 
 /** The one reader of a channel's feed. */
 export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
-  const { db, log, lease } = context;
+  const { db, log, lease, inTurn } = context;
   const { signal, faults, repeat, stop } = createSupervisor(log);
   const siblings = createSiblings();
   const copies = new Map<string, TrackCopy>();
   let sources = new Map<string, TrackSource>();
   let followedAt = -Infinity;
   let isRemuxed = false;
+  let described: FeedFacts | undefined;
+
+  async function describe(facts: Partial<FeedFacts>) {
+    if (!described || isDeepStrictEqual(described, { ...described, ...facts })) return;
+    await inTurn(describeFeed, db, lease, facts);
+    Object.assign(described, facts);
+  }
 
   async function copyTracks(tracks: Iterable<string>) {
     for (const track of tracks) {
@@ -41,13 +49,14 @@ export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
     const feed = digestOf(hls.feedUrl);
     sources = new Map([...tracks].map(([track, playlist]) => [track, { client, playlist, feed }]));
     await copyTracks(tracks.keys());
-    await describeFeed(db, lease, { master, tracks: [...tracks.keys()] });
+    await describe({ master, tracks: [...tracks.keys()] });
     followedAt = performance.now();
   }
 
   repeat('feed', async (recovered) => {
+    described ??= await inTurn(factsOfFeed, db, channel.id);
     // What is stored must be kept alive even if the feed never answers.
-    if (copies.size === 0) await copyTracks((await storedLayout(db, channel.id))?.tracks ?? []);
+    await copyTracks(described?.tracks ?? []);
     if (sources.size === 0 || faults.has('feed')) isRemuxed = await needsRemux(channel, signal);
     if (isRemuxed) {
       await remux(channel, signal, (hls) => follow(hls).then(recovered)).finally(() => {
@@ -60,17 +69,12 @@ export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
   });
 
   repeat('keep-alive', async () => {
-    for (const [track, copy] of copies) {
-      if (sources.size === 0 || sources.has(track)) copy.keepAlive();
-    }
+    for (const track of described?.tracks ?? []) copies.get(track)?.keepAlive();
     return SECOND / 2;
   });
 
-  let reportedFault: string | null | undefined;
   repeat('report', async () => {
-    const fault = faults.get('feed') ?? [...faults.values()][0] ?? null;
-    if (fault !== reportedFault) await describeFeed(db, lease, { fault });
-    reportedFault = fault;
+    await describe({ fault: faults.get('feed') ?? [...faults.values()][0] ?? null });
     return 2 * SECOND;
   });
 

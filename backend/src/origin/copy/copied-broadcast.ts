@@ -5,7 +5,7 @@ import { FeedFault } from '../feed/client';
 import { keptFresh, keptFreshTimeline } from '../kept-fresh';
 import type { StoredRun } from '../tables';
 import { sequenceAfter, type Timeline } from '../timeline/runs';
-import { keyOf, storedLayout, storedRuns } from './archive';
+import { keyOf, factsOfFeed, storedRuns } from './archive';
 
 /** What comes before a hole in the numbers is from before the track began afresh. */
 function sinceFreshStart(runs: StoredRun[]) {
@@ -45,7 +45,7 @@ export function copiedBroadcast(storage: Storage, channelId: string): Broadcast 
   let tracks = new Map<string, Track>();
 
   return keptFresh(storage.log, 5 * SECOND, async () => {
-    const layout = await storedLayout(storage.db, channelId);
+    const layout = await factsOfFeed(storage.db, channelId);
     if (!layout?.master) throw new FeedFault('Nothing has been copied from the feed yet');
     tracks = new Map(
       layout.tracks.map((name) => [

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@afterglow/core/time';
+import pLimit from 'p-limit';
 import type { Lineup } from '../../channels/lineup';
 import { startLoop } from '../../platform/loop';
 import type { Storage } from '../../platform/storage';
@@ -23,6 +24,7 @@ export function startIngest(storage: Storage, lineup: Lineup) {
   const { db, log } = storage;
   const nodeId = randomUUID();
   const index = startIndexWriter(storage);
+  const inTurn = pLimit(3);
   const copies = new Map<string, ChannelCopy>();
   let checkedInAt: number | undefined;
   let lenientUntil = 0;
@@ -74,7 +76,7 @@ export function startIngest(storage: Storage, lineup: Lineup) {
       const channel = lineup.get(lease.channelId);
       if (!channel || copies.has(channel.id)) continue;
       const own = { ...storage, log: log.child({ channel: channel.id }) };
-      copies.set(channel.id, startChannelCopy({ ...own, index, lease }, channel));
+      copies.set(channel.id, startChannelCopy({ ...own, index, lease, inTurn }, channel));
     }
   }
 

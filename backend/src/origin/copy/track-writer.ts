@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@afterglow/core/time';
+import type { LimitFunction } from 'p-limit';
 import type { Storage } from '../../platform/storage';
 import { digestOf } from '../digest';
 import type { StoredRun } from '../tables';
@@ -19,6 +20,8 @@ const KEEP_ALIVE_TARGETS = 2.5;
 export interface CopyContext extends Storage {
   index: IndexWriter;
   lease: Lease;
+  /** Runs a query in turn with other channels', so that hundreds starting at once starve nobody. */
+  inTurn: LimitFunction;
 }
 
 export interface CopiedSegment {
@@ -35,9 +38,10 @@ export type TrackWriter = Awaited<ReturnType<typeof openTrackWriter>>;
  * Appends to one track, a file before its index entry. It adds only to runs that it began
  * itself, so a node that has lost the channel can never overwrite its successor's files.
  */
-export async function openTrackWriter({ db, media, index, lease }: CopyContext, track: string) {
+export async function openTrackWriter(context: CopyContext, track: string) {
+  const { db, media, index, lease, inTurn } = context;
   const { channelId } = lease;
-  const inherited = await newestRun(db, channelId, track);
+  const inherited = await inTurn(newestRun, db, channelId, track);
   let tip = inherited;
   let changedAt = performance.now();
 

@@ -1,4 +1,8 @@
-import { unescape } from 'node:querystring';
+import http, { type IncomingMessage, type RequestOptions } from 'node:http';
+import https from 'node:https';
+import { pipeline } from 'node:stream';
+import { urlToHttpOptions } from 'node:url';
+import { createGunzip } from 'node:zlib';
 import { SECOND } from '@afterglow/core/time';
 import type { ChannelRow } from '../../channels/tables';
 import type { ByteRange } from '../../platform/media-store/media-store';
@@ -28,28 +32,40 @@ export interface Resource {
   range?: ByteRange;
 }
 
-/** The messages of `fetch` and `URL` may quote the address, so only an error's code is kept. */
+/** An error's message may quote the address, so only its code is kept. */
 export function asFault(error: unknown) {
   if (error instanceof FeedFault) return error;
-  const { code, cause } = error as { code?: string; cause?: { code?: string } };
-  return new FeedFault(`The feed could not be read (${cause?.code ?? code ?? 'request failed'})`);
+  const { code = 'request failed' } = error as { code?: string };
+  return new FeedFault(`The feed could not be read (${code})`);
 }
 
-function headersFor({ feedUrl, feedHeaders }: Feed, url: URL, range?: ByteRange) {
+function optionsFor({ feedUrl, feedHeaders }: Feed, url: URL, range?: ByteRange): RequestOptions {
   const home = new URL(feedUrl);
   const isHome = url.origin === home.origin;
-  const headers = new Headers(
-    Object.entries(feedHeaders).filter(
-      ([name]) => isHome || HARMLESS_HEADERS.includes(name.toLowerCase()),
-    ),
+  const headers = Object.entries(feedHeaders).filter(
+    ([name]) => isHome || HARMLESS_HEADERS.includes(name.toLowerCase()),
   );
-  const { username, password } = isHome && !url.username ? home : url;
-  if (username) {
-    const login = Buffer.from(unescape(`${username}:${password}`));
-    headers.set('authorization', `Basic ${login.toString('base64')}`);
-  }
-  if (range) headers.set('range', `bytes=${range.start}-${range.end}`);
-  return headers;
+  return {
+    ...urlToHttpOptions(url),
+    ...(isHome && home.username && { auth: urlToHttpOptions(home).auth }),
+    headers: {
+      'user-agent': 'Afterglow',
+      ...Object.fromEntries(headers),
+      ...(range ? { range: `bytes=${range.start}-${range.end}` } : { 'accept-encoding': 'gzip' }),
+    },
+  };
+}
+
+// `fetch` costs several times as much for each request, which hundreds of channels add up.
+const get = (options: RequestOptions) =>
+  new Promise<IncomingMessage>((resolve, reject) => {
+    (options.protocol === 'https:' ? https : http).get(options, resolve).on('error', reject);
+  });
+
+function unpacked(response: IncomingMessage): AsyncIterable<Buffer> {
+  if (response.headers['content-encoding'] !== 'gzip') return response;
+  // A failure reaches whoever reads the result.
+  return pipeline(response, createGunzip(), () => {});
 }
 
 /** The feed's answer with its body unread. Redirects obey the same rules as any other address. */
@@ -57,23 +73,21 @@ export async function openFromFeed(feed: Feed, resource: Resource, signal: Abort
   let url = new URL(resource.uri, resource.base);
   for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
     if (!/^https?:$/.test(url.protocol)) throw new FeedFault('The feed points outside HTTP');
-    const response = await fetch(url.origin + url.pathname + url.search, {
-      headers: headersFor(feed, url, resource.range),
-      redirect: 'manual',
-      signal,
-    });
-    if (response.status === (resource.range ? 206 : 200)) {
-      return { url: response.url, chunks: response.body as AsyncIterable<Uint8Array> };
+    const response = await get({ ...optionsFor(feed, url, resource.range), signal });
+    const { statusCode = 0, headers } = response;
+    if (statusCode === (resource.range ? 206 : 200)) {
+      return { url: url.href, chunks: unpacked(response) };
     }
-    await response.body?.cancel();
-    const location = REDIRECTS.includes(response.status) && response.headers.get('location');
-    if (!location) throw new FeedFault(`The feed answered with status ${response.status}`);
-    url = new URL(location, url);
+    response.destroy();
+    if (!REDIRECTS.includes(statusCode) || !headers.location) {
+      throw new FeedFault(`The feed answered with status ${statusCode}`);
+    }
+    url = new URL(headers.location, url);
   }
   throw new FeedFault('The feed redirects too many times');
 }
 
-/** Gives one exchange with a feed its time limit, and hangs up afterwards. */
+/** Gives one exchange with a feed its time limit, and words its failure as a fault. */
 export async function exchange<Result>(
   stopped: AbortSignal,
   talk: (signal: AbortSignal) => Promise<Result>,
@@ -87,7 +101,7 @@ export async function exchange<Result>(
     stopped.throwIfAborted();
     return await talk(call.signal);
   } catch (error) {
-    throw asFault(error);
+    throw asFault(call.signal.reason ?? error);
   } finally {
     clearTimeout(timer);
     stopped.removeEventListener('abort', hangUp);
@@ -103,7 +117,7 @@ export const createFeedClient = (feed: Feed, stopped: AbortSignal): FeedClient =
   read: (resource, maxBytes) =>
     exchange(stopped, async (signal) => {
       const { chunks, url } = await openFromFeed(feed, resource, signal);
-      const parts: Uint8Array[] = [];
+      const parts: Buffer[] = [];
       let size = 0;
       for await (const chunk of chunks) {
         size += chunk.length;
