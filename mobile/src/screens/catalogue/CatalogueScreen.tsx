@@ -2,7 +2,7 @@ import type { Storefront } from '@afterglow/core/catalogue/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -112,7 +112,7 @@ export function CatalogueScreen() {
     <Screen>
       <TopBar leading="mark" title={t('tabs.Catalogue')}>
         <IconButton
-          icon={Library}
+          icon={LibraryBig}
           label={t('catalogue:library.title')}
           onPress={() => navigate('Library')}
         />

@@ -1,5 +1,5 @@
 import type { Entitlement, SaleType } from '@afterglow/core/catalogue/sales-contract';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ function Holdings({ library, now }: { library: Entitlement[]; now: number }) {
     <CardGrid<Entitlement>
       items={[...section(t('library.rentals'), 'rent'), ...section(t('library.purchases'), 'buy')]}
       renderCard={(held) => (
-        <PosterCard title={held.title}>
+        <PosterCard title={held.title} nameLines={2}>
           {held.type === 'rent' ? (
             <Row style={styles.timeLeft}>
               <TimeLeft rental={held} now={now} />
@@ -50,7 +50,7 @@ function NoHoldings({ query }: Pick<ReturnType<typeof useLibrary>, 'query'>) {
   }
   if (query.isError) return <LoadFailure query={query} />;
   return (
-    <EmptyState icon={Library} title={t('library.empty')} message={t('library.emptyHint')}>
+    <EmptyState icon={LibraryBig} title={t('library.empty')} message={t('library.emptyHint')}>
       <Button
         compact
         label={t('library.browse')}

@@ -12,7 +12,6 @@ export function TimeLeft({ rental, now }: { rental: Entitlement; now: number }) 
   const { t } = useTranslation('catalogue');
   const left = endOf(rental) - now;
   const soon = left < ENDING_SOON_MS;
-  // Rounded down, so that it never promises time that is not there.
-  const time = formatDuration(Math.max(MINUTE, left - (left % (soon ? MINUTE : HOUR))));
+  const time = formatDuration(soon ? Math.max(MINUTE, left) : Math.round(left / HOUR) * HOUR);
   return <Badge icon={Clock} tone={soon ? 'warning' : 'info'} label={t('timeLeft', { time })} />;
 }

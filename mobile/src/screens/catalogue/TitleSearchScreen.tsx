@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStorefront } from '../../api/titles';
-import { Row } from '../../components/layout';
 import { Screen, usePageEndPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
@@ -20,9 +19,9 @@ function Suggestions() {
   const paddingBottom = usePageEndPadding();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
-      <Row wrap style={styles.chips}>
+      <View style={styles.chips}>
         <BrowseChips categories={categories.slice(0, SUGGESTED_CATEGORIES)} />
-      </Row>
+      </View>
       <PosterRow heading={t('newReleases')} titles={rows[0]?.titles ?? []} />
     </ScrollView>
   );
@@ -43,5 +42,11 @@ export function TitleSearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
 });

@@ -11,9 +11,8 @@ import { HALF_CARD_GAP, usePosterWidth } from './CardRow';
 import { POSTER_RATIO } from './PosterCard';
 
 function useColumnCount() {
-  const { width, fontScale } = useWindowDimensions();
-  const cardWidth = usePosterWidth() * Math.max(1, fontScale) + 2 * HALF_CARD_GAP;
-  return Math.max(2, Math.round(width / cardWidth));
+  const cardWidth = usePosterWidth() + 2 * HALF_CARD_GAP;
+  return Math.max(2, Math.floor(useWindowDimensions().width / cardWidth));
 }
 
 type ListProps = Pick<FlashListProps<unknown>, 'onEndReached' | 'ListFooterComponent'>;

@@ -58,8 +58,9 @@ export function CardRow<Item extends { id: string }>(props: Props<Item>) {
 }
 
 export function usePosterWidth() {
-  const { width, height } = useWindowDimensions();
-  return Math.min(width, height) < 600 ? 112 : 150;
+  const { width, height, fontScale } = useWindowDimensions();
+  const usual = Math.min(width, height) < 600 ? 108 : 140;
+  return usual * Math.min(1.5, Math.max(1, fontScale));
 }
 
 export function PosterRow({ titles, ...heading }: Heading & { titles: Title[] }) {

@@ -20,13 +20,19 @@ export function Poster({ title, style }: Props) {
   return <Artwork url={title.posterUrl} name={title.name} style={[styles.poster, style]} />;
 }
 
-/** Opens the title. `children` replace the line of details under its name. */
-export function PosterCard({ title, style, children }: Props & { children?: ReactNode }) {
+interface CardProps extends Props {
+  nameLines?: number;
+  /** Replaces the line of details under the name. */
+  children?: ReactNode;
+}
+
+/** Opens the title. */
+export function PosterCard({ title, style, nameLines = 1, children }: CardProps) {
   const navigation = useAppNavigation();
   return (
     <Touchable style={style} onPress={() => navigation.push('Title', { titleId: title.id })}>
       <Poster title={title} />
-      <Text variant="label" numberOfLines={1} style={styles.name}>
+      <Text variant="label" numberOfLines={nameLines} style={styles.name}>
         {title.name}
       </Text>
       {children ?? (

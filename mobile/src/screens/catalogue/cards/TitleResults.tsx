@@ -39,7 +39,7 @@ export function TitleResults({ filter }: { filter: TitleFilter }) {
       // Other results start from their top.
       key={titles[0].id}
       items={titles}
-      renderCard={(title) => <PosterCard title={title} />}
+      renderCard={(title) => <PosterCard title={title} nameLines={2} />}
       onEndReached={() => hasNextPage && !isFetchNextPageError && fetchNextPage()}
       ListFooterComponent={hasNextPage ? nextPage : null}
     />

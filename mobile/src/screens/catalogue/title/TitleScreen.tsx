@@ -1,22 +1,21 @@
 import type { Title, TitleDetail } from '@afterglow/core/catalogue/contract';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { refusalCodeOf } from '../../../api/ApiError';
 import { useTitle, useTitles } from '../../../api/titles';
 import { Badge } from '../../../components/Badge';
 import { LoadFailure } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/layout';
-import { PageScroll, Screen, usePageEndPadding } from '../../../components/Screen';
+import { PageScroll, Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { joinDetails } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
 import { colors, CONTENT_MAX_WIDTH, space } from '../../../theme';
-import { Backdrop } from '../Backdrop';
 import { PosterRow } from '../cards/CardRow';
 import { Poster } from '../cards/PosterCard';
 import { lengthOf } from '../wording';
+import { BackdropPage } from './BackdropPage';
 import { Episodes } from './Episodes';
 import { TitleActions } from './TitleActions';
 
@@ -74,14 +73,8 @@ function MoreLikeThis({ title }: { title: Title }) {
 
 function Details({ title }: { title: TitleDetail }) {
   const { t } = useTranslation('catalogue');
-  const { width, height } = useWindowDimensions();
-  const paddingBottom = usePageEndPadding();
   return (
-    <ScrollView contentContainerStyle={{ paddingBottom }}>
-      <Backdrop
-        title={title}
-        style={{ height: Math.round(Math.min(width * 0.8, height * 0.42)) }}
-      />
+    <BackdropPage title={title}>
       <Column gap={space.lg} style={styles.body}>
         <Masthead title={title} />
         <TitleActions title={title} />
@@ -93,57 +86,44 @@ function Details({ title }: { title: TitleDetail }) {
         {title.seasons.length > 0 && <Episodes title={title} />}
       </Column>
       {title.category.length > 0 && <MoreLikeThis title={title} />}
-    </ScrollView>
-  );
-}
-
-function Page({ titleId }: { titleId: string }) {
-  const query = useTitle(titleId);
-  if (query.data?.seriesId) return <Page titleId={query.data.seriesId} />;
-  if (query.data) return <Details title={query.data} />;
-  return (
-    <PageScroll>
-      {query.isError ? (
-        <LoadFailure query={query} />
-      ) : (
-        <>
-          <Skeleton style={styles.skeletonArt} />
-          <SkeletonRows count={3} height={52} />
-        </>
-      )}
-    </PageScroll>
+    </BackdropPage>
   );
 }
 
 /** Given an episode, it shows that episode's series. */
-export function TitleScreen({ route, navigation }: ScreenProps<'Title'>) {
-  const { t } = useTranslation();
+function TitlePage({ titleId }: { titleId: string }) {
+  const query = useTitle(titleId);
+  if (query.data?.seriesId) return <TitlePage titleId={query.data.seriesId} />;
+  if (query.data && refusalCodeOf(query.error) !== 'not_found')
+    return <Details title={query.data} />;
+  return (
+    <>
+      <TopBar />
+      <PageScroll>
+        {query.isError ? (
+          <LoadFailure query={query} />
+        ) : (
+          <>
+            <Skeleton style={styles.skeletonArt} />
+            <SkeletonRows count={3} height={52} />
+          </>
+        )}
+      </PageScroll>
+    </>
+  );
+}
+
+export function TitleScreen({ route }: ScreenProps<'Title'>) {
   return (
     <Screen>
-      <Column grow gap={0}>
-        <IconButton
-          look="overVideo"
-          icon={ChevronLeft}
-          label={t('back')}
-          onPress={() => navigation.goBack()}
-          style={styles.back}
-        />
-        <Page titleId={route.params.titleId} />
-      </Column>
+      <TitlePage titleId={route.params.titleId} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  back: { position: 'absolute', top: space.sm, left: space.gutter, zIndex: 1 },
-  body: {
-    width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH,
-    marginTop: -96,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.gutter,
-  },
+  body: { maxWidth: CONTENT_MAX_WIDTH, padding: space.gutter, paddingTop: 0 },
   masthead: { alignItems: 'flex-end' },
   poster: { width: 104 },
-  skeletonArt: { height: 320 },
+  skeletonArt: { height: 290 },
 });

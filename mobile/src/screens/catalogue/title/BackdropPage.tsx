@@ -1,0 +1,55 @@
+import type { Title } from '@afterglow/core/catalogue/contract';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { usePageEndPadding } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { colors, space } from '../../../theme';
+import { Backdrop } from '../Backdrop';
+
+/** How far the content reaches up into the backdrop. */
+const OVERLAP = 96;
+
+/** A page that opens on a title's backdrop, and gains a top bar once that has scrolled away. */
+export function BackdropPage({ title, children }: { title: Title; children: ReactNode }) {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const window = useWindowDimensions();
+  const height = Math.round(Math.min(window.width * 0.8, window.height * 0.42));
+  const [scrolledPast, setScrolledPast] = useState(false);
+  return (
+    <View style={styles.page}>
+      {scrolledPast ? (
+        <View style={[styles.floating, styles.bar]}>
+          <TopBar title={title.name} />
+        </View>
+      ) : (
+        <IconButton
+          look="overVideo"
+          icon={ChevronLeft}
+          label={t('back')}
+          onPress={goBack}
+          style={[styles.floating, styles.back]}
+        />
+      )}
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setScrolledPast(nativeEvent.contentOffset.y > height / 2)}
+        contentContainerStyle={{ paddingBottom: usePageEndPadding() }}
+      >
+        <Backdrop title={title} style={{ height, marginBottom: -OVERLAP }} />
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  floating: { position: 'absolute', zIndex: 1 },
+  bar: { width: '100%', backgroundColor: colors.page },
+  back: { top: space.sm, left: space.gutter },
+});
