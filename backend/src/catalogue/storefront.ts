@@ -26,9 +26,9 @@ async function largestCategories(db: Database): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** A title in several categories leads only the first of their rows, and ends the others. */
-function withFreshLeads(rows: Storefront['rows']): Storefront['rows'] {
-  const leads = new Set<string>();
+/** A title that is featured, or has led a row, goes to the end of the rows below. */
+function withFreshLeads(hero: Title[], rows: Storefront['rows']): Storefront['rows'] {
+  const leads = new Set(hero.map(({ id }) => id));
   const hasLed = ({ id }: Title) => Number(leads.has(id));
   return rows.map((row) => {
     const sorted = row.titles.toSorted((a, b) => hasLed(a) - hasLed(b));
@@ -46,7 +46,7 @@ async function buildStorefront(db: Database): Promise<Storefront> {
     rows.push({ category, titles: await browseTitles(db, { category, limit: ROW_LENGTH }) });
   }
   const hero = featured.length > 0 ? featured : newest.slice(0, HERO_LENGTH);
-  return { hero, categories, rows: withFreshLeads(rows) };
+  return { hero, categories, rows: withFreshLeads(hero, rows) };
 }
 
 /** The storefront is the same for everyone, so it is built once for each edition of the titles. */

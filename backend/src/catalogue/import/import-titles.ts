@@ -72,7 +72,7 @@ export async function importTitles(
   const unsaved: TitleDraft[] = [];
 
   async function importRow(entry: Entry, row: number) {
-    claim('This id', row);
+    claim(`The id ${entry.id}`, row);
     const planned = draftFrom(entry, known);
     if (planned.seriesId) claim(placeOf(planned), row);
     const draft = await withFiles(planned, entry, files);

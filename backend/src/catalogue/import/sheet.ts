@@ -6,6 +6,7 @@ import { Refusal } from '../../platform/refusal';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const REQUIRED_COLUMNS = ['id', 'name'];
+const SINGULAR_HEADINGS: Record<string, string> = { category: 'categories', director: 'directors' };
 
 /** An empty cell keeps what the title has, and a dash clears it. */
 const clearable = <Value, Cleared>(cell: z.ZodType<Value, string>, cleared: Cleared) =>
@@ -71,7 +72,7 @@ export type Entry = z.output<typeof Entry>;
 /** Cells stay text here, so that a bad one costs its own row and not the file. */
 const Cells = z.object(
   Object.fromEntries(
-    Object.keys(Entry.shape).map((column) => [
+    Object.keys({ ...Entry.shape, ...SINGULAR_HEADINGS }).map((column) => [
       column,
       REQUIRED_COLUMNS.includes(column) ? z.string() : z.string().optional(),
     ]),
@@ -82,8 +83,9 @@ export const readSheet = (bytes: Buffer) => readCsv(bytes, Cells);
 
 /** Holds only the cells that are filled in. */
 export function parseEntry(cells: object): Entry {
+  const filled = Object.entries(cells).filter(([, cell]) => cell);
   const { data, error } = Entry.safeParse(
-    Object.fromEntries(Object.entries(cells).filter(([, cell]) => cell)),
+    Object.fromEntries(filled.map(([column, cell]) => [SINGULAR_HEADINGS[column] ?? column, cell])),
   );
   if (error) throw Refusal.fromZod(error);
   return data;
