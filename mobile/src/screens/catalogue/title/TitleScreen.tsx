@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/layout';
 import { PageScroll, Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { TopBar } from '../../../components/TopBar';
 import { joinDetails } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
 import { colors, CONTENT_MAX_WIDTH, space } from '../../../theme';
