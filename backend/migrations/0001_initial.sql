@@ -153,6 +153,7 @@ CREATE TABLE "tunes" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"decoder_id" text COLLATE "C" NOT NULL,
 	"channel_id" text COLLATE "C" NOT NULL,
+	"due_at" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"outcome" text,
 	"settled_at" timestamp (3) with time zone,

@@ -65,6 +65,8 @@ export const tunes = pgTable(
     id: id().primaryKey(),
     decoderId: id().notNull(),
     channelId: id().notNull(),
+    /** It is held back until then. Null means at once. */
+    dueAt: instant(),
     expiresAt: instant().notNull(),
     outcome: text({ enum: TUNE_OUTCOMES }),
     settledAt: instant(),

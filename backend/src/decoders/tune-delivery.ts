@@ -1,6 +1,6 @@
 import type { TuneOutcome } from '@afterglow/core/decoders/protocol';
 import { SECOND } from '@afterglow/core/time';
-import { and, eq, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, min, or, sql } from 'drizzle-orm';
 import { rowsOf } from '../platform/bulk';
 import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
@@ -14,14 +14,27 @@ const REPEAT_AFTER_MS = 2 * SECOND;
 export function startTuneDelivery({ db, clock, log, announcements }: Platform, link: DecoderLink) {
   const answers: { id: string; decoderId: string; outcome: TuneOutcome }[] = [];
   let sentAt = new Map<string, number>();
+  let alarm: ReturnType<typeof setTimeout> | undefined;
+
+  async function wakeWhenNextIsDue(after: Date) {
+    const [held] = await db
+      .select({ until: min(tunes.dueAt) })
+      .from(tunes)
+      .where(and(isNull(tunes.outcome), gt(tunes.dueAt, after)));
+    clearTimeout(alarm);
+    if (!held?.until) return;
+    alarm = setTimeout(deliveries.wake, Math.min(held.until.getTime() - clock.now() + 1, SECOND));
+  }
 
   async function deliver() {
-    const { id, decoderId, channelId, expiresAt } = tunes;
+    const now = new Date(clock.now());
+    await wakeWhenNextIsDue(now);
+    const { id, decoderId, channelId, dueAt, expiresAt } = tunes;
     const pending = await db
       .select({ id, decoderId, channelId, expiresAt })
       .from(tunes)
       .innerJoin(decoders, and(eq(decoders.id, decoderId), eq(decoders.nodeId, link.nodeId)))
-      .where(and(isNull(tunes.outcome), gt(expiresAt, new Date(clock.now()))))
+      .where(and(isNull(tunes.outcome), or(isNull(dueAt), lte(dueAt, now)), gt(expiresAt, now)))
       .orderBy(tunes.position);
 
     const sentBefore = sentAt;

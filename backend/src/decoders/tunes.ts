@@ -11,8 +11,8 @@ export const TUNES_WAITING = 'tunes';
 const POLL_MS = 25;
 
 export type TuneCommand = Pick<
-  typeof tunes.$inferSelect,
-  'id' | 'decoderId' | 'channelId' | 'expiresAt'
+  typeof tunes.$inferInsert,
+  'id' | 'decoderId' | 'channelId' | 'dueAt' | 'expiresAt'
 >;
 
 /**
@@ -22,10 +22,11 @@ export type TuneCommand = Pick<
  */
 export async function sendTunes(db: Database, commands: TuneCommand[]) {
   if (commands.length === 0) return;
-  const { id, decoderId, channelId, expiresAt } = tunes;
+  const { id, decoderId, channelId, dueAt, expiresAt } = tunes;
+  const rows = commands.map((command) => ({ dueAt: null, ...command }));
   await db.execute(sql`
-    insert into ${tunes} (id, decoder_id, channel_id, expires_at)
-    select * from ${rowsOf('command', { id, decoderId, channelId, expiresAt }, commands)}
+    insert into ${tunes} (id, decoder_id, channel_id, due_at, expires_at)
+    select * from ${rowsOf('command', { id, decoderId, channelId, dueAt, expiresAt }, rows)}
     on conflict do nothing`);
   await announce(db, TUNES_WAITING);
 }
