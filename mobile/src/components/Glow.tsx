@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../theme';
 
@@ -9,26 +9,28 @@ const HEIGHT = 520;
 export function Glow({ top }: { top: `${number}%` }) {
   const light = useId();
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height={HEIGHT}
-      viewBox="0 0 2 2"
-      preserveAspectRatio="none"
-      style={[styles.behind, { top }]}
-    >
-      <Defs>
-        <RadialGradient id={light}>
-          <Stop offset="0" stopColor={colors.ember} stopOpacity={0.22} />
-          <Stop offset="0.5" stopColor={colors.ember} stopOpacity={0.07} />
-          <Stop offset="1" stopColor={colors.ember} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Rect x="-0.3" width="2.6" height="2" fill={`url(#${light})`} />
-    </Svg>
+    <View aria-hidden style={styles.behind}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox="0 0 2 2"
+        preserveAspectRatio="none"
+        style={[styles.light, { top }]}
+      >
+        <Defs>
+          <RadialGradient id={light}>
+            <Stop offset="0" stopColor={colors.ember} stopOpacity={0.22} />
+            <Stop offset="0.5" stopColor={colors.ember} stopOpacity={0.07} />
+            <Stop offset="1" stopColor={colors.ember} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect x="-0.3" width="2.6" height="2" fill={`url(#${light})`} />
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  behind: { position: 'absolute', left: 0, marginTop: -HEIGHT / 2, pointerEvents: 'none' },
+  behind: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  light: { position: 'absolute', marginTop: -HEIGHT / 2 },
 });

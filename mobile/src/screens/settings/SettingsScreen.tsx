@@ -16,8 +16,8 @@ export function SettingsScreen() {
       <TopBar title={t('rows.Settings.label')} />
       <PageScroll>
         <AccountSection />
-        <NotificationsSection />
         <PlaceSection />
+        <NotificationsSection />
         <DownloadSettings />
         {signedIn && <SignOutButton />}
       </PageScroll>
