@@ -24,17 +24,19 @@ export async function endSignIns(db: Database, which: SQL, now: number) {
 /** A node's memory of the sign-ins whose tokens and grants it must no longer honour. */
 export function createEndedSignIns({ db, clock }: Storage) {
   const learnedAt = new Map<string, number>();
-  let readUpTo = clock.now() - REMEMBER_ENDED_MS;
+  let readUpTo = Infinity;
 
   return {
     has: (signInId: string) => learnedAt.has(signInId),
 
     async catchUp() {
       const now = clock.now();
+      // Everything is read at first, and again whenever the clock has been set back.
+      const since = now < readUpTo ? now - REMEMBER_ENDED_MS : readUpTo - OVERLAP_MS;
       const ended = await db
         .select({ id: signIns.id })
         .from(signIns)
-        .where(gt(signIns.endedAt, new Date(Math.min(readUpTo, now) - OVERLAP_MS)));
+        .where(gt(signIns.endedAt, new Date(since)));
       readUpTo = now;
       for (const [id, moment] of learnedAt) {
         if (moment > now - REMEMBER_ENDED_MS) break;
