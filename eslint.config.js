@@ -44,6 +44,7 @@ export default defineConfig(
   },
   {
     files: ['{mobile,dev,bench}/**/*.{ts,tsx}'],
+    ignores: ['*/test/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
