@@ -1,6 +1,6 @@
 import { times } from '../motion';
 import { disc, down, ellipse, line, rect, shape } from '../paint';
-import { around, tile, WHITE, word, type Logos } from './logo';
+import { around, tile, word, type Logos } from './logo';
 
 const gold = () => down(10, 90, '#ffeaa6', '#d99a2b');
 

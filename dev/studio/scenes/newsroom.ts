@@ -12,7 +12,6 @@ import {
   outward,
   oval,
   rect,
-  shape,
   text,
   wash,
   WIDTH,
