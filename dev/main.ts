@@ -20,8 +20,8 @@ async function freePort(setting: string, usual: number) {
   return probe.port;
 }
 
-/** Named after the port, so that two checkouts can run side by side. */
-async function prepareData(port: number) {
+async function startOnOwnData(port: number) {
+  // Named after the port, so that two checkouts can run side by side.
   const name = `afterglow_dev_${port}`;
   const folder = `${import.meta.dirname}/.cache/${name}`;
   const secretFile = `${folder}/secret`;
@@ -31,18 +31,22 @@ async function prepareData(port: number) {
     await mkdir(folder, { recursive: true });
     await writeFile(secretFile, randomBytes(32).toString('base64'), { mode: 0o600 });
   }
-  return {
+  return startDevBackend({
+    port,
     databaseUrl: await ensureDatabase(name),
     mediaDir: `${folder}/media`,
     secret: await readFile(secretFile, 'utf8'),
-  };
+  }).catch((error: unknown) => {
+    console.error(`The backend did not start. To begin with new data, delete ${folder}`);
+    throw error;
+  });
 }
 
 async function run() {
   // The ports come first: if one is taken, the database may belong to a world that is running.
   const [port, appPort] = [await freePort('PORT', 4000), await freePort('APP_PORT', 5173)];
   const [backend, pages] = await Promise.all([
-    startDevBackend({ ...(await prepareData(port)), port }),
+    startOnOwnData(port),
     startPages(appPort, `http://127.0.0.1:${port}`),
   ]);
   console.log(`\nAfterglow is running at http://127.0.0.1:${appPort}/\n`);

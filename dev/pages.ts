@@ -1,7 +1,7 @@
 import { createServer } from 'vite';
 import { tellBackendUrl } from './backend/tell-backend-url';
 
-const ENTRIES = ['/desk/main.tsx', '/phone/main.ts'];
+const ENTRIES = ['/desk/main.tsx', '/phone/main.ts', '/watch/main.tsx'];
 
 /** Serves the browser pages with hot reload, and resolves once they are ready to open. */
 export async function startPages(port: number, backendUrl: string) {
