@@ -22,7 +22,7 @@ const ChannelChanges = z
     allowedHome: z.boolean(),
     timeshiftHours: z.int().min(0).max(MAX_TIMESHIFT_HOURS),
     restartAllowed: z.boolean(),
-    number: z.int().min(1).max(MAX_CHANNEL_NUMBER),
+    number: z.int('Give a whole number').min(1).max(MAX_CHANNEL_NUMBER),
     name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
     feedMode: z.enum(channels.feedMode.enumValues),
     guideId: z.string().trim().max(MAX_NAME_LENGTH),

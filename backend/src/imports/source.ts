@@ -45,9 +45,7 @@ async function download(address: string, timeoutMs: number) {
 
 export async function openBytes(source: Source, timeoutMs: number): Promise<Readable> {
   if (typeof source !== 'string') return Readable.from(source, { objectMode: false });
-  return isWebAddress(source)
-    ? download(source, timeoutMs)
-    : createReadStream(source, { highWaterMark: 2 ** 18 });
+  return isWebAddress(source) ? download(source, timeoutMs) : createReadStream(source);
 }
 
 export async function* upTo<Chunk extends string | Buffer>(

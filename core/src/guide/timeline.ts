@@ -73,6 +73,10 @@ export function layOut(entries: GuideEntry[], onFlaw: OnFlaw): ListedAiring[] {
     if (stop > nextStart) onFlaw('overlap', entry);
     const foldedTitle = foldedTitles.get(entry.title) ?? foldText(entry.title);
     foldedTitles.set(entry.title, foldedTitle);
-    return Object.assign(entry, { foldedTitle, end: Math.min(stop, nextStart), endIsGuessed });
+    const airing = entry as GuideEntry & ListedAiring;
+    airing.foldedTitle = foldedTitle;
+    airing.end = Math.min(stop, nextStart);
+    airing.endIsGuessed = endIsGuessed;
+    return airing;
   });
 }

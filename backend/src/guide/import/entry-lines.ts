@@ -1,7 +1,7 @@
 import type { GuideEntry } from '@afterglow/core/guide/timeline';
 import { SECOND } from '@afterglow/core/time';
 
-// Entries wait on disk as tab-separated lines, which take a third of the time that JSON does.
+// Entries wait on disk as tab-separated lines, which are quicker to write and read than JSON.
 // Their texts have no control characters, so nothing needs escaping.
 
 export const toLine = (entry: GuideEntry) =>

@@ -6,7 +6,7 @@ import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import { memoize } from '../../imports/memoize';
 
-const BATCH_ROWS = 2000;
+const BATCH_ROWS = 1000;
 
 /** A guide's texts have no control characters, which leaves only the backslash to escape. */
 const cell = (value: string | number | null) =>
@@ -38,36 +38,38 @@ const copyLine = (channelId: string, program: StoredAiring) =>
     program.restartBlocked,
   ].join('\t');
 
-/** In order of start. Plain SQL, since mapping every row through the ORM would double the time. */
+/** In order of start. One JSON value is read much faster than as many rows and columns. */
 export async function storedOn(pool: pg.Pool, channelId: string): Promise<StoredAiring[]> {
-  const { rows } = await pool.query<StoredAiring>(
-    `select id, title, folded_title as "foldedTitle", synopsis, episode_title as "episodeTitle",
-       round(date_part('epoch', start) * 1000) as start,
-       round(date_part('epoch', "end") * 1000) as "end",
-       season, episode, category, content_id as "contentId", series_id as "seriesId",
-       episode_key as "episodeKey", restart_blocked as "restartBlocked"
-     from programs where channel_id = $1 order by programs."end"`,
+  const { rows } = await pool.query<{ airings: StoredAiring[] | null }>(
+    `select json_agg(airing) as airings from (
+       select id, title, folded_title as "foldedTitle",
+         (date_part('epoch', start) * 1000)::bigint as start,
+         (date_part('epoch', "end") * 1000)::bigint as "end",
+         synopsis, episode_title as "episodeTitle", season, episode, category,
+         content_id as "contentId", series_id as "seriesId", episode_key as "episodeKey",
+         restart_blocked as "restartBlocked"
+       from programs where channel_id = $1 order by programs."end") airing`,
     [channelId],
   );
-  return rows;
+  return rows[0]?.airings ?? [];
 }
 
 /** Writes revisions in batches, one of which PostgreSQL works on while the next is made ready. */
 export function createProgramWriter(transaction: pg.PoolClient) {
   const outdatedIds: string[] = [];
-  const lines: string[] = [];
+  const blocks: Buffer[] = [];
+  let waitingRows = 0;
   let writing = Promise.resolve();
 
-  async function write(ids: string[], rows: string) {
-    await Promise.all([
-      ids.length > 0 && transaction.query('delete from programs where id = any($1)', [ids]),
-      rows && pipeline([rows], transaction.query(copyFrom(COPY))),
-    ]);
+  async function write(ids: string[], rows: Buffer[]) {
+    if (ids.length > 0) await transaction.query('delete from programs where id = any($1)', [ids]);
+    if (rows.length > 0) await pipeline(rows, transaction.query(copyFrom(COPY)));
   }
 
   async function startBatch() {
     await writing;
-    writing = write(outdatedIds.splice(0), lines.splice(0).join('\n'));
+    waitingRows = 0;
+    writing = write(outdatedIds.splice(0), blocks.splice(0));
     // A failure is thrown when the next batch, or `finish`, waits for this one.
     writing.catch(() => {});
   }
@@ -75,8 +77,10 @@ export function createProgramWriter(transaction: pg.PoolClient) {
   return {
     async add(channelId: string, { added, changed, removed }: Revision) {
       for (const { id } of [...changed, ...removed]) outdatedIds.push(id);
-      for (const program of [...changed, ...added]) lines.push(copyLine(channelId, program));
-      if (lines.length + outdatedIds.length >= BATCH_ROWS) await startBatch();
+      const lines = [...changed, ...added].map((program) => copyLine(channelId, program));
+      if (lines.length > 0) blocks.push(Buffer.from([...lines, ''].join('\n')));
+      waitingRows += lines.length + removed.length;
+      if (waitingRows >= BATCH_ROWS) await startBatch();
     },
     async finish() {
       await startBatch();

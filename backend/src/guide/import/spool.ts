@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { detached } from '../../imports/text';
 
-const MAX_WAITING_LENGTH = 2_000_000;
+/** Lines wait until they make blocks worth reading back, however the file mixes its piles. */
+const BLOCK_LENGTH = 30_000;
+const MAX_WAITING_LENGTH = 4_000_000;
 
 interface Pile {
   size: number;
@@ -20,6 +22,7 @@ export async function createSpool() {
   await unlink(name);
 
   const piles = new Map<string, Pile>();
+  const waitingPiles: Pile[] = [];
   let [waitingLength, fileLength] = [0, 0];
 
   return {
@@ -30,22 +33,20 @@ export async function createSpool() {
     add(key: string, line: string): number {
       let pile = piles.get(key);
       if (!pile) piles.set(detached(key), (pile = { size: 0, waiting: [], written: [] }));
-      pile.waiting.push(line);
+      if (pile.waiting.push(line) === 1) waitingPiles.push(pile);
       waitingLength += line.length;
       return (pile.size += line.length);
     },
 
     async drain() {
-      if (waitingLength < MAX_WAITING_LENGTH) return;
+      if (waitingLength <= Math.min(MAX_WAITING_LENGTH, BLOCK_LENGTH * waitingPiles.length)) return;
       waitingLength = 0;
-      const blocks = [...piles.values()]
-        .filter(({ waiting }) => waiting.length > 0)
-        .map(({ waiting, written }) => {
-          const block = Buffer.from(waiting.splice(0).join('\n'));
-          written.push({ position: fileLength, length: block.length });
-          fileLength += block.length;
-          return block;
-        });
+      const blocks = waitingPiles.splice(0).map(({ waiting, written }) => {
+        const block = Buffer.from(waiting.splice(0).join('\n'));
+        written.push({ position: fileLength, length: block.length });
+        fileLength += block.length;
+        return block;
+      });
       await file.appendFile(Buffer.concat(blocks));
     },
 

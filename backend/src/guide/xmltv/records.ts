@@ -76,7 +76,7 @@ class RecordBuilder implements TokenizerCallbacks {
 
   beforeChunk(chunk: string) {
     this.window.advance(chunk, this.neededFrom);
-    if (this.window.length - chunk.length > MAX_ELEMENT_LENGTH) {
+    if (this.window.carriedLength > MAX_ELEMENT_LENGTH) {
       this.refuse(
         this.neededFrom,
         `an element may be ${MAX_ELEMENT_LENGTH} characters long at most`,

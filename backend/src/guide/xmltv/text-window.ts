@@ -1,16 +1,23 @@
 /** The part of a streamed text that is still needed, addressed by position in the whole. */
 export class TextWindow {
-  private text = '';
-  private offset = 0;
+  private chunk = '';
+  private chunkStart = 0;
+  /** What is needed of earlier chunks. Kept apart, since joining would copy every chunk. */
+  private carried = '';
   private line = 1;
   private countedTo = 0;
 
-  get length() {
-    return this.text.length;
+  get carriedLength() {
+    return this.carried.length;
   }
 
   slice(start: number, end: number) {
-    return this.text.slice(start - this.offset, end - this.offset);
+    const from = start - this.chunkStart;
+    const to = end - this.chunkStart;
+    if (from >= 0) return this.chunk.substring(from, Math.max(from, to));
+    return to < 0
+      ? this.carried.slice(from, to)
+      : this.carried.slice(from) + this.chunk.slice(0, to);
   }
 
   /** Positions must be asked for in order. */
@@ -23,7 +30,8 @@ export class TextWindow {
 
   advance(chunk: string, neededFrom: number) {
     this.lineAt(neededFrom);
-    this.text = this.text.slice(neededFrom - this.offset) + chunk;
-    this.offset = neededFrom;
+    this.carried = this.slice(neededFrom, Infinity);
+    this.chunkStart += this.chunk.length;
+    this.chunk = chunk;
   }
 }
