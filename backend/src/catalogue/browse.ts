@@ -16,8 +16,8 @@ const ORDERS = {
   name: [asc(titles.searchName), asc(titles.id)],
 };
 
-// pg_trgm's default of 0.6 misses one wrong letter in the middle of a word.
-const MIN_LIKENESS = 0.35;
+// pg_trgm's default of 0.5 misses two swapped letters in the middle of a word.
+const MIN_LIKENESS = 0.3;
 
 async function select(db: Database, query: Query, order: SQL[], match?: SQL): Promise<Title[]> {
   const { kind, category, featured, offset = 0, limit } = query;

@@ -35,12 +35,22 @@ export const BLANK_DRAFT: Omit<TitleDraft, 'id' | 'kind' | 'name' | 'currency'> 
 export const allDrafts = (db: Database): Promise<TitleDraft[]> =>
   db.select(draftColumns).from(titles);
 
-const FROM_THE_NEW_ROW = Object.fromEntries(
-  Object.keys({ ...draftColumns, searchName, categoryKeys }).map((column) => [
-    column,
-    sql`excluded.${sql.identifier(toSnakeCase(column))}`,
-  ]),
+const SAVED_FIELDS = Object.keys({ ...draftColumns, searchName, categoryKeys }).map(
+  (field) => [toSnakeCase(field), field] as const,
 );
+
+/** The rows travel as one JSON parameter, which is several times quicker than one for each cell. */
+function upsert(rows: Record<string, unknown>[]) {
+  const columns = (prefix = '') =>
+    sql.raw(SAVED_FIELDS.map(([column]) => `${prefix}"${column}"`).join(', '));
+  const records = rows.map((row) =>
+    Object.fromEntries(SAVED_FIELDS.map(([column, field]) => [column, row[field]])),
+  );
+  return sql`
+    insert into titles (${columns()})
+    select ${columns()} from json_populate_recordset(null::titles, ${JSON.stringify(records)})
+    on conflict (id) do update set (${columns()}) = (${columns('excluded.')})`;
+}
 
 const overEpisodes = (total: string) =>
   sql.raw(`(select ${total} from titles episode where episode.series_id = titles.id)`);
@@ -57,10 +67,7 @@ export async function saveTitles(db: Database, drafts: TitleDraft[]) {
     kind === 'series' ? id : (seriesId ?? []),
   );
   await db.transaction(async (tx) => {
-    await tx
-      .insert(titles)
-      .values(rows)
-      .onConflictDoUpdate({ target: titles.id, set: FROM_THE_NEW_ROW });
+    await tx.execute(upsert(rows));
     await tx
       .update(titles)
       .set({
