@@ -42,9 +42,11 @@ function mediaPlaylist({ name, init, segments }: Rendition) {
   ]);
 }
 
+export const sampleVideoId = (clip: ClipName) => `sample-${clip}`;
+
 /** Stores a looped clip as the title import stores a film, but without ffmpeg. */
 export async function storeSampleVideo(storage: Storage, clip: ClipName) {
-  const id = `sample-${clip}`;
+  const id = sampleVideoId(clip);
   const renditions = loopClip(clip, VIDEO_SECONDS);
   const files = { [`${streamFolder(id)}/${MASTER_PLAYLIST}`]: masterPlaylist(renditions) };
   for (const rendition of renditions) {
@@ -55,5 +57,5 @@ export async function storeSampleVideo(storage: Storage, clip: ClipName) {
     files[`${downloadFolder(id)}/${downloadFile(name === 'high' ? 'high' : 'standard')}`] = whole;
   }
   await Promise.all(Object.entries(files).map(([key, content]) => storage.media.put(key, content)));
-  return registerVideo(storage, id, VIDEO_SECONDS);
+  await registerVideo(storage, id, VIDEO_SECONDS);
 }

@@ -10,10 +10,21 @@ import type { Storage } from '@afterglow/backend/platform/storage';
 import type { ClipName } from '../clips/clips';
 import { cycle, seededRandom, shuffled, type Random } from '../random';
 import { artFile, SAMPLE_TITLES, STILLS, type Art, type SampleTitle } from './sample-titles';
-import { storeSampleVideo } from './sample-video';
+import { sampleVideoId, storeSampleVideo } from './sample-video';
 
-/** All titles share these, so that seeding stays quick. */
-const CLIPS: ClipName[] = ['aurora', 'balloons'];
+/** Titles share a few clips, so that seeding stays quick. */
+const CLIP_BY_CATEGORY: Record<string, ClipName> = {
+  'Sci-Fi': 'space',
+  Action: 'city',
+  Crime: 'city',
+  Thriller: 'city',
+  Comedy: 'balloons',
+  Family: 'balloons',
+  Romance: 'balloons',
+};
+
+const clipFor = ({ categories: [first = ''] }: SampleTitle) =>
+  CLIP_BY_CATEGORY[first] ?? 'lighthouse';
 
 const FIRST_NAMES =
   'Alma Anders Ayo Birk Clara Dario Edda Farid Greta Hugo Ines Joakim Kaia Leon Mei Nils Oona Pavel Ronja Samir Tuva Viggo';
@@ -35,11 +46,7 @@ function prices({ year, seasons }: SampleTitle) {
 }
 
 /** A film, or a series followed by its episodes. */
-async function draftsOf(
-  { media }: Storage,
-  sample: SampleTitle,
-  videoIds: string[],
-): Promise<TitleDraft[]> {
+async function draftsOf({ media }: Storage, sample: SampleTitle): Promise<TitleDraft[]> {
   const { minutes, seasons, ...facts } = sample;
   const random = seededRandom(sample.id);
   const store = async (art: Art) => storeWebp(media, await readFile(artFile(sample.id, art)));
@@ -52,10 +59,8 @@ async function draftsOf(
     poster: await store('poster'),
     backdrop: await store('backdrop'),
   };
-  if (!seasons) {
-    const videoId = cycle(videoIds, random(0, videoIds.length));
-    return [{ ...title, kind: 'movie', videoId, durationMin: minutes }];
-  }
+  const videoId = sampleVideoId(clipFor(sample));
+  if (!seasons) return [{ ...title, kind: 'movie', videoId, durationMin: minutes }];
 
   const stills = await Promise.all(STILLS.map(store));
   const episodes = seasons.flatMap((synopses, seasonIndex) =>
@@ -70,7 +75,7 @@ async function draftsOf(
       season: seasonIndex + 1,
       episode: index + 1,
       backdrop: cycle(stills, seasonIndex + index),
-      videoId: cycle(videoIds, index),
+      videoId,
       durationMin: Math.round(minutes * random(0.92, 1.08)),
     })),
   );
@@ -83,9 +88,9 @@ export async function seedCatalogue(storage: Storage) {
   const missing = SAMPLE_TITLES.filter(({ id }) => !present.has(id));
   if (missing.length === 0) return;
 
-  const videos = await Promise.all(CLIPS.map((clip) => storeSampleVideo(storage, clip)));
-  const videoIds = videos.map(({ id }) => id);
+  const clips = [...new Set(missing.map(clipFor))];
+  await Promise.all(clips.map((clip) => storeSampleVideo(storage, clip)));
   // The store shows the latest arrival first.
-  const drafts = missing.toReversed().map((sample) => draftsOf(storage, sample, videoIds));
+  const drafts = missing.toReversed().map((sample) => draftsOf(storage, sample));
   await saveTitles(storage.db, (await Promise.all(drafts)).flat());
 }
