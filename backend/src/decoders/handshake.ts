@@ -14,25 +14,40 @@ const MAX_WRONG_CREDENTIALS_PER_MINUTE = 30;
 
 /** Gives a function that answers an upgrade request with the decoder behind it, or a status. */
 export function createHandshake(platform: Platform, nodeId: string) {
-  // When every decoder reconnects at once, viewers must still get database connections.
-  const inTurn = pLimit(3);
+  const addressOf = limitedAddress(platform);
   const wrongByAddress = new LRUCache<string, number>({
     max: 10_000,
     ttl: MINUTE,
     noUpdateTTL: true,
   });
 
+  // After a restart every decoder calls at once. Those that arrive during a query share the next.
+  const inTurn = pLimit(1);
+  const waiting = new Set<string>();
+  let nextBatch = Promise.resolve(new Map<string, Presence>());
+
+  async function admit(credential: string) {
+    if (waiting.add(credential).size === 1) {
+      nextBatch = inTurn(() => {
+        const credentials = [...waiting];
+        waiting.clear();
+        return markConnected(platform, nodeId, credentials);
+      });
+    }
+    return (await nextBatch).get(credential);
+  }
+
   return async (request: IncomingMessage): Promise<Presence | number> => {
     if (request.url !== LINK_PATH) return 404;
     const credential = credentialIn(request.headers.authorization);
     if (!credential) return 401;
 
-    const address = limitedAddress(platform)(request);
+    const address = addressOf(request);
     const wrongSoFar = () => wrongByAddress.get(address) ?? 0;
     if (wrongSoFar() >= MAX_WRONG_CREDENTIALS_PER_MINUTE) return 429;
-    if (inTurn.pendingCount >= MAX_WAITING) return 503;
+    if (waiting.size >= MAX_WAITING || waiting.has(credential)) return 503;
 
-    const presence = await inTurn(() => markConnected(platform, nodeId, credential));
+    const presence = await admit(credential);
     if (!presence) wrongByAddress.set(address, wrongSoFar() + 1);
     return presence ?? 401;
   };

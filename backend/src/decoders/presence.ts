@@ -55,15 +55,22 @@ export const lockedInOrder = (db: Database, which: SQL | undefined) =>
       .for('no key update'),
   );
 
-/** Makes a new connection the decoder's only one. Undefined for an unknown credential. */
-export async function markConnected({ db, clock }: Storage, nodeId: string, credential: string) {
-  const id = randomUUID();
-  const [decoder] = await db
+/** Gives each known credential a new connection, which becomes its decoder's only one. */
+export async function markConnected({ db, clock }: Storage, nodeId: string, credentials: string[]) {
+  const { credentialHash } = decoders;
+  const byHash = new Map(credentials.map((credential) => [hashCredential(credential), credential]));
+  const rows = await db
     .update(decoders)
-    .set({ connectionId: id, nodeId, lastSeenAt: new Date(clock.now()) })
-    .where(eq(decoders.credentialHash, hashCredential(credential)))
-    .returning({ id: decoders.id });
-  return decoder && { id, decoderId: decoder.id };
+    .set({ connectionId: sql`gen_random_uuid()`, nodeId, lastSeenAt: new Date(clock.now()) })
+    .where(lockedInOrder(db, isAnyOf(credentialHash, [...byHash.keys()])))
+    .returning({
+      hash: sql<string>`${credentialHash}`,
+      id: sql<string>`${decoders.connectionId}`,
+      decoderId: decoders.id,
+    });
+  return new Map<string, Presence>(
+    rows.map(({ hash, ...presence }) => [byHash.get(hash) ?? '', presence]),
+  );
 }
 
 const heldBy = (connections: Presence[]) =>

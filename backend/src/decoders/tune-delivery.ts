@@ -4,6 +4,7 @@ import { and, eq, gt, inArray, isNull, lte, min, or, sql } from 'drizzle-orm';
 import { rowsOf } from '../platform/bulk';
 import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
+import type { Connection } from './connection';
 import type { DecoderLink } from './link';
 import { decoders, tunes } from './tables';
 import { TUNES_WAITING } from './tunes';
@@ -13,7 +14,7 @@ const REPEAT_AFTER_MS = 2 * SECOND;
 /** Sends this node's decoders their tune commands, again and again until each has an outcome. */
 export function startTuneDelivery({ db, clock, log, announcements }: Platform, link: DecoderLink) {
   const answers: { id: string; decoderId: string; outcome: TuneOutcome }[] = [];
-  let sentAt = new Map<string, number>();
+  const inFlight = new WeakMap<Connection, { id: string; repeatAt: number }>();
   let alarm: ReturnType<typeof setTimeout> | undefined;
 
   async function wakeWhenNextIsDue(after: Date) {
@@ -37,19 +38,16 @@ export function startTuneDelivery({ db, clock, log, announcements }: Platform, l
       .where(and(isNull(tunes.outcome), or(isNull(dueAt), lte(dueAt, now)), gt(expiresAt, now)))
       .orderBy(tunes.position);
 
-    const sentBefore = sentAt;
-    const moment = performance.now();
     const served = new Set<string>();
-    sentAt = new Map();
     for (const { decoderId, expiresAt, ...command } of pending) {
       const connection = link.connections.get(decoderId);
       // One at a time, so that a command that was lost cannot overtake a later one.
       if (!connection || served.has(decoderId)) continue;
       served.add(decoderId);
-      const last = sentBefore.get(command.id) ?? -Infinity;
-      const due = moment - last >= REPEAT_AFTER_MS;
-      if (due) connection.send({ type: 'tune', ...command, expiresAt: expiresAt.toISOString() });
-      sentAt.set(command.id, due ? moment : last);
+      const sent = inFlight.get(connection);
+      if (sent?.id === command.id && performance.now() < sent.repeatAt) continue;
+      connection.send({ type: 'tune', ...command, expiresAt: expiresAt.toISOString() });
+      inFlight.set(connection, { id: command.id, repeatAt: performance.now() + REPEAT_AFTER_MS });
     }
   }
 
@@ -82,8 +80,9 @@ export function startTuneDelivery({ db, clock, log, announcements }: Platform, l
   const deliveries = startLoop(log, 'tune delivery', SECOND, deliver);
   const settlements = startLoop(log, 'tune outcomes', SECOND, settle);
   announcements.on(TUNES_WAITING, deliveries.wake);
-  link.messages.on('tune-result', ({ decoderId }, { id, outcome }) => {
-    answers.push({ id, decoderId, outcome });
+  link.messages.on('tune-result', (connection, { id, outcome }) => {
+    if (inFlight.get(connection)?.id === id) inFlight.set(connection, { id, repeatAt: Infinity });
+    answers.push({ id, decoderId: connection.decoderId, outcome });
     settlements.wake();
   });
 

@@ -16,6 +16,7 @@ export const SCHEDULES_CHANGED = 'schedules';
 
 const COLUMNS = getTableColumns(recordings);
 const FIELDS = Object.keys(COLUMNS) as (keyof RecordingRow)[];
+const PLANNED = FIELDS.filter((field) => field !== 'decoderId' && field !== 'sinceVersion');
 const SENT_TO_DECODER = [
   'channelId',
   'title',
@@ -41,9 +42,9 @@ function findChanges({ decoder, stored, plan }: Replanned) {
   const nextVersion = decoder.scheduleVersion + 1;
   const rows = plan.bookings.flatMap((booking) => {
     const old = storedById.get(booking.id);
+    if (old && PLANNED.every((field) => old[field] === booking[field])) return [];
     const sinceVersion = changesSchedule(old, booking) ? nextVersion : (old?.sinceVersion ?? null);
-    const row = { ...booking, decoderId: decoder.id, sinceVersion };
-    return old && FIELDS.every((field) => old[field] === row[field]) ? [] : row;
+    return { ...booking, decoderId: decoder.id, sinceVersion };
   });
 
   const resend = rows.some((row) => row.sinceVersion === nextVersion);

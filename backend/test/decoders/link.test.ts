@@ -221,7 +221,7 @@ describe('several nodes', () => {
     await db
       .insert(linkNodes)
       .values({ id: 'killed', leasedUntil: sql`now() + interval '1 hour'` });
-    await markConnected(backend.platform, 'killed', credential);
+    await markConnected(backend.platform, 'killed', [credential]);
     expect(await isOnline(id)).toBe(true);
     await tune(id, 'two');
 
