@@ -1,14 +1,14 @@
 import { groupBy } from '@afterglow/core/collections';
-import type { Showing } from '@afterglow/core/recordings/booking';
+import type { Booking, Rule, Showing } from '@afterglow/core/recordings/booking';
 import type { Agenda } from '@afterglow/core/recordings/planner';
-import { and, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { DecoderRow } from '../decoders/tables';
 import { programs } from '../guide/tables';
 import { isAnyOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
 import { recordings, seriesRules, type RecordingRow } from './tables';
 
-export const showingFields = {
+const showingFields = {
   programId: programs.id,
   channelId: programs.channelId,
   seriesId: programs.seriesId,
@@ -20,6 +20,9 @@ export const showingFields = {
   start: sql`${programs.start}`.mapWith(recordings.start),
   end: sql`${programs.end}`.mapWith(recordings.end),
 };
+
+export const showingsWhere = (db: Database, condition: SQL | undefined): Promise<Showing[]> =>
+  db.select(showingFields).from(programs).where(condition);
 
 export const isOnSchedule = inArray(recordings.state, ['scheduled', 'recording']);
 
@@ -45,7 +48,21 @@ function loadBookings(db: Database, decoderIds: string[], now: number, alsoIds: 
     .where(and(isAnyOf(recordings.decoderId, decoderIds), matters));
 }
 
-/** Reads what the planner needs for many decoders in three queries. */
+function loadShowings(db: Database, bookings: Booking[], rules: Rule[], now: number) {
+  const booked = isAnyOf(programs.id, [...new Set(bookings.map(({ programId }) => programId))]);
+  const followed = isAnyOf(programs.seriesId, [...new Set(rules.map(({ seriesId }) => seriesId))]);
+  return showingsWhere(db, or(booked, and(followed, gt(programs.end, new Date(now)))));
+}
+
+/** Among these, the planner may find a vanished program again. */
+async function loadNamesakes(db: Database, vanished: Booking[], now: number) {
+  if (vanished.length === 0) return [];
+  const onChannel = isAnyOf(programs.channelId, [...new Set(vanished.map((one) => one.channelId))]);
+  const titled = isAnyOf(programs.title, [...new Set(vanished.map((one) => one.title))]);
+  return showingsWhere(db, and(onChannel, titled, gt(programs.end, new Date(now))));
+}
+
+/** Reads what the planner needs for many decoders in a few queries. */
 export async function loadAgendas(
   db: Database,
   decoderIds: string[],
@@ -57,22 +74,21 @@ export async function loadAgendas(
     .select()
     .from(seriesRules)
     .where(isAnyOf(seriesRules.decoderId, decoderIds));
-  const booked = isAnyOf(programs.id, [...new Set(bookings.map(({ programId }) => programId))]);
-  const followed = isAnyOf(programs.seriesId, [...new Set(rules.map(({ seriesId }) => seriesId))]);
-  const showings: Showing[] = await db
-    .select(showingFields)
-    .from(programs)
-    .where(or(booked, and(followed, gt(programs.end, new Date(now)))));
+  const showings = await loadShowings(db, bookings, rules, now);
 
   const bookingsOn = groupBy(bookings, (booking) => booking.decoderId);
   const rulesOn = groupBy(rules, (rule) => rule.decoderId);
   const ofProgram = groupBy(showings, (showing) => showing.programId);
   const ofSeries = groupBy(showings, (showing) => showing.seriesId);
+  const hasVanished = ({ programId, end }: Booking) => end > now && !ofProgram.has(programId);
+  const namesakes = await loadNamesakes(db, bookings.filter(hasVanished), now);
+  const ofTitle = groupBy(namesakes, (showing) => showing.title);
 
   return ({ id, tuners }: Pick<DecoderRow, 'id' | 'tuners'>): StoredAgenda => {
     const own = { bookings: bookingsOn.get(id) ?? [], rules: rulesOn.get(id) ?? [] };
     const concerned = [
       ...own.bookings.flatMap(({ programId }) => ofProgram.get(programId) ?? []),
+      ...own.bookings.filter(hasVanished).flatMap(({ title }) => ofTitle.get(title) ?? []),
       ...own.rules.flatMap(({ seriesId }) => ofSeries.get(seriesId) ?? []),
     ];
     return { tuners, showings: concerned, ...own };

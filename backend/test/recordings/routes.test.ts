@@ -96,7 +96,7 @@ describe('a single recording', () => {
     await eventually(viewer.verdicts).toEqual([truth]);
   });
 
-  test('on a full disk is scheduled with a warning, and fails with that reason', async () => {
+  test('on a full disk is scheduled with a warning, fails with that reason, and can be tried again', async () => {
     const decoder = await install();
     await decoder.control({ diskFull: true });
     expect(await viewer.record(decoder, await addQuiz())).toMatchObject({
@@ -105,6 +105,10 @@ describe('a single recording', () => {
     });
     backend.clock.set(at('20:01'));
     await eventually(viewer.verdicts).toEqual(['disk_full']);
+
+    await decoder.control({ diskFull: false });
+    await viewer.record(decoder, { id: (await viewer.list())[0].programId });
+    await eventually(viewer.verdicts).toEqual(['recording']);
   });
 
   test('is made once by a double tap', async () => {
@@ -234,7 +238,7 @@ describe('a new guide', () => {
     return { publish, listed: await comingPrograms(backend, channelId, DAY) };
   }
 
-  test('moves a recording without losing or doubling it, and says when its program has gone', async () => {
+  test('moves a recording without losing or doubling it, and says so while its program is gone', async () => {
     const decoder = await install();
     const news = { title: 'The Mornign News', start: at('09:00'), end: at('10:30') };
     const { publish, listed } = await startChannel('news', [news]);
@@ -256,6 +260,9 @@ describe('a new guide', () => {
     await publish([{ ...news, title: 'Cookery School' }]);
     expect(await viewer.list()).toMatchObject([{ id, title: news.title, reason: 'left_guide' }]);
     await eventually(decoder.box.schedule).toEqual([]);
+
+    await publish([news]);
+    await eventually(viewer.list).toMatchObject([{ id, state: 'scheduled', confirmed: true }]);
   });
 
   test('adds new episodes, and leaves a cancelled one cancelled across a restart', async () => {

@@ -72,7 +72,8 @@ async function untilInStep(decoders) {
 /** Sets recordings at random, and notes each episode that the viewer is thereby promised. */
 async function makeRequests(viewer, decoder, kinds) {
   for (const kind of kinds) {
-    const program = pick(await comingPrograms(backend, CHANNELS.join(), DAY));
+    const coming = await comingPrograms(backend, CHANNELS.join(), DAY);
+    const program = pick(coming.filter((one) => !decoder.promised.has(nameOf(one))));
     const { status } = await viewer.record(decoder, program, { kind });
     expect(status).toBeOneOf([isPlugged(decoder) ? 201 : 202, 409]);
     const episodes = broadcasts.filter(
@@ -155,15 +156,6 @@ test(
     await untilInStep(decoders);
 
     const recordings = await viewer.list();
-    if (process.env.SHOW)
-      console.log(
-        Object.entries(
-          recordings.reduce(
-            (a, r) => ({ ...a, [r.reason ?? r.state]: (a[r.reason ?? r.state] ?? 0) + 1 }),
-            {},
-          ),
-        ).join(' '),
-      );
     expect(recordings.filter(isActive)).toEqual([]);
     expect(await viewer.verdicts()).toEqual(
       expect.arrayContaining(['done', 'conflict', 'decoder_off']),

@@ -1,6 +1,9 @@
 import { MINUTE } from '../time';
 import { failed, isActive, isOpen, SCHEDULED, type Booking, type Showing } from './booking';
 import { PADDING } from './padding';
+import { overlap } from './tuners';
+
+const IDENTIFYING = ['channelId', 'title', 'season', 'episode', 'episodeTitle'] as const;
 
 /** When a recording that the decoder has said nothing about is given up. */
 export const resultDeadline = (booking: Booking) => booking.end + PADDING.afterMs + MINUTE;
@@ -19,9 +22,31 @@ function followGuide(booking: Booking, showing: Showing | undefined, now: number
   return postponed ? { ...moved, ...SCHEDULED } : { ...booking };
 }
 
-/** A copy of the booking, brought up to date with the guide and the time. */
-export function catchUp(booking: Booking, showing: Showing | undefined, now: number): Booking {
-  const current = followGuide(booking, showing, now);
-  const overdue = isActive(current) && now >= resultDeadline(current);
-  return overdue ? { ...current, ...failed('decoder_unreachable') } : current;
+/** A program that one guide drops by mistake comes back in the next under a new id. */
+const isRelisting = (showing: Showing, booking: Booking) =>
+  overlap(showing, booking) && IDENTIFYING.every((field) => showing[field] === booking[field]);
+
+/** Copies of the bookings, up to date with the guide and the time, and the showings left over. */
+export function catchUp(stored: Booking[], guide: Map<string, Showing>, now: number) {
+  const booked = new Set(stored.map(({ programId }) => programId));
+  let unbooked = [...guide.values()].filter(
+    ({ programId, end }) => end > now && !booked.has(programId),
+  );
+
+  function takeRelisting(booking: Booking) {
+    const found = unbooked.find((showing) => isRelisting(showing, booking));
+    unbooked = unbooked.filter((showing) => showing !== found);
+    return found;
+  }
+
+  const bookings = stored.map((booking) => {
+    const current = followGuide(
+      booking,
+      guide.get(booking.programId) ?? takeRelisting(booking),
+      now,
+    );
+    const overdue = isActive(current) && now >= resultDeadline(current);
+    return overdue ? { ...current, ...failed('decoder_unreachable') } : current;
+  });
+  return { bookings, unbooked };
 }

@@ -124,7 +124,6 @@ export const createRecording = defineRoute({
   refusals: [
     'not_found',
     'recording_conflict',
-    'recording_finished',
     'program_ended',
     'not_a_series',
     'decoder_revoked',

@@ -65,11 +65,7 @@ function episodesOf(rule: Rule, candidates: Booking[], now: number) {
  */
 export function planRecordings(agenda: Agenda, now: number, newId: () => string): Plan {
   const guide = new Map(agenda.showings.map((showing) => [showing.programId, showing]));
-  const bookings = agenda.bookings.map((old) => catchUp(old, guide.get(old.programId), now));
-  const booked = new Set(bookings.map((booking) => booking.programId));
-  const unbooked = [...guide.values()].filter(
-    (showing) => showing.end > now && !booked.has(showing.programId),
-  );
+  const { bookings, unbooked } = catchUp(agenda.bookings, guide, now);
   const contenders = bookings
     .filter((booking) => booking.end > now && isOpen(booking))
     .filter((booking) => isActive(booking) || guide.has(booking.programId))

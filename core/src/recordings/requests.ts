@@ -10,7 +10,7 @@ export const tunerHolders = (bookings: Booking[], now: number) =>
 function amend(booking: Booking, wanted: Booking, replacedIds: string[]): Booking {
   const { ruleId, kind, seriesId, channelId } = wanted;
   if (booking.programId === wanted.programId) {
-    if (isActive(booking) || hasResult(booking)) return booking;
+    if (isActive(booking)) return booking;
     return { ...wanted, id: booking.id, ruleId: ruleId ?? booking.ruleId };
   }
 
