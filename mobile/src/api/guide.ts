@@ -66,12 +66,15 @@ const NO_PROGRAMS: Program[] = [];
 
 /** One channel's programs from at least four hours before `now` to at least four after. */
 export function useProgramsAround(channelId: string | undefined, now: number): Program[] {
+  const { api, queries } = useServices();
   const block = guideBlockAt(now);
   const { data } = useQuery({
-    ...guideQuery(useServices().api, block - 1, block + 1, channelId ? [channelId] : []),
+    ...guideQuery(api, block - 1, block + 1, channelId ? [channelId] : []),
     placeholderData: keepPreviousData,
   });
-  return data?.get(channelId ?? '') ?? NO_PROGRAMS;
+  // What is on the air is usually at hand already, so a new channel has its title at once.
+  const onAir = queries.getQueryData(guideQuery(api, block, block).queryKey);
+  return data?.get(channelId ?? '') ?? onAir?.get(channelId ?? '') ?? NO_PROGRAMS;
 }
 
 /** What each channel is showing at `now`. */

@@ -8,7 +8,7 @@ export const live = {
   seconds: '{{seconds}} s',
   noRewind: 'This channel cannot be rewound',
   displaced: {
-    'window-passed': 'Where you stopped is no longer available. Playing from the earliest point.',
+    'window-passed': 'That part is not available. Playing from the earliest point.',
     'no-timeshift': 'This channel cannot be rewound, so it continues live.',
   },
   noSignal: 'No signal',

@@ -10,7 +10,7 @@ export const live: typeof english = {
   seconds: '{{seconds}} s',
   noRewind: 'Denne kanalen kan ikke spoles',
   displaced: {
-    'window-passed': 'Der du stoppet, er ikke lenger tilgjengelig. Spiller fra tidligste punkt.',
+    'window-passed': 'Den delen er ikke tilgjengelig. Spiller fra tidligste punkt.',
     'no-timeshift': 'Denne kanalen kan ikke spoles, så den fortsetter direkte.',
   },
   noSignal: 'Ingen signal',

@@ -38,9 +38,11 @@ export function FullScreenControls({
         <FavouriteButton look="overVideo" channelId={viewing.channelId} />
         {buttons.options}
       </Row>
-      <Row style={[styles.row, styles.middle]}>
+      <Row style={[styles.row, StyleSheet.absoluteFill]}>
         {buttons.previous}
-        {hasTransport && <LiveTransport overVideo viewing={viewing} picture={picture} />}
+        <Row grow style={styles.centre}>
+          {hasTransport && <LiveTransport overVideo viewing={viewing} picture={picture} />}
+        </Row>
         {buttons.next}
       </Row>
       <Column gap={space.xs}>
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   row: { paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
-  middle: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
+  centre: { justifyContent: 'center', pointerEvents: 'box-none' },
   timeline: { alignItems: 'flex-start', paddingRight: space.gutter },
 });

@@ -41,10 +41,12 @@ export function Player({ viewing, channels, zapper, fullScreen, onToggleFullScre
   const [scrubbing, setScrubbing] = useState(false);
   const paused = useStore(viewing.playback.store, (state) => state.paused);
   const noSignal = useStore(viewing.store, hasNoSignal);
-  const controls = useControls(paused || scrubbing || choosingTracks);
+  const controls = useControls(paused || (fullScreen && scrubbing) || choosingTracks);
 
-  const previous = overVideo(ChevronLeft, t('previousChannel'), () => zapper.step(-1));
-  const next = overVideo(ChevronRight, t('nextChannel'), () => zapper.step(1));
+  const previous =
+    zapper.hasNeighbours && overVideo(ChevronLeft, t('previousChannel'), () => zapper.step(-1));
+  const next =
+    zapper.hasNeighbours && overVideo(ChevronRight, t('nextChannel'), () => zapper.step(1));
   const options = (
     <>
       {overVideo(Captions, t('player:tracks'), () => setChoosingTracks(true))}

@@ -66,6 +66,7 @@ export function Stage({ viewing, zapper, onTap }: Props) {
   const page = current?.page ?? 0;
   const { gesture, sliding, width } = useChannelSwipe({
     page,
+    enabled: zapper.hasNeighbours,
     onApproach: zapper.approach,
     onSwipe: zapper.step,
     onAbandon: tuner.release,

@@ -13,6 +13,7 @@ const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 interface Options {
   /** The current picture's place in the row. */
   page: number;
+  enabled: boolean;
   onApproach(side: -1 | 1): void;
   onSwipe(side: -1 | 1): void;
   onAbandon(): void;
@@ -20,7 +21,7 @@ interface Options {
 }
 
 /** Slides the row of pictures under the finger, on the UI thread. */
-export function useChannelSwipe({ page, onApproach, onSwipe, onAbandon, onTap }: Options) {
+export function useChannelSwipe({ page, enabled, onApproach, onSwipe, onAbandon, onTap }: Options) {
   const width = useSharedValue(1);
   const shownPage = useSharedValue(page);
   const dragged = useSharedValue(0);
@@ -38,6 +39,7 @@ export function useChannelSwipe({ page, onApproach, onSwipe, onAbandon, onTap }:
   };
 
   const pan = usePanGesture({
+    enabled,
     activeOffsetX: [-DRAG_STARTS, DRAG_STARTS],
     onBegin: ({ absoluteX }) => {
       'worklet';
@@ -50,9 +52,11 @@ export function useChannelSwipe({ page, onApproach, onSwipe, onAbandon, onTap }:
       'worklet';
       const side = approached.get() > 0 ? 1 : -1;
       const carried = -side * (dragged.get() + velocityX * FLICK_CARRY_SEC);
-      if (!canceled && carried >= SWIPE_DISTANCE) scheduleOnRN(onSwipe, side);
-      else scheduleOnRN(onAbandon);
       dragged.set(withTiming(0, SLIDE));
+      if (canceled || carried < SWIPE_DISTANCE) return scheduleOnRN(onAbandon);
+      // Waiting for the next render would let the picture spring back first.
+      shownPage.set(withTiming(page + side, SLIDE));
+      scheduleOnRN(onSwipe, side);
     },
   });
   const tap = useTapGesture({

@@ -15,6 +15,7 @@ export function useZapper(channels: Channel[]) {
       if (neighbour) act(neighbour, side);
     };
     return {
+      hasNeighbours: channels.length > 1,
       approach: withNeighbour(tuner.ready),
       step: withNeighbour((neighbour, side) => tuner.tune(neighbour, { side })),
     };

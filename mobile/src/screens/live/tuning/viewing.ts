@@ -83,7 +83,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
   async function locate(fault: Fault | null): Promise<Opening> {
     if (fault === 'refused') world.onRefused();
     if (fault === 'decoder') world.onDecoderFault();
-    if (fault) await askForSignal();
+    if (fault || state().position !== 'live') await askForSignal();
     stream = (!fault && streamAtHand(world, channel.id)) || (await fetchStream(api, channel.id));
 
     const position = resumption();
@@ -103,23 +103,25 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
     else playback.seek(position === 'live' ? reach().live : position);
   }
 
-  function keepFresh() {
-    if (stream && needsRenewal(stream, clock.now())) return void reopen();
-    if (Math.abs(clock.now() - signalAskedAt) < SIGNAL_REFRESH_MS) return;
-    // A failed call changes nothing here: if the stream is in trouble too, it will say so.
+  // A failed call changes nothing here: if the stream is in trouble too, it will say so.
+  const checkSignal = () =>
     askForSignal().then(
       () => hasNoSignal(state()) && reopen(),
       () => {},
     );
+
+  function follow(picture: number, paused: boolean) {
+    const position = !paused && isLive(picture, reach()) ? 'live' : picture;
+    if (position !== state().position) set({ position });
+    if (stream && needsRenewal(stream, clock.now())) reopen();
+    else if (Math.abs(clock.now() - signalAskedAt) >= SIGNAL_REFRESH_MS) void checkSignal();
   }
 
   playback.store.subscribe(({ position, paused, status }, before) => {
-    if (before.paused && !paused) return go(resumption());
-    if (position === null || status !== 'showing') return;
-    if (position === before.position && paused === before.paused) return;
-    const followed = !paused && isLive(position, reach()) ? 'live' : position;
-    if (followed !== state().position) set({ position: followed });
-    keepFresh();
+    const changed = position !== before.position || paused !== before.paused;
+    if (before.paused && !paused) go(resumption());
+    else if (status === 'waiting' && before.status === 'showing') void checkSignal();
+    else if (status === 'showing' && position !== null && changed) follow(position, paused);
   });
 
   function moment() {
