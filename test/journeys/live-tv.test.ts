@@ -145,7 +145,7 @@ test('the channel, the favourites and the choice of tracks are remembered', asyn
   expect((await logo(second).boundingBox()).x).toBeLessThan((await logo(first).boundingBox()).x);
 
   const { url } = (await world.api().get(`/channels/${first.id}/stream`)).body;
-  const [, norwegian] = (await world.api().get(url)).body.match(/^(?=.*"nb").*URI="(\w+)\//m);
+  const [, norwegian] = (await world.api().get(url)).body.match(/^(?=.*"nb").*URI="([\w-]+)\//m);
   await Promise.all([phone.waitForRequest(`**/${norwegian}/*.m4s`), logo(first).click()]);
 });
 
