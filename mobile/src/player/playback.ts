@@ -73,6 +73,7 @@ export function createPlayback(plan: PlaybackPlan) {
   let sought: { position: number; reports: number } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hurry: typeof timer;
+  let faultInPause: Fault | null = null;
   let turn = 0;
 
   /** Only one thing is awaited at a time: this drops the timer or the answer awaited before. */
@@ -100,8 +101,12 @@ export function createPlayback(plan: PlaybackPlan) {
 
   function fail(fault: Fault) {
     const { faults, paused } = state();
-    // Following the window's start would move a paused picture. Play starts it again.
-    if (paused && fault === 'behind-window') return stop();
+    if (paused) {
+      // By the time the viewer presses play, the right place to carry on may be another.
+      stop();
+      faultInPause = fault;
+      return;
+    }
     after(Math.min(faults * SECOND, LONGEST_BACKOFF_MS), () => void open(fault));
     seen = null;
     set({ status: 'opening', opened: null, faults: faults + 1, elsewhere: false });
@@ -151,7 +156,7 @@ export function createPlayback(plan: PlaybackPlan) {
 
   function stop() {
     takeTurn();
-    seen = null;
+    seen = faultInPause = null;
     set({ status: 'stopped', opened: null, faults: 0, elsewhere: false });
   }
 
@@ -191,6 +196,7 @@ export function createPlayback(plan: PlaybackPlan) {
     setPaused(paused: boolean) {
       set({ paused, ...(paused && state().status === 'waiting' && { status: 'showing' }) });
       if (state().status === 'showing') awaitMotion();
+      else if (faultInPause) fail(faultInPause);
     },
   };
 }
