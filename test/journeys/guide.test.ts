@@ -1,0 +1,130 @@
+import { MINUTE } from '@afterglow/core/time';
+import { addDays, format, set } from 'date-fns';
+import { beforeEach, expect, test } from 'vitest';
+import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import { expectPlaying } from '../support/live';
+import { completeSignIn } from '../support/session';
+
+const world = useWorld();
+
+// The same hour of the day on every run, so that midnight never falls inside a test.
+const NOON = set(Date.now(), { hours: 12, minutes: 5, seconds: 0 }).getTime();
+beforeEach(() => world.backend.changeState({ clockOffsetSec: (NOON - Date.now()) / 1000 }));
+
+async function openGuide(device) {
+  const phone = await world.openPhone(device);
+  await openTab(phone, 'Guide');
+  return phone;
+}
+
+async function onAir(channel) {
+  const [from, to] = [NOON, NOON + MINUTE].map((moment) => new Date(moment).toISOString());
+  const { body } = await world.api().get(`/guide?from=${from}&to=${to}&channels=${channel.id}`);
+  return body[0];
+}
+
+const findChannel = async (test) => (await world.api().get('/guide/channels')).body.find(test);
+
+const cell = (phone, channel, program) =>
+  phone.getByRole('button', {
+    name: `${program.title}, ${channel.name}, ${format(program.start, 'HH:mm')}`,
+  });
+
+const ruler = (phone) => phone.getByTestId('guide-ruler');
+
+async function drag(phone, distance) {
+  await phone.mouse.move(230 - distance / 2, 400);
+  await phone.mouse.down();
+  await phone.mouse.move(230 + distance / 2, 400, { steps: 4 });
+  await phone.mouse.up();
+}
+
+/** Drags until the ruler's label for a time has stopped at `x`. */
+const dragUntil = (phone, distance, time, x) =>
+  expect
+    .poll(
+      async () => {
+        await drag(phone, distance);
+        const [label] = await ruler(phone).getByText(time).all();
+        return label && Math.round((await label.boundingBox()).x);
+      },
+      { timeout: 100_000 },
+    )
+    .toBe(x);
+
+test('the guide scrolls to both ends of its 15 days, and a program opens its channel', async () => {
+  const phone = await openGuide();
+  const days = phone.getByRole('radiogroup', { name: 'Day' }).getByRole('radio');
+  const labelOf = (daysAhead) => format(addDays(NOON, daysAhead), 'EEE d');
+  await expect.poll(() => days.count()).toBe(15);
+
+  await days.first().click();
+  await dragUntil(phone, 280, '00:00', 72);
+  await expectVisible(ruler(phone).getByText(labelOf(-7), { exact: true }));
+  await expectVisible(button(phone, /, Norda 1, 00:00–/));
+
+  await days.last().click();
+  await dragUntil(phone, -280, '23:30', 390 - 120);
+  await expectVisible(ruler(phone).getByText(labelOf(7), { exact: true }));
+  await expectVisible(button(phone, /, Norda 1, .*–00:00$/));
+  expect(await phone.getByRole('dialog').count()).toBe(0);
+
+  await button(phone, 'Now').click();
+  const last = await findChannel(({ number }) => number === 44);
+  await phone.mouse.move(230, 400);
+  await phone.mouse.wheel(0, 5000);
+  const program = await onAir(last);
+  await expectVisible(cell(phone, last, program));
+  await expectGone(button(phone, 'Norda 1 schedule'));
+  await cell(phone, last, program).click();
+  await expectVisible(phone.getByRole('dialog').getByText(program.synopsis));
+  await button(phone, 'Go to channel').click();
+  await expectPlaying(phone, last.name);
+});
+
+test('away from home, Go to channel explains itself, and carries on after sign-in', async () => {
+  await world.backend.changeState({ network: 'away' });
+  const channel = await findChannel(({ allowedAway, homeOnly }) => !allowedAway && !homeOnly);
+  const phone = await openGuide();
+  await cell(phone, channel, await onAir(channel)).click();
+  await button(phone, 'Go to channel').click();
+  const sheet = phone.getByRole('dialog');
+  await expectVisible(sheet.getByText('Not available outside your home'));
+  await button(sheet, 'Sign in').click();
+  await completeSignIn(phone);
+  await expectPlaying(phone, channel.name);
+});
+
+test('a channel starred in its schedule is the only one under Favourites', async () => {
+  const channel = await findChannel(({ number }) => number === 3);
+  const phone = await openGuide();
+  await button(phone, `${channel.name} schedule`).click();
+  await expectVisible(button(phone, /on now$/).filter({ hasText: (await onAir(channel)).title }));
+  await phone.getByRole('switch', { name: 'Favourite channel' }).click();
+  await button(phone, 'Back').click();
+  await phone.getByRole('switch', { name: 'Favourites only' }).click();
+  await expect.poll(() => button(phone, / schedule$/).count()).toBe(1);
+  await expectVisible(cell(phone, channel, await onAir(channel)));
+});
+
+test('search ignores case and accents', async () => {
+  const { title } = await onAir(await findChannel(() => true));
+  const phone = await openGuide();
+  await button(phone, 'Search the guide').click();
+  await phone.getByRole('searchbox').fill('qqqq');
+  await expectVisible(phone.getByText('No programs found'));
+  await phone.getByRole('searchbox').fill(title.toUpperCase().replace(/[AEIOU]/, '$&\u0301'));
+  await phone.getByRole('button', { name: title }).first().click();
+  await expectVisible(phone.getByRole('dialog', { name: title }));
+});
+
+test('a guide that fails offers Retry, and an empty one says so', async () => {
+  let answer = (route) => route.abort();
+  const phone = await openGuide({
+    prepare: (page) => page.route(/\/guide\?/, (route) => answer(route)),
+  });
+  await expectVisible(phone.getByText('This could not be loaded'));
+  answer = (route) => route.fulfill({ json: [] });
+  await button(phone, 'Retry').click();
+  await expectVisible(phone.getByText('No guide data for this period'));
+});
