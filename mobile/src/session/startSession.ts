@@ -1,9 +1,6 @@
 import { signOut, type Tokens } from '@afterglow/core/accounts/contract';
-import type { RefusalCode } from '@afterglow/core/api/refusals';
 import { SECOND } from '@afterglow/core/time';
 import { focusManager } from '@tanstack/react-query';
-import { isAxiosError } from 'axios';
-import { ApiError, refusalCodeOf } from '../api/ApiError';
 import { allowedChannelsQuery } from '../api/channels';
 import type { Basics } from '../app/services';
 import { useSession } from '../store/session';
@@ -11,20 +8,13 @@ import { authorizeCalls } from './authorizeCalls';
 import { createContextCheck } from './contextCheck';
 import { followSession } from './followSession';
 import { createTokenKeeper } from './tokenKeeper';
+import { watchFailures } from './watchFailures';
 
 // The system does not report a VPN, nor every move from one Wi-Fi network to another.
 const POLL_MS = 20 * SECOND;
 
 // A phone that leaves Wi-Fi has no network for a moment, which is not worth calling offline.
 const HANDOVER_MS = 1.5 * SECOND;
-
-/** Refusals which show that the session's picture of the viewer is out of date. */
-const SURPRISES = new Set<RefusalCode | undefined>([
-  'sign_in_required',
-  'household_suspended',
-  'other_equipment',
-  'channel_not_allowed',
-]);
 
 export interface SessionService {
   /** Resolves once the first context and channel calls have ended, well or badly. */
@@ -60,12 +50,7 @@ export function startSession(
   const recheck = createContextCheck(basics, tokens);
 
   authorizeCalls(api.http, tokens, askToSignInAgain);
-  api.http.interceptors.response.use(null, (error: unknown) => {
-    const failed = isAxiosError(error) ? ApiError.fromAxios(error) : null;
-    if (failed?.failure === 'timeout') useSession.setState({ outage: 'timeout' });
-    if (SURPRISES.has(refusalCodeOf(failed))) void recheck();
-    throw error;
-  });
+  watchFailures(api.http, recheck);
 
   const recheckInForeground = () => void (focusManager.isFocused() && recheck());
   focusManager.subscribe(recheckInForeground);

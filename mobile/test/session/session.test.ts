@@ -1,6 +1,7 @@
 import { getAccount, requestPinCode, signIn } from '@afterglow/core/accounts/contract';
 import { signOutHousehold } from '@afterglow/backend/accounts/edit-households';
 import { HOUR } from '@afterglow/core/time';
+import { AxiosError, getAdapter } from 'axios';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { useBackend } from '../../../test/support/backend';
 import { addHousehold, AWAY } from '../../../test/support/households';
@@ -93,6 +94,30 @@ test('a late answer from the old network does not undo a newer one', async () =>
   };
   await phone.session.recheck();
   expect(phone.state().context).toBe('away');
+});
+
+test('a timeout is an outage, unless the call is left over from one that has ended', async () => {
+  const { phone, household } = await signedInPhone();
+  const { defaults } = phone.api.http;
+  const reachBackend = getAdapter(defaults.adapter);
+  let hanging = true;
+  const timeOuts = [];
+  defaults.adapter = (request) =>
+    new Promise((resolve, reject) => {
+      if (!hanging) resolve(reachBackend(request));
+      timeOuts.push(() => reject(new AxiosError('Timed out', AxiosError.ETIMEDOUT, request)));
+    });
+  const [first, second] = [phone.api.call(getAccount, {}), phone.api.call(getAccount, {})];
+  await expect.poll(() => timeOuts.length).toBeGreaterThan(1);
+  timeOuts[0]();
+  await expect(first).rejects.toThrow('timeout');
+  expect(phone.state().outage).toBe('timeout');
+
+  hanging = false;
+  await phone.session.recheck();
+  timeOuts[1]();
+  expect((await second).email).toBe(household.email);
+  expect(phone.state().outage).toBeNull();
 });
 
 test('many expired calls share one refresh', async () => {
