@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 import { listStock, setWithdrawn } from '../catalogue/editing';
-import { importTitles, type Encoding } from '../catalogue/import/import-titles';
+import { importTitles } from '../catalogue/import/import-titles';
 import { report, table, withStorage } from './command';
+import { withProgress } from './progress';
 
 const COLUMNS_HELP = `
 Columns, in any order:
@@ -16,18 +17,6 @@ Columns, in any order:
 File paths start from the CSV file's folder. For a title that exists, an empty cell keeps
 what it has and a dash (-) clears it.`;
 
-const PROGRESS_STEP_PERCENT = 5;
-
-function progressPrinter() {
-  let printed = '';
-  return ({ row, lastRow, fraction }: Encoding) => {
-    const percent = Math.round((fraction * 100) / PROGRESS_STEP_PERCENT) * PROGRESS_STEP_PERCENT;
-    const line = `Encoding row ${row} of ${lastRow}: ${percent}%`;
-    if (line !== printed) console.error(line);
-    printed = line;
-  };
-}
-
 export function addCommands(topic: Command) {
   topic
     .command('import')
@@ -35,7 +24,13 @@ export function addCommands(topic: Command) {
     .argument('<file>', 'a CSV file')
     .addHelpText('after', COLUMNS_HELP)
     .action(async (file: string, _options, command: Command) => {
-      const result = await withStorage((storage) => importTitles(storage, file, progressPrinter()));
+      const result = await withProgress((onProgress) =>
+        withStorage((storage) =>
+          importTitles(storage, file, ({ row, lastRow, fraction }) =>
+            onProgress(`Encoding row ${row} of ${lastRow}: ${Math.round(fraction * 100)}%`),
+          ),
+        ),
+      );
       report(command, result, ({ added, changed, unchanged, skipped }) => [
         ...skipped.map(({ row, id, problem }) => `Row ${row} (${id || 'no id'}): ${problem}`),
         `${added} added, ${changed} changed, ${unchanged} unchanged, ${skipped.length} skipped.`,

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'drizzle-orm';
@@ -13,7 +12,7 @@ import { parseEntry, readSheet, type Entry } from './sheet';
 
 const TITLES_PER_SAVE = 500;
 
-export interface Encoding {
+interface Encoding {
   row: number;
   lastRow: number;
   fraction: number;
@@ -54,7 +53,7 @@ export async function importTitles(
   onEncoding?: (progress: Encoding) => void,
 ) {
   const { db } = storage;
-  const sheet = readSheet(await readFile(csvFile));
+  const sheet = await readSheet(path.resolve(csvFile));
   const stored = await allDrafts(db);
   const known = new Map(stored.map((draft) => [draft.id, draft]));
   const mentioned = new Set(sheet.map(({ id }) => id));

@@ -1,9 +1,12 @@
-import { TITLE_KINDS } from '@afterglow/core/catalogue/contract';
+import { text as wholeText } from 'node:stream/consumers';
 import { Id } from '@afterglow/core/api/fields';
+import { TITLE_KINDS } from '@afterglow/core/catalogue/contract';
 import { z } from 'zod';
+import { MEGABYTE, readText } from '../../imports/source';
 import { readCsv } from '../../platform/csv';
 import { Refusal } from '../../platform/refusal';
 
+const MAX_SIZE = 200 * MEGABYTE;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const REQUIRED_COLUMNS = ['id', 'name'];
 const SINGULAR_HEADINGS: Record<string, string> = { category: 'categories', director: 'directors' };
@@ -39,7 +42,9 @@ const list = clearable(
 
 const Entry = z.object({
   id,
-  name: text(200).optional(),
+  name: text(200)
+    .overwrite((cell) => cell.replace(/[\s\p{Cc}]+/gu, ' '))
+    .optional(),
   kind: z
     .string()
     .toLowerCase()
@@ -79,7 +84,8 @@ const Cells = z.object(
   ),
 );
 
-export const readSheet = (bytes: Buffer) => readCsv(bytes, Cells);
+export const readSheet = async (file: string) =>
+  readCsv(await wholeText(readText(file, MAX_SIZE)), Cells);
 
 /** Holds only the cells that are filled in. */
 export function parseEntry(cells: object): Entry {
