@@ -1,6 +1,6 @@
 import { allDrafts, saveTitles } from '@afterglow/backend/catalogue/editing';
 import { expect, test } from 'vitest';
-import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import { button, expectGone, expectVisible, useWorld } from '../support/journey';
 import {
   completeSignIn,
   field,

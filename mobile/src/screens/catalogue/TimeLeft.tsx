@@ -8,10 +8,16 @@ import { formatDuration } from '../../i18n/format';
 
 const ENDING_SOON_MS = 6 * HOUR;
 
+/** Whole hours, then minutes. Near the end it rounds down, to promise no time that is not there. */
+function roughly(left: number): number {
+  if (left >= ENDING_SOON_MS) return Math.round(left / HOUR) * HOUR;
+  return Math.max(MINUTE, left - (left % (left >= HOUR ? HOUR : MINUTE)));
+}
+
 export function TimeLeft({ rental, now }: { rental: Entitlement; now: number }) {
   const { t } = useTranslation('catalogue');
   const left = endOf(rental) - now;
   const soon = left < ENDING_SOON_MS;
-  const time = formatDuration(soon ? Math.max(MINUTE, left) : Math.round(left / HOUR) * HOUR);
+  const time = formatDuration(roughly(left));
   return <Badge icon={Clock} tone={soon ? 'warning' : 'info'} label={t('timeLeft', { time })} />;
 }
