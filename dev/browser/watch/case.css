@@ -100,6 +100,9 @@ button {
   align-items: center;
   gap: 10px;
   min-height: 44px;
+  padding: 0 16px 0 12px;
+  border-radius: 22px;
+  background: #141a23;
   color: #b6c0d1;
   cursor: pointer;
 }

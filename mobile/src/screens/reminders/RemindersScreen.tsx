@@ -16,6 +16,7 @@ import { useNow } from '../../hooks/useNow';
 import { showTab } from '../../navigation/navigator';
 import { requireHousehold } from '../../session/requireSignIn';
 import { useAlerts } from '../../store/alerts';
+import { space } from '../../theme';
 import { AccessNotice } from './AccessNotice';
 import { ReminderCard } from './ReminderCard';
 
@@ -53,7 +54,7 @@ export function RemindersScreen() {
         {alerts.some(isPending) && <AccessNotice />}
         {!switches.isEnabled && (
           <InlineNotice tone="info" message={t('signInForSwitches')}>
-            <Row>
+            <Row style={{ marginTop: space.xs }}>
               <Button
                 compact
                 look="secondary"
