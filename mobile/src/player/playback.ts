@@ -88,7 +88,9 @@ export function createPlayback(plan: PlaybackPlan) {
   }
 
   function awaitMotion() {
-    const { status, paused, faults } = state();
+    const { opened, status, paused, faults } = state();
+    // A listener to the last change may have stopped this playback, or started it again.
+    if (!opened) return;
     if (status !== 'showing') {
       return after(PATIENCE_MS * Math.min(1 + faults, 4), () => fail('stalled'));
     }
