@@ -230,7 +230,7 @@ test("Acceptance 5, Restart: playback begins within one segment of the program's
   await expectPlaying(phone);
   const { earliest } = await readBroadcastTime(phone, now());
   expect(Math.abs(earliest - Date.parse(program.start))).toBeLessThanOrEqual(2 * SECOND);
-  await expectVisible(button(phone, `Now: ${program.title}`));
+  await expectVisible(phone.getByLabel(`Now: ${program.title},`));
 });
 
 test('a pause that outlasts the window resumes just inside it, with a notice', async () => {

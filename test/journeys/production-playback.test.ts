@@ -69,7 +69,7 @@ test.skipIf(lacksFfmpeg)(
     await expect
       .poll(async () => Math.abs((await landedOn()) - program.start))
       .toBeLessThan(SEGMENT_MS);
-    await expectVisible(button(page, `Now: ${program.title}`));
+    await expectVisible(page.getByLabel(`Now: ${program.title},`));
 
     const askedAt = Date.now();
     await button(page, 'Go to live').click();

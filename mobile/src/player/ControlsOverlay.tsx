@@ -38,6 +38,7 @@ function Shade() {
           <Stop offset="0" stopColor={colors.page} stopOpacity={0.8} />
           <Stop offset="0.3" stopColor={colors.page} stopOpacity={0.3} />
           <Stop offset="0.55" stopColor={colors.page} stopOpacity={0.3} />
+          <Stop offset="0.78" stopColor={colors.page} stopOpacity={0.75} />
           <Stop offset="1" stopColor={colors.page} stopOpacity={0.95} />
         </LinearGradient>
       </Defs>

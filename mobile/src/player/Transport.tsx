@@ -9,7 +9,7 @@ import { IconButton } from '../components/IconButton';
 import { Row } from '../components/layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { colors, radius, space, TOUCH_TARGET } from '../theme';
+import { colors, radius, TOUCH_TARGET } from '../theme';
 
 const SKIPS = {
   skipBack: { Glyph: RotateCcw, seconds: 10, sign: -1 },
@@ -48,7 +48,7 @@ export function Transport({ paused, overVideo, onPause, onSkip, ...can }: Props)
   }
 
   return (
-    <Row gap={overVideo ? space.xxl : space.sm} style={styles.row}>
+    <Row style={overVideo && styles.spread}>
       {skipButton('skipBack', can.canSkipBack)}
       <IconButton
         filled
@@ -66,7 +66,7 @@ export function Transport({ paused, overVideo, onPause, onSkip, ...can }: Props)
 }
 
 const styles = StyleSheet.create({
-  row: { pointerEvents: 'box-none' },
+  spread: { width: 256, flexShrink: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   light: { backgroundColor: colors.text },
   skip: {
     width: TOUCH_TARGET,

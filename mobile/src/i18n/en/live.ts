@@ -20,9 +20,9 @@ export const live = {
   fullScreen: 'Full screen',
   leaveFullScreen: 'Leave full screen',
 
-  nowIs: 'Now: {{title}}',
+  nowIs: 'Now: {{title}}, {{details}}',
   next: 'Next',
-  nextIs: 'Next: {{title}}, at {{time}}',
+  nextIs: 'Next: {{title}}, {{time}}',
   left: '{{left}} left',
   channelNumber: 'Channel {{number}}',
   noListings: 'Nothing more is listed yet',

@@ -22,9 +22,9 @@ export const live: typeof english = {
   fullScreen: 'Fullskjerm',
   leaveFullScreen: 'Avslutt fullskjerm',
 
-  nowIs: 'Nå: {{title}}',
+  nowIs: 'Nå: {{title}}, {{details}}',
   next: 'Neste',
-  nextIs: 'Neste: {{title}}, klokken {{time}}',
+  nextIs: 'Neste: {{title}}, {{time}}',
   left: '{{left}} igjen',
   channelNumber: 'Kanal {{number}}',
   noListings: 'Ingen flere programmer er oppført ennå',

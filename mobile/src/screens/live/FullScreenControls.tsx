@@ -32,11 +32,15 @@ export function FullScreenControls({
   const picture = usePicture(viewing);
   return (
     <Column style={[styles.safeArea, useSafeAreaInsets()]}>
-      <Row style={styles.row}>
-        <NowLink picture={picture} />
-        <RestartButton viewing={viewing} picture={picture} />
-        <FavouriteButton look="overVideo" channelId={viewing.channelId} />
-        {buttons.options}
+      <Row style={[styles.row, styles.top]}>
+        <Row style={styles.title}>
+          <NowLink picture={picture} />
+        </Row>
+        <Row>
+          <RestartButton viewing={viewing} picture={picture} />
+          <FavouriteButton look="overVideo" channelId={viewing.channelId} />
+          {buttons.options}
+        </Row>
       </Row>
       <Row style={[styles.row, StyleSheet.absoluteFill]}>
         {buttons.previous}
@@ -67,6 +71,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   row: { paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  // On an upright screen the title gets a line of its own, under the buttons.
+  top: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexBasis: 240 },
   centre: { justifyContent: 'center', pointerEvents: 'box-none' },
   timeline: { alignItems: 'flex-start', paddingRight: space.gutter },
 });

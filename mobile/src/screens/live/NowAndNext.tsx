@@ -15,9 +15,15 @@ import { FavouriteButton } from './FavouriteButton';
 import { useViewing } from './tuning/TunerContext';
 import { usePicture, type Picture } from './usePicture';
 
-export function NowShowing({ picture: { channel, program, moment } }: { picture: Picture }) {
+function useDetails({ channel, program, moment }: Picture) {
   const { t } = useTranslation('live');
-  const left = program && formatDuration(Math.max(MINUTE, endOf(program) - moment));
+  if (!program) return t('channelNumber', { number: channel.number });
+  const left = formatDuration(Math.max(MINUTE, endOf(program) - moment));
+  return joinDetails(channel.name, t('left', { left }));
+}
+
+export function NowShowing({ picture }: { picture: Picture }) {
+  const { channel, program } = picture;
   return (
     <Row gap={space.md}>
       <ChannelLogo channel={channel} size={48} />
@@ -26,9 +32,7 @@ export function NowShowing({ picture: { channel, program, moment } }: { picture:
           {program?.title ?? channel.name}
         </Text>
         <Text variant="detail" color={colors.dim} numberOfLines={1}>
-          {program
-            ? joinDetails(channel.name, t('left', { left }))
-            : t('channelNumber', { number: channel.number })}
+          {useDetails(picture)}
         </Text>
       </Column>
     </Row>
@@ -52,11 +56,12 @@ function ProgramLink({
 export function NowLink({ picture }: { picture: Picture }) {
   const { t } = useTranslation('live');
   const { program } = picture;
+  const details = useDetails(picture);
   const showing = <NowShowing picture={picture} />;
   return program ? (
     <ProgramLink
       program={program}
-      aria-label={t('nowIs', { title: program.title })}
+      aria-label={t('nowIs', { title: program.title, details })}
       style={styles.growing}
     >
       {showing}
