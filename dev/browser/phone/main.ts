@@ -14,6 +14,7 @@ document.fonts.forEach((font) => void font.load().catch(console.warn));
 
 const App = createApp({
   backendUrl,
+  crashReports: { record: console.error },
   secrets: browserSecrets,
   network: browserNetwork,
   files: browserFiles,

@@ -1,4 +1,5 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { ErrorBoundary } from 'react-error-boundary';
 import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { startDownloads } from '../downloads/startDownloads';
 import { startI18n } from '../i18n/startI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { Device } from '../platform/device';
+import { CrashScreen } from '../screens/launch/CrashScreen';
 import { UnderRetryBanner } from '../screens/launch/RetryBanner';
 import { askToSignInAgain } from '../session/requireSignIn';
 import { startSession } from '../session/startSession';
@@ -22,7 +24,7 @@ function startServices(device: Device): Services {
   const basics: Basics = {
     device,
     api: createApi(device.backendUrl),
-    queries: createQueryClient(),
+    queries: createQueryClient(device.crashReports),
     clock: createServerClock(),
   };
   const session = startSession(basics, askToSignInAgain);
@@ -48,9 +50,11 @@ export function createApp(device: Device) {
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
-              <UnderRetryBanner>
-                <RootNavigator />
-              </UnderRetryBanner>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={device.crashReports.record}>
+                <UnderRetryBanner>
+                  <RootNavigator />
+                </UnderRetryBanner>
+              </ErrorBoundary>
               <NoticeHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CrashReports } from './crashReports';
 import type { Files } from './files';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -10,6 +11,7 @@ import type { WatchLink } from './watch';
 /** Everything that only a device can do. The entry point hands one in. */
 export interface Device {
   backendUrl: string;
+  crashReports: CrashReports;
   secrets: Secrets;
   network: Network;
   files: Files;

@@ -22,7 +22,7 @@ async function startPhone({ from = AWAY, keychain = new Map(), locked = false } 
   const { useSession } = await import('../../src/store/session');
 
   const api = createApi(backend.url);
-  const queries = createQueryClient();
+  const queries = createQueryClient({ record: console.error });
   const phone = {
     ...{ from, keychain, locked, api, queries },
     connection: 'wifi',

@@ -28,7 +28,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
 }));
 
 const backend = forThisFile(startTestBackend);
-const queries = createQueryClient();
+const queries = createQueryClient({ record: console.error });
 
 const numbered = (prefix, length) => Array.from({ length }, (_, index) => `${prefix}${index}`);
 

@@ -17,6 +17,11 @@ export const common = {
   episodeShort: 'E{{episode}}',
   tabs: { Live: 'Live TV', Guide: 'Guide', Catalogue: 'Film and Series', Menu: 'Menu' },
   loadFailed: 'This could not be loaded',
+  crash: {
+    title: 'Something went wrong',
+    hint: 'Your recordings, reminders and downloads are safe.',
+    wayBack: 'Back to Live TV',
+  },
   failure: {
     timeout: 'The TV service is taking too long to answer. Try again.',
     unreachable: 'The TV service cannot be reached. Check your connection and try again.',

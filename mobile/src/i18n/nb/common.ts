@@ -19,6 +19,11 @@ export const common: typeof english = {
   episodeShort: 'E{{episode}}',
   tabs: { Live: 'Direkte-TV', Guide: 'TV-guide', Catalogue: 'Film og serier', Menu: 'Meny' },
   loadFailed: 'Dette kunne ikke lastes',
+  crash: {
+    title: 'Noe gikk galt',
+    hint: 'Opptakene, påminnelsene og nedlastingene dine er trygge.',
+    wayBack: 'Tilbake til direkte-TV',
+  },
   failure: {
     timeout: 'TV-tjenesten bruker for lang tid på å svare. Prøv igjen.',
     unreachable: 'Får ikke kontakt med TV-tjenesten. Sjekk tilkoblingen og prøv igjen.',
