@@ -7,6 +7,9 @@ import { sequenceAfter, type Run, type Timeline } from './timeline/runs';
 /** How long callers wait for a reload before they make do with what was loaded before. */
 const PATIENCE_MS = 3 * SECOND;
 
+/** What nobody has asked for in this long is too old to make do with. */
+const UNWATCHED_MS = 15 * SECOND;
+
 /**
  * A value that is loaded when asked for, at most once in `maxAgeMs` however many ask. While its
  * source fails or hangs, the last good value is given and reloads back off.
@@ -36,9 +39,10 @@ export function keptFresh<Value>(
   }
 
   return () => {
-    if (performance.now() < dueAt) return answer;
-    const fallback = latest === undefined ? [] : [sleep(PATIENCE_MS, latest, { ref: false })];
-    return (answer = Promise.race([reload(), ...fallback]));
+    const overdueMs = performance.now() - dueAt;
+    if (overdueMs < 0) return answer;
+    if (latest === undefined || overdueMs > UNWATCHED_MS) return (answer = reload());
+    return (answer = Promise.race([sleep(PATIENCE_MS, latest, { ref: false }), reload()]));
   };
 }
 

@@ -20,7 +20,7 @@ function copyOfTrack(track = 'v0', siblings = createSiblings()) {
       listing.restarted = false;
       const placed = siblings.agree(track, segment, alone);
       const end = placed.start + placed.durationMs;
-      const cursor = { ...segment, feed: 'feed', end };
+      const cursor = { ...segment, feed: 'feed', end, heardAt: now };
       tip = {
         ...placed,
         firstSequence: placed.sequence,
@@ -111,6 +111,13 @@ describe.each([
 test('a long feed is joined ten minutes behind its live edge', () => {
   const placed = copyOfTrack()(NOON, { count: 5400, start: NOON - 3 * HOUR });
   expect(placed[0].start).toBe(NOON - 10 * MINUTE - 2 * SECOND);
+});
+
+test('what a feed aired before it stopped, while we were away, keeps its own time', () => {
+  const copy = copyOfTrack();
+  copy(NOON + 6 * SECOND, { first: 100, start: NOON });
+  const [placed] = copy(NOON + HOUR, { first: 130, start: NOON + MINUTE });
+  expect(placed.start).toBe(NOON + MINUTE);
 });
 
 test('undated tracks agree on times and discontinuities though they are read apart', () => {

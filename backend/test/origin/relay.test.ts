@@ -84,3 +84,12 @@ test('a relayed feed that dies keeps its playlist and says that it has no signal
   expect(await stream.media()).toEqual(segments);
   expect(await signal('dying')).toMatchObject({ live: false });
 });
+
+test('a relayed feed that stopped long before anyone watched keeps its own times', async () => {
+  air('stopped');
+  const to = toIso(clock.now());
+  clock.advance(HOUR);
+  await openChannel('stopped', { feedMode: 'relay' });
+
+  expect(await signal('stopped')).toMatchObject({ live: false, held: { to } });
+});

@@ -1,6 +1,13 @@
 import { MAX_TIMESHIFT_HOURS } from '@afterglow/core/channels/contract';
 import { HOUR, MINUTE, SECOND } from '@afterglow/core/time';
-import { hasRestarted, MAX_LEAD_MS, withAirtimes, type AiredSegment } from '../feed/airtimes';
+import {
+  bentLength,
+  hasRestarted,
+  isInterruption,
+  MAX_LEAD_MS,
+  withAirtimes,
+  type AiredSegment,
+} from '../feed/airtimes';
 import type { FeedPlaylist } from '../feed/playlist';
 import { sequenceAfter, type Run } from '../timeline/runs';
 
@@ -13,8 +20,8 @@ const MAX_AHEAD_MS = 30 * SECOND;
 /** No feed can put a copy this far in the future; only setting our clock back can. */
 export const CLOCK_SET_BACK_MS = MAX_LEAD_MS + MAX_AHEAD_MS + 30 * SECOND;
 
-/** The share by which a segment's stated length may be bent to keep the dates true. */
-const MAX_BEND = 0.05;
+/** A live feed whose dates trail our clock by more than this has its own clock wrong. */
+const MAX_LAG_MS = 5 * MINUTE;
 
 /** The feed's segment that was copied last. */
 export interface Cursor {
@@ -36,6 +43,15 @@ export interface Pending {
   restarted: boolean;
 }
 
+/** The oldest date that we would believe of a feed's newest segment. */
+function earliestEdge(tip: Tip | undefined, now: number) {
+  const recently = now - MAX_LAG_MS;
+  if (!tip || isVoid(tip, now)) return recently;
+  // A feed may have stopped at any time while we were not listening.
+  const wasAway = tip.cursor.heardAt < recently;
+  return Math.max(tip.end - MAX_AHEAD_MS, wasAway ? 0 : recently);
+}
+
 /** The segments of a playlist that are yet to be copied. */
 export function pendingOf(
   { segments: listed }: FeedPlaylist,
@@ -45,9 +61,8 @@ export function pendingOf(
 ): Pending {
   const restarted = !!tip && (tip.cursor.feed !== feed || hasRestarted(tip.cursor, listed));
   const copied = tip && !restarted ? tip.cursor.sequence : -1;
-  const notBefore = tip && !isVoid(tip, now) ? tip.end - MAX_AHEAD_MS : undefined;
   const unseen = listed.filter(({ sequence }) => sequence > copied);
-  const aired = withAirtimes(unseen, now, notBefore);
+  const aired = withAirtimes(unseen, now, earliestEdge(tip, now));
   const earliest = (aired.at(-1)?.airtime ?? now) - CATCH_UP_MS;
   return { restarted, segments: aired.filter(({ airtime }) => airtime >= earliest) };
 }
@@ -68,17 +83,6 @@ export interface Placement {
 function evenParts(totalMs: number, longestMs: number) {
   const count = Math.ceil(totalMs / longestMs);
   return Array.from({ length: count }, (_, index) => Math.floor((totalMs + index) / count));
-}
-
-/**
- * Players add lengths up to get dates, so drift is taken out of the lengths. A time of arrival
- * is rough, and is followed only once it is clearly off.
- */
-function bentLength({ airtime, durationMs, exact }: AiredSegment, start: number, targetMs: number) {
-  const error = airtime - start;
-  const beyondDoubt = Math.max(Math.abs(error) - (exact ? 0 : targetMs / 2), 0);
-  const bend = Math.sign(error) * Math.floor(Math.min(beyondDoubt, durationMs * MAX_BEND));
-  return Math.min(durationMs + bend, targetMs + SECOND / 2 - 1);
 }
 
 /** Where a segment goes in our timeline, or null if that stretch of time is taken. */
@@ -102,7 +106,7 @@ export function place(
   const expected = tip.cursor.end + missed * durationMs;
   // Segments that we merely missed leave a gap, but their timestamps run on.
   const unexplained = missed > 0 ? Math.abs(airtime - expected) : airtime - expected;
-  const interrupted = restarted || unexplained > (exact ? 1 : 3) * targetMs;
+  const interrupted = restarted || isInterruption(segment, unexplained, targetMs);
   const missedBreak = missed > 0 && segment.discontinuity !== tip.cursor.discontinuity;
 
   const start = Math.max(tip.end, interrupted || (exact && missed > 0) ? airtime : expected);

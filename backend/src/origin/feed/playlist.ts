@@ -35,8 +35,9 @@ export interface FeedPlaylist {
   targetSec: number;
   /** How much a delta update still lists; 0 when the feed offers none. */
   skipUntilMs: number;
-  /** In a delta update, this comes before the first of `segments`. */
+  /** In a delta update, these belong to the first segment that was skipped. */
   firstSequence: number;
+  firstDiscontinuity: number;
   segments: FeedSegment[];
 }
 
@@ -70,10 +71,15 @@ const isCount = (value: number) => Number.isInteger(value) && value >= 0 && valu
 function resourceOf(
   { uri, byterange }: { uri: string; byterange?: types.Byterange },
   base: string,
-) {
-  if (!byterange) return { uri, base };
-  const start = Math.max(byterange.offset, 0);
-  return { uri, base, range: { start, end: start + byterange.length - 1 } };
+  encryption: MediaResource['encryption'],
+): MediaResource {
+  const start = Math.max(byterange?.offset ?? 0, 0);
+  return {
+    uri,
+    base,
+    encryption,
+    range: byterange && { start, end: start + byterange.length - 1 },
+  };
 }
 
 function encryptionOf({ key, mediaSequenceNumber }: types.Segment, base: string) {
@@ -100,8 +106,8 @@ function toFeedSegment(segment: types.Segment, base: string): FeedSegment {
     afterBreak: segment.discontinuity ?? false,
     durationMs,
     date: segment.programDateTime?.getTime() || null,
-    media: segment.gap ? null : { ...resourceOf(segment, base), encryption },
-    init: segment.map?.uri ? { ...resourceOf(segment.map, base), encryption } : null,
+    media: segment.gap ? null : resourceOf(segment, base, encryption),
+    init: segment.map?.uri ? resourceOf(segment.map, base, encryption) : null,
   };
 }
 
@@ -132,6 +138,7 @@ export function parseMediaPlaylist(text: string, url: string): FeedPlaylist {
     targetSec: Math.round(Math.max(declaredMs, longestMs) / SECOND),
     skipUntilMs: (playlist.lowLatencyCompatibility?.canSkipUntil ?? 0) * SECOND,
     firstSequence: playlist.mediaSequenceBase ?? 0,
+    firstDiscontinuity: playlist.discontinuitySequenceBase ?? 0,
     segments,
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@afterglow/core/time';
 import { digestOf } from '../digest';
-import { withAirtimes, type AiredSegment } from '../feed/airtimes';
+import { bentLength, isInterruption, withAirtimes, type AiredSegment } from '../feed/airtimes';
 import { extensionOf } from '../feed/media';
 import type { FeedPlaylist, FeedSegment, MediaResource } from '../feed/playlist';
 import {
@@ -28,7 +28,18 @@ export interface MirroredRun extends Run {
 
 /** A relayed track. It follows from the feed's playlist alone, so every node has the same one. */
 export interface Mirror extends Timeline<MirroredRun> {
+  shift: Shift;
   newest?: FeedSegment;
+}
+
+/** A dated segment ends where its date says, whenever a node began to follow the feed. */
+function spanOf(segment: AiredSegment, lastEnd: number, targetMs: number): [number, number] {
+  const { airtime, durationMs, exact } = segment;
+  const lateByMs = airtime - lastEnd;
+  if (exact)
+    return [Math.abs(lateByMs) < durationMs / 20 ? lastEnd : airtime, airtime + durationMs];
+  const start = isInterruption(segment, lateByMs, targetMs) ? airtime : lastEnd;
+  return [start, start + bentLength(segment, start, targetMs)];
 }
 
 function toRun(
@@ -38,15 +49,15 @@ function toRun(
   shift: Shift,
   before?: MirroredRun,
 ): MirroredRun {
-  const { airtime, durationMs, exact, init } = segment;
+  const { init } = segment;
   const discontinuity = before
     ? before.discontinuity + Number(segment.afterBreak)
     : segment.discontinuity + shift.discontinuityShift;
-  // A segment starts where the last one ended and ends where its date says, so rounding never adds up.
-  const follows = before && (!exact || Math.abs(airtime - before.end) < durationMs / 20);
-  const start = follows ? before.end : airtime;
-  const end = (exact ? airtime : start) + durationMs;
-  const hasSameInit = before && JSON.stringify(init) === JSON.stringify(before.initSource);
+  const [start, end] = spanOf(segment, before?.end ?? segment.airtime, targetSec * SECOND);
+  const hasSameInit =
+    before &&
+    init?.uri === before.initSource?.uri &&
+    init?.range?.start === before.initSource?.range?.start;
   return {
     firstSequence: segment.sequence + shift.sequenceShift,
     discontinuity,
@@ -62,9 +73,9 @@ function toRun(
   };
 }
 
-/** Leaves out the playlist's address, which may hold credentials or differ between nodes. */
-export const nameOf = ({ uri, range }: MediaResource, ...more: unknown[]) =>
-  digestOf(JSON.stringify([uri, range, more]));
+/** Leaves out the playlist's login and query, which may be secret or differ between nodes. */
+export const nameOf = ({ uri, range, base }: MediaResource, { sequenceShift }: Shift) =>
+  digestOf(JSON.stringify([base?.replace(/\/\/[^/]*@|\?.*/g, ''), uri, range, sequenceShift]));
 
 /** Whether the playlist takes up where the mirror ends. */
 export const adjoins = ({ newest }: Mirror, { segments: [first] }: FeedPlaylist) =>
@@ -80,7 +91,7 @@ export function reflect(
 ): Mirror {
   const known = mirror?.newest?.sequence ?? -1;
   const added = playlist.segments.filter(({ sequence }) => sequence > known);
-  if (added.length === 0) return mirror ?? NOTHING_HELD;
+  if (added.length === 0) return mirror ?? { ...NOTHING_HELD, shift };
 
   const listedFrom = playlist.firstSequence + shift.sequenceShift;
   const keptFrom = listedFrom - GRACE_MS / (playlist.targetSec * SECOND);
@@ -99,5 +110,5 @@ export function reflect(
   const edge = runs.findLast(({ gap }) => !gap)?.end ?? 0;
   const isAlive = mirror ? added.some(({ media }) => media) : edge > now - MINUTE / 2;
   const heardAt = isAlive ? now : edge;
-  return { runs, heardAt, listedFrom, newest: added.at(-1) };
+  return { runs, heardAt, listedFrom, shift, newest: added.at(-1) };
 }
