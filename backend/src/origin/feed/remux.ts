@@ -10,7 +10,7 @@ import { openRemuxShelf, SHELVED_SEGMENTS } from './remux-shelf';
 const STALL_MS = 30 * SECOND;
 
 // Neither list has anything that opens local files, or that follows a reference in the stream.
-const PROTOCOLS = 'pipe,udp,rtp,srt,rist,tcp,tls,rtmp,rtmps';
+const PROTOCOLS = 'pipe,udp,rtp,srt,tcp,tls,rtmp,rtmps';
 const FORMATS = 'mpegts,rtp,rtsp,flv,live_flv,matroska,mp3,aac';
 
 const isHttp = ({ feedUrl }: Feed) => /^https?:/i.test(feedUrl);
@@ -25,12 +25,17 @@ export async function needsRemux(feed: Feed, stopped: AbortSignal) {
   });
 }
 
+/** These end an ffmpeg that has outlived both us and its feed. Each protocol has its own. */
+function timeoutOptionsFor({ feedUrl }: Feed) {
+  if (/^srt:/i.test(feedUrl)) return ['-timeout', '-listen_timeout'];
+  return /^(udp|rtp|rtsp):/i.test(feedUrl) ? ['-timeout'] : ['-rw_timeout'];
+}
+
 const argumentsFor = (feed: Feed, playlistUrl: string) =>
   [
     ['-nostdin', '-loglevel', 'quiet'],
     ['-protocol_whitelist', PROTOCOLS, '-format_whitelist', FORMATS],
-    // Ends an ffmpeg that has outlived both us and its feed. RTSP has its own name for the option.
-    [/^rtsps?:/i.test(feed.feedUrl) ? '-timeout' : '-rw_timeout', String(STALL_MS * 1000)],
+    timeoutOptionsFor(feed).flatMap((option) => [option, String(STALL_MS * 1000)]),
     ['-analyzeduration', '3000000', '-fflags', '+genpts+discardcorrupt'],
     ['-i', isHttp(feed) ? 'pipe:0' : feed.feedUrl],
     ['-map', '0:v:0?', '-map', '0:a?', '-c', 'copy'],
