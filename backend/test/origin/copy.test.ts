@@ -119,7 +119,7 @@ test('a node that falls silent is replaced, and cannot write when it wakes', asy
   const tip = await newestRun(db, 'fenced', 'v0');
   const late = { ...tip, term: paused.term, durationsMs: Array(40).fill(1234) };
   await saveRuns(db, [late, { ...late, id: 'late-run', firstSequence: 999 }]);
-  const stored = await storedRuns(db, 'fenced', 'v0');
+  const [stored] = await storedRuns(db, [{ ...tip, firstSequence: 0 }]);
   expect(stored.flatMap(({ durationsMs }) => durationsMs)).not.toContain(1234);
 
   clock.advance(2 * SECOND);

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/database';
 import { feeds, segmentRuns, type StoredRun } from '../tables';
 import type { Lease } from './leases';
@@ -9,24 +9,33 @@ export const folderOf = ({ channelId, id }: Pick<StoredRun, 'channelId' | 'id'>)
 export const keyOf = (run: StoredRun, sequence: number | 'init') =>
   `${folderOf(run)}/${sequence}.${sequence === 'init' ? 'mp4' : run.extension}`;
 
-const selectRuns = (db: Database, channelId: string, track: string, fromSequence = 0) =>
-  db
-    .select()
-    .from(segmentRuns)
-    .where(
-      and(
-        eq(segmentRuns.channelId, channelId),
-        eq(segmentRuns.track, track),
-        gte(segmentRuns.firstSequence, fromSequence),
-        sql`${segmentRuns.durationsMs} <> '{}'`,
-      ),
-    );
+const HAS_SEGMENTS = sql`durations_ms <> '{}'`;
 
-export const storedRuns = (db: Database, channelId: string, track: string, fromSequence?: number) =>
-  selectRuns(db, channelId, track, fromSequence).orderBy(segmentRuns.firstSequence);
+export type WantedRuns = Pick<StoredRun, 'channelId' | 'track' | 'firstSequence'>;
+
+/** For each track asked for, its runs from `firstSequence` on, in order. */
+export async function storedRuns(db: Database, wanted: WantedRuns[]) {
+  const { rows } = await db.execute<{ runs: StoredRun[] }>(sql`
+    select (
+      select coalesce(json_agg(run order by "firstSequence"), '[]') from (
+        select id, channel_id as "channelId", track, first_sequence as "firstSequence",
+          discontinuity, start, "end", durations_ms as "durationsMs", target_sec as "targetSec",
+          init, extension, gap, cursor
+        from ${segmentRuns}
+        where channel_id = wanted->>'channelId' and track = wanted->>'track'
+          and first_sequence >= (wanted->>'firstSequence')::bigint and ${HAS_SEGMENTS}
+      ) run
+    ) as runs
+    from jsonb_array_elements(${JSON.stringify(wanted)}) with ordinality as list(wanted, place)
+    order by place`);
+  return rows.map(({ runs }) => runs);
+}
 
 export async function newestRun(db: Database, channelId: string, track: string) {
-  const [run] = await selectRuns(db, channelId, track)
+  const [run] = await db
+    .select()
+    .from(segmentRuns)
+    .where(and(eq(segmentRuns.channelId, channelId), eq(segmentRuns.track, track), HAS_SEGMENTS))
     .orderBy(desc(segmentRuns.firstSequence))
     .limit(1);
   return run;

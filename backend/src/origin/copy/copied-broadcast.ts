@@ -1,11 +1,14 @@
+import { MAX_TIMESHIFT_HOURS } from '@afterglow/core/channels/contract';
 import { MINUTE, SECOND } from '@afterglow/core/time';
 import type { Storage } from '../../platform/storage';
 import type { Broadcast, Track } from '../broadcast';
 import { FeedFault } from '../feed/client';
 import { keptFresh, keptFreshTimeline } from '../kept-fresh';
 import type { StoredRun } from '../tables';
-import { sequenceAfter, type Timeline } from '../timeline/runs';
-import { keyOf, factsOfFeed, storedRuns } from './archive';
+import { NOTHING_HELD, sequenceAfter, type Timeline } from '../timeline/runs';
+import { firstServed } from '../timeline/window';
+import { factsOfFeed, keyOf } from './archive';
+import type { IndexReader } from './index-reader';
 
 /** What comes before a hole in the numbers is from before the track began afresh. */
 function sinceFreshStart(runs: StoredRun[]) {
@@ -16,18 +19,15 @@ function sinceFreshStart(runs: StoredRun[]) {
 }
 
 function copiedTrack(
-  { db, log, media }: Storage,
-  channelId: string,
-  name: string,
+  { clock, log, media }: Storage,
+  readRuns: (firstSequence: number) => Promise<StoredRun[]>,
 ): Track<StoredRun> {
-  let readWholeAt = 0;
-
-  /** Reads only the end of the index, except now and then, to forget what has been pruned. */
-  async function reload(known?: Timeline<StoredRun>) {
-    const kept = performance.now() - readWholeAt < MINUTE ? (known?.runs ?? []) : [];
-    const newer = await storedRuns(db, channelId, name, kept.at(-1)?.firstSequence);
-    if (kept.length === 0) readWholeAt = performance.now();
-    const runs = sinceFreshStart([...kept.slice(0, -1), ...newer]);
+  /** Only the newest run can have grown, so the index is read from there on. */
+  async function reload(known: Timeline<StoredRun> = NOTHING_HELD) {
+    const newer = await readRuns(known.runs.at(-1)?.firstSequence ?? 0);
+    const oldest = firstServed(known, MAX_TIMESHIFT_HOURS, clock.now());
+    const older = known.runs.slice(0, -1).filter((run) => sequenceAfter(run) > oldest);
+    const runs = sinceFreshStart([...older, ...newer]);
     return { runs, heardAt: runs.at(-1)?.cursor.heardAt ?? 0 };
   }
 
@@ -41,18 +41,19 @@ function copiedTrack(
 }
 
 /** A copied channel as the database and the media store hold it, whichever node copies it. */
-export function copiedBroadcast(storage: Storage, channelId: string): Broadcast {
+export function copiedBroadcast(
+  storage: Storage,
+  readIndex: IndexReader,
+  channelId: string,
+): Broadcast {
+  const open = (track: string) =>
+    copiedTrack(storage, (firstSequence) => readIndex({ channelId, track, firstSequence }));
   let tracks = new Map<string, Track>();
 
   return keptFresh(storage.log, 5 * SECOND, async () => {
     const layout = await factsOfFeed(storage.db, channelId);
     if (!layout?.master) throw new FeedFault('Nothing has been copied from the feed yet');
-    tracks = new Map(
-      layout.tracks.map((name) => [
-        name,
-        tracks.get(name) ?? copiedTrack(storage, channelId, name),
-      ]),
-    );
+    tracks = new Map(layout.tracks.map((name) => [name, tracks.get(name) ?? open(name)]));
     return { master: layout.master, tracks };
   });
 }

@@ -1,4 +1,4 @@
-import { MINUTE } from '@afterglow/core/time';
+import { MINUTE, SECOND } from '@afterglow/core/time';
 import type { FeedSegment } from './playlist';
 
 /** A feed whose dates lead our clock by more than this has its own clock wrong. */

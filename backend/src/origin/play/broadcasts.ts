@@ -7,6 +7,7 @@ import { startLoop } from '../../platform/loop';
 import type { Storage } from '../../platform/storage';
 import type { Broadcast } from '../broadcast';
 import { copiedBroadcast } from '../copy/copied-broadcast';
+import { createIndexReader } from '../copy/index-reader';
 import { sameFeed } from '../feed/client';
 import { relayedBroadcast } from '../relay/relayed-broadcast';
 
@@ -22,6 +23,7 @@ export interface Broadcasts {
 export function startBroadcasts(storage: Storage, lineup: Lineup): Broadcasts {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
+  const readIndex = createIndexReader(storage.db);
   const watched = new LRUCache<string, { channel: ChannelRow; broadcast: Broadcast }>({
     max: 10_000,
     ttl: IDLE_MS,
@@ -32,7 +34,10 @@ export function startBroadcasts(storage: Storage, lineup: Lineup): Broadcasts {
   lineup.onReload(() => {
     for (const { channel } of [...watched.values()]) {
       const current = lineup.get(channel.id);
-      const isSame = current?.feedMode === channel.feedMode && sameFeed(current, channel);
+      const isSame =
+        current?.feedMode === channel.feedMode &&
+        current.timeshiftHours === channel.timeshiftHours &&
+        sameFeed(current, channel);
       if (!isSame) watched.delete(channel.id);
     }
   });
@@ -42,7 +47,7 @@ export function startBroadcasts(storage: Storage, lineup: Lineup): Broadcasts {
     const broadcast =
       channel.feedMode === 'relay'
         ? relayedBroadcast(own, channel, stopping.signal)
-        : copiedBroadcast(own, channel.id);
+        : copiedBroadcast(own, readIndex, channel.id);
     watched.set(channel.id, { channel, broadcast });
     return broadcast;
   }
