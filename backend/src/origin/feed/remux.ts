@@ -28,7 +28,7 @@ export async function needsRemux(feed: Feed, stopped: AbortSignal) {
 /** These end an ffmpeg that has outlived both us and its feed. Each protocol has its own. */
 function timeoutOptionsFor({ feedUrl }: Feed) {
   if (/^srt:/i.test(feedUrl)) return ['-timeout', '-listen_timeout'];
-  return /^(udp|rtp|rtsp):/i.test(feedUrl) ? ['-timeout'] : ['-rw_timeout'];
+  return /^(udp|rtsp):/i.test(feedUrl) ? ['-timeout'] : ['-rw_timeout'];
 }
 
 const argumentsFor = (feed: Feed, playlistUrl: string) =>
