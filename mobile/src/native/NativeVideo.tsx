@@ -1,12 +1,10 @@
 import { SECOND } from '@afterglow/core/time';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import Video, {
-  SelectedTrackType,
-  type OnPlaybackStateChangedData,
-  type VideoRef,
-} from 'react-native-video';
+import Video, { SelectedTrackType, type VideoRef } from 'react-native-video';
 import type { VideoProps } from '../platform/video';
+import { useInterruptions } from './useInterruptions';
+import { usePictureInPicture } from './usePictureInPicture';
 import { readFailure, readProgress, readTracks } from './videoEvents';
 
 const trackIn = (language: string | null, otherwise: SelectedTrackType) =>
@@ -15,6 +13,8 @@ const trackIn = (language: string | null, otherwise: SelectedTrackType) =>
 export function NativeVideo({ ref, source, paused, standby, ...props }: VideoProps) {
   const player = useRef<VideoRef>(null);
   const seeking = useRef(false);
+  const interruptions = useInterruptions(player, seeking, { ...props, paused, standby });
+  const pictureInPicture = usePictureInPicture(player, !standby && !paused, props.onElsewhere);
 
   useImperativeHandle(ref, () => ({
     seek(positionSec) {
@@ -33,17 +33,11 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
     [source],
   );
 
-  // iOS tells of a call only by pausing, and pauses for a seek too. Android sends this for every
-  // stall, and tells of a call through audio focus.
-  function followSystem({ isPlaying }: OnPlaybackStateChangedData) {
-    if (Platform.OS === 'ios' && !seeking.current && isPlaying === paused) {
-      props.onSystemPause(!isPlaying);
-    }
-  }
-
   return (
     <Video
       ref={player}
+      {...interruptions}
+      {...pictureInPicture}
       source={nativeSource}
       style={StyleSheet.absoluteFill}
       resizeMode="contain"
@@ -52,10 +46,8 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
       maxBitRate={props.maxBitRate}
       selectedAudioTrack={trackIn(props.audioLanguage, SelectedTrackType.SYSTEM)}
       selectedTextTrack={trackIn(props.subtitleLanguage, SelectedTrackType.DISABLED)}
-      disableFocus={standby}
-      enterPictureInPictureOnLeave={!standby && !paused}
       allowsExternalPlayback={!standby && props.allowsAirPlay}
-      preventsDisplaySleepDuringVideoPlayback
+      preventsDisplaySleepDuringVideoPlayback={!paused}
       ignoreSilentSwitch="ignore"
       playWhenInactive
       onLoad={(event) => props.onLoad(readTracks(event))}
@@ -63,10 +55,6 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
       onSeek={() => (seeking.current = false)}
       onEnd={props.onEnd}
       onError={(event) => props.onFailure(readFailure(event))}
-      onPlaybackStateChanged={followSystem}
-      onAudioBecomingNoisy={() => props.onSystemPause(true)}
-      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || props.onSystemPause(true)}
-      onPictureInPictureStatusChanged={({ isActive }) => props.onElsewhere(isActive)}
       onExternalPlaybackChange={(event) => props.onElsewhere(event.isExternalPlaybackActive)}
     />
   );
