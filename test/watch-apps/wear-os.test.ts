@@ -53,12 +53,12 @@ test('the protocol code compiles and understands every sample', async () => {
   );
 });
 
-test('the watch app and the bridge pass ktlint', async () => {
+test('the watch app and the phone app pass ktlint', async () => {
   const report = await run(
     'ktlint',
     '--log-level=error',
     `${WEAR_CODE}/**/*.kt`,
-    `${BRIDGE_CODE}/*.kt`,
+    `${PHONE}/java/**/*.kt`,
   );
   expect(report).toBe('');
 });

@@ -6,7 +6,7 @@
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="false"
-      android:theme="@android:style/Theme.DeviceDefault">
+      android:theme="@style/Theme.Afterglow.Launch">
       <meta-data android:name="com.google.android.wearable.standalone" android:value="false" />
       <activity android:name=".WatchActivity" android:exported="true" android:taskAffinity="">
         <intent-filter>

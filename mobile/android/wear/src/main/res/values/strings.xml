@@ -1,5 +1,4 @@
 <resources>
-    <string name="app_name" translatable="false">Afterglow</string>
     <string name="asking_phone">Asking your phone</string>
     <string name="done">Done</string>
     <string name="open_phone">Open the app on your phone</string>
