@@ -1,8 +1,9 @@
+import { changeDecoder } from '@afterglow/backend/decoders/registry';
 import { endOf, programAt, startOf } from '@afterglow/core/guide/listings';
 import { isActive } from '@afterglow/core/recordings/booking';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@afterglow/core/time';
 import { format } from 'date-fns';
-import { afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
 import { completeSignIn, openFromMenu } from '../support/session';
 
@@ -23,6 +24,9 @@ afterEach(async () => {
     for (const { id } of await get(path)) await world.api().delete(`${path}/${id}`);
   }
 });
+
+const recordOn = (decoder, program) =>
+  world.api().post('/recordings', { decoderId: decoder.id, programId: program.id, kind: 'single' });
 
 const setClock = (moment) =>
   world.backend.changeState({ clockOffsetSec: (moment - Date.now()) / SECOND });
@@ -141,9 +145,7 @@ test('a conflict names the program in the way, and one tap takes each way out', 
     );
   const program = await nextEpisodeOn(channels[0], isRepeated);
   const rival = programAt(await weekOn(channels[1]), startOf(program));
-  await world
-    .api()
-    .post('/recordings', { decoderId: bedroom.id, programId: rival.id, kind: 'single' });
+  await recordOn(bedroom, rival);
   const { phone, sheet } = await tapRecord(program);
 
   /** Gives the titles that the bedroom's decoder is then set to record. */
@@ -168,6 +170,25 @@ test('a conflict names the program in the way, and one tap takes each way out', 
   expect(await takeWayOut(`Replace ${rival.title}`)).toEqual([program.title, program.title]);
 });
 
+test('a recording that loses its tuner says so before it airs, and can be moved to another decoder', async () => {
+  const program = await nextEpisodeOn(channels[0]);
+  const rival = programAt(await weekOn(channels[1]), startOf(program));
+  await recordOn(livingRoom, rival);
+  await recordOn(livingRoom, program);
+  await changeDecoder(world.backend.platform, livingRoom.id, { tuners: 1 });
+  onTestFinished(() => changeDecoder(world.backend.platform, livingRoom.id, { tuners: 2 }));
+
+  const phone = await world.openPhone();
+  await openFromMenu(phone, 'Recordings');
+  await expectVisible(rowWith(phone, program.title, 'Will not record'));
+  await button(phone, 'Resolve conflict').click();
+  await button(phone, 'Record').click();
+  await button(phone, /^Record on Bedroom/).click();
+  await expectGone(phone.getByText('Needs attention'));
+  await choose(phone, 'Bedroom, Online');
+  await expectVisible(rowWith(phone, program.title, 'Scheduled'));
+});
+
 test('an offline decoder with a full disk queues the recording, and takes it once plugged in', async () => {
   const program = await nextEpisodeOn(channels[0]);
   for (const change of [{ diskFull: true }, { online: false }])
@@ -187,9 +208,7 @@ test('an offline decoder with a full disk queues the recording, and takes it onc
 
 test('the Recordings screen and the simulated box follow a recording until it is done', async () => {
   const program = await nextEpisodeOn(channels[2]);
-  await world
-    .api()
-    .post('/recordings', { decoderId: livingRoom.id, programId: program.id, kind: 'single' });
+  await recordOn(livingRoom, program);
   const desk = await world.openPhone({ path: '/', viewport: { width: 1400, height: 1000 } });
   const light = desk.getByRole('group', { name: 'Living room' }).getByText('REC', { exact: true });
   const phone = desk.frameLocator('iframe[src*="phone"]');

@@ -64,7 +64,8 @@ describe('a single recording', () => {
     const { body } = await viewer.record(decoder, await addQuiz());
     expect(body.startedLate).toBe(true);
     await eventually(() => decoder.view().recording).toEqual(['Quiz']);
-    for (const _tap of [1, 2]) expect((await viewer.cancel(body)).status).toBe(204);
+    const taps = [await viewer.cancel(body), await viewer.cancel(body)];
+    expect(taps).toMatchObject([{ status: 204 }, { status: 204 }]);
     await eventually(decoder.view).toMatchObject({ recording: [], scheduled: 0 });
     expect(await viewer.verdicts()).toEqual(['cancelled']);
   });

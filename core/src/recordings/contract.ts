@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ById, Id, Instant } from '../api/fields';
+import { ById, Id } from '../api/fields';
 import { defineRoute } from '../api/route';
 import { Decoder } from '../decoders/contract';
 import { DECODER_FAULTS } from '../decoders/protocol';

@@ -8,7 +8,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProgram } from '../../api/guide';
-import { conflictOf, useDecoders } from '../../api/recordings';
+import { conflictOf, useDecoders, useRecordingsByProgram } from '../../api/recordings';
 import { Button } from '../../components/Button';
 import { InlineNotice } from '../../components/InlineNotice';
 import { showNotice } from '../../components/notices';
@@ -28,7 +28,8 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
   const now = useNow(10 * SECOND);
   const programQuery = useProgram(params.programId);
   const decodersQuery = useDecoders('watched');
-  const request = useRecord();
+  const earlier = useRecordingsByProgram().get(params.programId);
+  const request = useRecord(earlier?.reason === 'conflict' ? earlier.id : undefined);
   const [decoderId, setDecoderId] = useState(params.decoderId);
   const [kind, setKind] = useState<Recording['kind']>(params.kind ?? 'single');
 
