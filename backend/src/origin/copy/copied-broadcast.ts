@@ -1,5 +1,5 @@
 import { MAX_TIMESHIFT_HOURS } from '@afterglow/core/channels/contract';
-import { MINUTE, SECOND } from '@afterglow/core/time';
+import { SECOND } from '@afterglow/core/time';
 import type { Storage } from '../../platform/storage';
 import type { Broadcast, Track } from '../broadcast';
 import { FeedFault } from '../feed/client';

@@ -25,17 +25,25 @@ export async function needsRemux(feed: Feed, stopped: AbortSignal) {
   });
 }
 
-/** These end an ffmpeg that has outlived both us and its feed. Each protocol has its own. */
-function timeoutOptionsFor({ feedUrl }: Feed) {
-  if (/^srt:/i.test(feedUrl)) return ['-timeout', '-listen_timeout'];
-  return /^(udp|rtsp):/i.test(feedUrl) ? ['-timeout'] : ['-rw_timeout'];
+/** These end an ffmpeg that has outlived both us and its feed. It refuses another protocol's. */
+const TIMEOUT_OPTIONS: Record<string, string[]> = {
+  udp: ['-timeout'],
+  srt: ['-timeout', '-listen_timeout'],
+  rtsp: ['-timeout'],
+  rtmp: ['-rw_timeout'],
+  rtmps: ['-rw_timeout'],
+};
+
+function timeoutsFor({ feedUrl }: Feed) {
+  const options = TIMEOUT_OPTIONS[feedUrl.replace(/:.*/s, '')] ?? [];
+  return options.flatMap((option) => [option, String(STALL_MS * 1000)]);
 }
 
 const argumentsFor = (feed: Feed, playlistUrl: string) =>
   [
     ['-nostdin', '-loglevel', 'quiet'],
     ['-protocol_whitelist', PROTOCOLS, '-format_whitelist', FORMATS],
-    timeoutOptionsFor(feed).flatMap((option) => [option, String(STALL_MS * 1000)]),
+    timeoutsFor(feed),
     ['-analyzeduration', '3000000', '-fflags', '+genpts+discardcorrupt'],
     ['-i', isHttp(feed) ? 'pipe:0' : feed.feedUrl],
     ['-map', '0:v:0?', '-map', '0:a?', '-c', 'copy'],
