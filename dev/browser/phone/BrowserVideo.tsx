@@ -58,7 +58,10 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   }, [maxBitRate]);
 
   useLayoutEffect(() => {
-    if (audioLanguage) player.current?.setAudioOption({ lang: audioLanguage });
+    const hls = player.current;
+    hls?.setAudioOption(
+      audioLanguage ? { lang: audioLanguage } : hls.audioTracks.find((track) => track.default),
+    );
   }, [audioLanguage]);
 
   useLayoutEffect(() => {

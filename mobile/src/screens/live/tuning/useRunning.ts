@@ -4,11 +4,19 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { navigator } from '../../../navigation/navigator';
+import type { RootRoutes } from '../../../navigation/routes';
 import { useTuner } from './TunerContext';
 import type { Viewing } from './viewing';
 
 /** Picture in picture is reported a moment after the app has left the screen. */
 const PICTURE_IN_PICTURE_GRACE_MS = 2 * SECOND;
+
+const LEAVES_TABS_IN_VIEW: string[] = [
+  'Tabs',
+  'Program',
+  'Record',
+  'CancelRecording',
+] satisfies (keyof RootRoutes)[];
 
 const followNavigation = (notify: () => void) => navigator.addListener('state', notify);
 
@@ -17,12 +25,12 @@ function followAppState(notify: () => void) {
   return () => subscription.remove();
 }
 
-/** Whether Live TV can be seen: its tab is open, with nothing over it but a program's sheet. */
+/** Whether Live TV can be seen: its tab is open, with nothing over it but sheets. */
 export function useInView(): boolean {
   const stack = useNavigation().getParent();
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Live');
   const isCovered = useSyncExternalStore(followNavigation, () =>
-    stack?.getState().routes.some(({ name }) => name !== 'Tabs' && name !== 'Program'),
+    stack?.getState().routes.some(({ name }) => !LEAVES_TABS_IN_VIEW.includes(name)),
   );
   return isOpenTab && !isCovered;
 }
