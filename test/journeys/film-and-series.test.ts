@@ -143,6 +143,21 @@ test('search forgives accents and typos, and a slow old answer replaces nothing'
   await expectText(phone, 'No titles found');
 });
 
+test('a store that arrives while another screen covers it is there on return', async () => {
+  let slowCall;
+  const phone = await openStore({
+    prepare: (page) =>
+      page.route('**/storefront', (route) => void (slowCall = route), { times: 1 }),
+  });
+  await button(phone, 'Search films and series').click();
+  await expect.poll(() => slowCall).toBeDefined();
+  await slowCall.continue();
+  await expectVisible(button(phone, 'Drama'));
+
+  await button(phone, 'Back').click();
+  await expectVisible(button(phone.getByRole('group', { name: 'New releases' }), /^Blåbærøya/));
+});
+
 test('prices follow the locale', async () => {
   await expectVisible(button(await openStore({ locale: 'nb-NO' }), 'Lei 59 kr'));
 });

@@ -1,12 +1,11 @@
 import type { Storefront } from '@afterglow/core/catalogue/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStorefront } from '../../api/titles';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
@@ -42,16 +41,17 @@ function SearchButton() {
 function Shelves({ hero, categories, rows }: Storefront) {
   const { t } = useTranslation('catalogue');
   const { navigate } = useAppNavigation();
-  const list = useRef<FlashListRef<Storefront['rows'][number]>>(null);
+  const list = useRef<FlatList>(null);
   useScrollToTop(list);
+  // FlashLists inside a FlashList overflow React's update depth if they mount on a hidden screen.
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={rows}
       keyExtractor={({ category }) => category ?? ''}
-      // No row is recycled as another, so each keeps its own sideways position.
-      getItemType={({ category }) => category ?? ''}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={5}
       ListHeaderComponent={
         <Column style={styles.header}>
           <SearchButton />
