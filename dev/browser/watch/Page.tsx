@@ -16,7 +16,10 @@ function EndOfList({ onReached }: { onReached(): void }) {
   const end = useRef<HTMLDivElement>(null);
   const reached = useEffectEvent(onReached);
   useEffect(() => {
-    const observer = new IntersectionObserver(([entry]) => entry?.isIntersecting && reached());
+    const observer = new IntersectionObserver((entries) => {
+      // A busy page gets several changes in one call.
+      if (entries.some((entry) => entry.isIntersecting)) reached();
+    });
     if (end.current) observer.observe(end.current);
     return () => observer.disconnect();
   }, []);
