@@ -23,6 +23,7 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     max: 10,
     connectionTimeoutMillis: 8000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // Without listeners, a lost connection would end the process.
   const report = (err: Error) => log.warn({ err }, 'lost a database connection');
@@ -30,12 +31,25 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
   return pool;
 }
 
-export const queriesOn = (client: pg.Pool | pg.PoolClient): Database =>
-  drizzle(client, { casing: 'snake_case' });
+export function queriesOn(client: pg.Pool | pg.PoolClient): Database {
+  const db: Database = drizzle(client, { casing: 'snake_case' });
+  if (client instanceof pg.Pool) {
+    // Drizzle never returns a connection that was lost during BEGIN, so outages would drain the pool.
+    db.transaction = async (work, config) => {
+      const connection = await client.connect();
+      return queriesOn(connection)
+        .transaction(work, config)
+        .finally(() => connection.release());
+    };
+  }
+  return db;
+}
 
 /** Nodes that start together take turns; closing the connection releases the lock. */
 export async function migrateDatabase(pool: pg.Pool, migrateJobs: () => Promise<void>) {
-  const client = await pool.connect();
+  const client = await pool.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Error(`Could not open the database at DATABASE_URL: ${message || code}`);
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('afterglow migrations'))");
     await migrate(drizzle(client), { migrationsFolder: path.join(packageRoot, 'migrations') });

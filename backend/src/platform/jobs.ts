@@ -1,9 +1,18 @@
+import { SECOND } from '@afterglow/core/time';
 import { sql } from 'drizzle-orm';
-import { Logger as JobLogger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import {
+  Logger as JobLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Task,
+} from 'graphile-worker';
 import type pg from 'pg';
 import type { z } from 'zod';
-import type { Database } from './database';
+import { onlyRow, type Database } from './database';
 import { withoutQueryParameters, type Logger } from './logger';
+import { startLoop } from './loop';
+import type { Storage } from './storage';
 
 /** Background work that is retried until it succeeds, so its handler must bear repeating. */
 export interface Job<Payload> {
@@ -56,15 +65,46 @@ function jobLogger(log: Logger) {
 export const migrateJobs = (pgPool: pg.Pool, log: Logger) =>
   runMigrations({ pgPool, logger: jobLogger(log) });
 
-export function startJobs(pgPool: pg.Pool, log: Logger, handlers: JobHandler[]) {
-  return run({
-    pgPool,
+/** Holds a lock for as long as the job runs, which PostgreSQL lets go of if this node dies. */
+const underLock =
+  (db: Database, handler: JobHandler): Task =>
+  (payload, { job }) =>
+    db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock_shared(hashtext(${job.locked_by}))`);
+      await handler.run(payload);
+    });
+
+/** The queue by itself would leave a killed node's jobs for four hours. */
+const freeAbandonedJobs = (db: Database) =>
+  db.execute(sql`select graphile_worker.force_unlock_workers(array(
+    select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 seconds'
+    group by locked_by having pg_try_advisory_xact_lock(hashtext(locked_by))))`);
+
+/** With a key, a scheduled job that keeps failing is replaced and does not pile up. */
+const cronItemsOf = ({ job: { name, schedule } }: JobHandler) =>
+  schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [];
+
+export async function startJobs({ pool, db, log }: Storage, handlers: JobHandler[]) {
+  const runner = await run({
+    pgPool: pool,
     logger: jobLogger(log),
     concurrency: 3,
     noHandleSignals: true,
-    taskList: Object.fromEntries(handlers.map((handler) => [handler.job.name, handler.run])),
-    parsedCronItems: parseCronItems(
-      handlers.flatMap(({ job }) => (job.schedule ? { task: job.name, match: job.schedule } : [])),
-    ),
+    taskList: Object.fromEntries(handlers.map((each) => [each.job.name, underLock(db, each)])),
+    parsedCronItems: parseCronItems(handlers.flatMap(cronItemsOf)),
   });
+  const rescues = startLoop(log, 'abandoned jobs', 5 * SECOND, () => freeAbandonedJobs(db));
+  return { stop: () => Promise.all([rescues.stop(), runner.stop()]) };
+}
+
+/** A job that has used up its attempts counts as failing for a day. */
+export async function countJobsBehind(db: Database) {
+  const { rows } = await db.execute<{ late: number; failing: number }>(sql`
+    select
+      count(*) filter (where run_at < now() - interval '1 minute'
+        and locked_at is null and attempts < max_attempts)::int as late,
+      count(*) filter (where last_error is not null
+        and run_at > now() - interval '1 day')::int as failing
+    from graphile_worker.jobs`);
+  return onlyRow(rows);
 }

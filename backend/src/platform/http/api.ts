@@ -7,19 +7,19 @@ import helmet from 'helmet';
 import swaggerUi from 'swagger-ui-express';
 import type { Platform } from '../feature';
 import type { Logger } from '../logger';
+import { isOutage } from '../outage';
 import { Refusal } from '../refusal';
+import { bodyTooLarge, readJsonBody } from './body';
 import type { RouteHandler } from './handler';
 import { describeApi } from './openapi';
 import { limitRequestRate } from './rate-limit';
 import type { Viewer } from './viewer';
 
-const BODY_LIMIT = '16kb';
-
 /** Express and its body reader mark the caller's mistakes with a 4xx status. */
 function asRefusal(error: unknown): Refusal | null {
   if (error instanceof Refusal) return error;
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
-  if (status === 413) return new Refusal('too_large', `The body may be ${BODY_LIMIT} at most`);
+  if (status === 413) return bodyTooLarge();
   if (status < 500) return new Refusal('invalid_request', 'The request could not be read');
   return null;
 }
@@ -30,7 +30,11 @@ function answerErrors(log: Logger): ErrorRequestHandler {
     if (!refusal) {
       const incident = randomUUID();
       log.error({ err, incident, method: request.method, path: request.path }, 'request failed');
-      refusal = new Refusal('internal', 'Something went wrong on our side', { incident });
+      refusal = isOutage(err)
+        ? new Refusal('unavailable', 'The service is unavailable. Try again in a moment', {
+            incident,
+          })
+        : new Refusal('internal', 'Something went wrong on our side', { incident });
     }
     if (response.headersSent) response.destroy();
     else response.status(refusal.status).set('Cache-Control', 'no-store').json(refusal.body);
@@ -48,7 +52,7 @@ export function createApi(
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     limitRequestRate(platform),
     compression(),
-    express.json({ limit: BODY_LIMIT }),
+    readJsonBody,
   );
 
   for (const { route, serve } of handlers) {
