@@ -14,13 +14,13 @@ import { decodersFeature } from './decoders/feature';
 import { startDecoderLink } from './decoders/link';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
-import { healthRoute } from './platform/health';
 import { createApi } from './platform/http/api';
 import { imageRoute } from './platform/images';
 import { startJobs } from './platform/jobs';
 import { openStorage } from './platform/storage';
 import { recordingsFeature } from './recordings/feature';
 import { remindersFeature } from './reminders/feature';
+import { healthRoutes } from './status/health';
 import { watchFeature } from './watch/feature';
 
 export interface Backend {
@@ -45,7 +45,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
   const link = await startDecoderLink(platform);
 
   const features: Feature[] = [
-    { routes: [healthRoute, imageRoute(platform.media)] },
+    { routes: [...healthRoutes(platform), imageRoute(platform.media)] },
     accountsFeature(platform, admission),
     contextFeature(platform, lineup),
     channelsFeature(lineup),
@@ -61,8 +61,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
   const handlers = features.flatMap((feature) => feature.routes ?? []);
   const api = createApi(platform, admission.identify, handlers);
   const jobs = await startJobs(
-    platform.pool,
-    log,
+    platform,
     features.flatMap((feature) => feature.jobs ?? []),
   );
 

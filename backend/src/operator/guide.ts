@@ -9,6 +9,7 @@ import { followedGuide, followGuide, unfollowGuide } from '../guide/refresh';
 import { setProgramRestart } from '../guide/restart';
 import { importHistory } from '../imports/history';
 import { report, table, withStorage } from './command';
+import { wordGuideImports } from './guide-wording';
 import { withProgress } from './progress';
 import { describeWarnings } from './warnings';
 
@@ -126,19 +127,11 @@ export function addCommands(topic: Command) {
         followed: await followedGuide(storage),
         ...(await importHistory(storage.db, 'guide')),
       }));
-      report(command, status, ({ followed, lastGood, recent }) => [
+      report(command, status, ({ followed, recent }) => [
         followed
           ? `Following ${followed.source} every ${followed.everyHours} h, next at ${followed.dueAt.toISOString()}.`
           : 'No guide is followed.',
-        `Last good import: ${lastGood?.finishedAt.toISOString() ?? 'none'}.`,
-        table(
-          ['Finished', 'Source', 'Outcome'],
-          recent.map(({ finishedAt, source, failure }) => [
-            finishedAt.toISOString(),
-            source,
-            failure ?? 'Imported',
-          ]),
-        ),
+        ...wordGuideImports(recent),
       ]);
     });
 
@@ -170,7 +163,7 @@ export function addCommands(topic: Command) {
     .command('restart')
     .description('Turn restart off for one program, or let it follow its channel again')
     .argument('<program>', 'its id, as "guide list" shows it')
-    .addArgument(new Argument('<state>').choices(['on', 'off']))
+    .addArgument(new Argument('<state>', 'whether it may be restarted').choices(['on', 'off']))
     .action(async (id: string, state: string, _options, command: Command) => {
       const program = await withStorage((storage) =>
         setProgramRestart(storage, id, state === 'on'),

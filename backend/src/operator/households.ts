@@ -26,6 +26,8 @@ Columns, in any order:
 Give a household one row for each account. It gets exactly the networks that its rows list.
 Households and accounts that the file leaves out are kept.`;
 
+const USERNAME = ['<username>', 'what its owner signs in with'] as const;
+
 function addFileCommands(topic: Command) {
   const withFile = (name: string, description: string) =>
     topic
@@ -60,7 +62,7 @@ function addLookups(topic: Command) {
   topic
     .command('locate')
     .description('Tell which household an IP address is the home of, and why')
-    .argument('<address>')
+    .argument('<address>', "the viewer's public IPv4 or IPv6 address")
     .action(async (address: string) => {
       report(topic, await withStorage(({ db }) => locateAddress(db, address)), wordLocation);
     });
@@ -72,13 +74,14 @@ export function addCommands(topic: Command) {
 
   /** Each of these commands ends by showing the household as it now is. */
   function onHousehold<Rest extends unknown[]>(
-    usage: string,
+    verb: string,
     description: string,
     change?: (storage: Storage, household: string, ...rest: Rest) => Promise<void>,
   ) {
     return topic
-      .command(usage)
+      .command(verb)
       .description(description)
+      .argument('<household>', 'its reference or id')
       .action(async (name: string, ...rest: unknown[]) => {
         const household = await withStorage(async (storage) => {
           await change?.(storage, name, ...(rest as Rest));
@@ -88,33 +91,29 @@ export function addCommands(topic: Command) {
       });
   }
 
-  onHousehold('show <household>', 'Show its networks, accounts, decoders and recordings');
-  onHousehold('edit <household>', 'Change its networks or equipment', editHousehold)
+  onHousehold('show', 'Show its networks, accounts, decoders and recordings');
+  onHousehold('edit', 'Change its networks or equipment', editHousehold)
     .option('--networks <list>', 'all its addresses and prefixes, separated by spaces; "" for none')
     .option('--equipment <generation>', 'printed-logo or silver-button');
   onHousehold(
-    'assign <household> <network>',
+    'assign',
     'Give it a network, taking that from any other household',
     assignNetwork,
+  ).argument('<network>', 'an IP address or prefix');
+  onHousehold('suspend', 'Stop its viewing, buying and recording orders', (storage, name) =>
+    setSuspended(storage, name, true),
   );
+  onHousehold('resume', 'End a suspension', (storage, name) => setSuspended(storage, name, false));
   onHousehold(
-    'suspend <household>',
-    'Stop its viewing, buying and recording orders',
-    (storage, name) => setSuspended(storage, name, true),
-  );
-  onHousehold('resume <household>', 'End a suspension', (storage, name) =>
-    setSuspended(storage, name, false),
-  );
-  onHousehold(
-    'set-account <household> <username> <email>',
+    'set-account',
     "Add an account, or correct an account's email",
     (storage, name, username: string, email: string) =>
       setAccount(storage, name, { username, email }),
+  )
+    .argument(...USERNAME)
+    .argument('<email>', "where the account's codes are sent");
+  onHousehold('remove-account', 'Sign an account out and remove it', removeAccount).argument(
+    ...USERNAME,
   );
-  onHousehold(
-    'remove-account <household> <username>',
-    'Sign an account out and remove it',
-    removeAccount,
-  );
-  onHousehold('sign-out <household>', 'Sign out all its devices', signOutHousehold);
+  onHousehold('sign-out', 'Sign out all its devices', signOutHousehold);
 }

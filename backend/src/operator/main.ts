@@ -8,6 +8,11 @@ interface Topic {
 }
 
 const TOPICS: Topic[] = [
+  {
+    name: 'status',
+    summary: 'How feeds, guide, decoders, jobs and disk are doing',
+    load: () => import('./status'),
+  },
   { name: 'channels', summary: 'The line-up and its rights', load: () => import('./channels') },
   { name: 'guide', summary: 'The TV guide', load: () => import('./guide') },
   {

@@ -17,6 +17,8 @@ Columns, in any order:
 File paths start from the CSV file's folder. For a title that exists, an empty cell keeps
 what it has and a dash (-) clears it.`;
 
+const IDS = ['<ids...>', 'as "titles list" shows them'] as const;
+
 export function addCommands(topic: Command) {
   topic
     .command('import')
@@ -63,12 +65,12 @@ export function addCommands(topic: Command) {
   topic
     .command('withdraw')
     .description('Take films or series off sale. Households keep what they have paid for')
-    .argument('<ids...>')
+    .argument(...IDS)
     .action(changeSale(true, 'is withdrawn'));
 
   topic
     .command('restore')
     .description('Put withdrawn films or series back on sale')
-    .argument('<ids...>')
+    .argument(...IDS)
     .action(changeSale(false, 'is back on sale'));
 }

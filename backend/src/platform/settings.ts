@@ -11,6 +11,8 @@ const list = z
 const looksRandom = (secret: string) =>
   new Set(secret).size >= 8 && !/^(.+)\1+$|change.?me|replace.?me/i.test(secret);
 
+const port = z.coerce.number().int().min(0).max(65535);
+
 const neededForS3 = z.string({ error: 'Must be set along with the other S3 settings' });
 
 /** With these, media goes to a bucket in place of MEDIA_DIR. */
@@ -35,8 +37,10 @@ const StorageSettings = z.object({
 export type StorageSettings = z.infer<typeof StorageSettings>;
 
 const Settings = StorageSettings.extend({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: port.default(4000),
   HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   TOKEN_SECRET: z
     .string({ error: 'Set it to a random secret, such as the output of: openssl rand -base64 32' })
     .min(32, { error: 'Must be at least 32 characters long', abort: true })

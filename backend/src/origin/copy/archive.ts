@@ -9,7 +9,7 @@ export const folderOf = ({ channelId, id }: Pick<StoredRun, 'channelId' | 'id'>)
 export const keyOf = (run: StoredRun, sequence: number | 'init') =>
   `${folderOf(run)}/${sequence}.${sequence === 'init' ? 'mp4' : run.extension}`;
 
-const HAS_SEGMENTS = sql`durations_ms <> '{}'`;
+export const HAS_SEGMENTS = sql`durations_ms <> '{}'`;
 
 export type WantedRuns = Pick<StoredRun, 'channelId' | 'track' | 'firstSequence'>;
 

@@ -1,5 +1,5 @@
 import { SECOND } from '@afterglow/core/time';
-import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { channels } from '../../channels/tables';
 import type { Database } from '../../platform/database';
 import { feeds, originNodes } from '../tables';
@@ -29,6 +29,9 @@ export async function dismissSilentNodes(db: Database) {
 }
 
 export const countNodes = (db: Database) => db.$count(originNodes);
+
+export const countLivingNodes = (db: Database) =>
+  db.$count(originNodes, gte(originNodes.seenAt, PRESUMED_DEAD));
 
 /** Frees all of the node's channels at once. */
 export async function checkOut(db: Database, nodeId: string) {

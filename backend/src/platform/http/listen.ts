@@ -16,6 +16,9 @@ export async function listen(server: Server, port: number, host: string): Promis
     url: `http://${bound.family === 'IPv6' ? `[${bound.address}]` : bound.address}:${bound.port}`,
     port: bound.port,
     async close(graceMs = 0) {
+      // A connection that is busy now must not be used much longer, or it would be cut mid-request.
+      server.keepAliveTimeout = 1;
+      server.prependListener('request', (_, response) => response.setHeader('connection', 'close'));
       // Upgraded sockets would hold "close" back for ever; their owner ends them afterwards.
       await once(server.close(), 'close', { signal: AbortSignal.timeout(graceMs) }).catch(() =>
         server.closeAllConnections(),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaStore } from './media-store';
 
@@ -34,5 +34,10 @@ export function createFolderStore(folder: string): MediaStore {
     size: async (key) => stat(fileOf(key)).then(({ size }) => size, nullIfMissing),
     stream: async (key, range) => (await open(fileOf(key))).createReadStream(range),
     removeFolder: async (key) => rm(fileOf(key), { recursive: true, force: true }),
+    space: () =>
+      statfs(root).then(
+        ({ bavail, blocks, bsize }) => ({ freeBytes: bavail * bsize, sizeBytes: blocks * bsize }),
+        nullIfMissing,
+      ),
   };
 }

@@ -17,4 +17,6 @@ export interface MediaStore {
   stream(key: string, range?: ByteRange): Promise<Readable>;
   /** Removes every object under `folder/`. */
   removeFolder(folder: string): Promise<void>;
+  /** Null when there is no disk to measure. */
+  space(): Promise<{ freeBytes: number; sizeBytes: number } | null>;
 }

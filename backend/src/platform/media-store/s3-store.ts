@@ -59,5 +59,6 @@ export function createS3Store(settings: S3Settings): MediaStore {
         if (Errors?.[0]) throw new Error(`Could not remove ${Errors[0].Key}: ${Errors[0].Code}`);
       }
     },
+    space: async () => null,
   };
 }
