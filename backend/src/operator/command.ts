@@ -1,5 +1,5 @@
-import Table from 'cli-table3';
 import type { Command } from 'commander';
+import stringWidth from 'fast-string-width';
 import { createLogger } from '../platform/logger';
 import { readStorageSettings } from '../platform/settings';
 import { openStorage, type Storage } from '../platform/storage';
@@ -29,8 +29,18 @@ export function report<Result>(
   else console.log([describe(result)].flat().join('\n').replace(CONTROL_CHARACTERS, ' '));
 }
 
+/** Aligned columns with one line for each row, so that grep and sort work on it. */
 export function table(head: string[], rows: (string | number | null)[][]): string {
-  const drawn = new Table({ head, style: { head: [], border: [], compact: true } });
-  for (const row of rows) drawn.push(row);
-  return drawn.toString();
+  const widths: number[] = [];
+  const lines = (head.length > 0 ? [head, ...rows] : rows).map((row) =>
+    row.map((value, column) => {
+      const text = String(value ?? '').replace(/\p{Cc}/gu, ' ');
+      const width = stringWidth(text);
+      widths[column] = Math.max(widths[column] ?? 0, width);
+      return { text, width };
+    }),
+  );
+  const padded = ({ text, width }: { text: string; width: number }, column: number) =>
+    text + ' '.repeat((widths[column] ?? width) - width);
+  return lines.map((cells) => cells.map(padded).join('  ').trimEnd()).join('\n');
 }

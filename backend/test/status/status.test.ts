@@ -77,7 +77,7 @@ test('the metrics give feed lag, days of guide left, decoders online, late jobs 
 test('operator status names the cause of each failure, and the last good import', async () => {
   await untilFeedsAreTried();
   const { stdout } = await runOperator(backend.scratch.env, 'status');
-  expect(stdout).toMatch(/good +│ Copying +│ \d+ s +│ 3.0 days/);
-  expect(stdout).toMatch(/gone +│ The feed answered with status 404/);
+  expect(stdout).toMatch(/good +Copying +\d+ s +3.0 days/);
+  expect(stdout).toMatch(/gone +The feed answered with status 404/);
   expect(stdout).toMatch(/Last good import of the guide: \d{4}-.*cut off.*Imported/s);
 });
