@@ -37,6 +37,9 @@ export function formatDay(moment: Moment, now: number): string {
 export const formatDayAndTime = (moment: Moment, now: number) =>
   `${formatDay(moment, now)} ${formatTime(moment)}`;
 
+export const formatDayAndTimeSpan = (span: { start: Moment; end: Moment }, now: number) =>
+  `${formatDay(span.start, now)} ${formatTimeSpan(span)}`;
+
 export function formatDuration(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / MINUTE);
   const hours = Math.floor(totalMinutes / 60);
@@ -44,6 +47,9 @@ export function formatDuration(durationMs: number): string {
   if (hours === 0) return t('minutes', { minutes });
   return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
 }
+
+/** Never "0 min" while anything is left. */
+export const formatTimeLeft = (leftMs: number) => formatDuration(Math.max(MINUTE, leftMs));
 
 /** As a player shows it: 4:05, or 1:04:05. */
 export const formatPlayTime = (ms: number) =>
@@ -67,8 +73,10 @@ export function formatPrice(decimal: string, currency: string): string {
   return amount.toLocaleString(undefined, { style: 'currency', currency, minimumFractionDigits });
 }
 
+type Numbered = Record<'season' | 'episode', number | null>;
+
 /** "S3 E12", either half alone, or an empty string. */
-export function formatEpisode({ season, episode }: Record<'season' | 'episode', number | null>) {
+export function formatEpisode({ season, episode }: Numbered) {
   const seasonPart = season === null ? '' : t('seasonShort', { season });
   const episodePart = episode === null ? '' : t('episodeShort', { episode });
   return `${seasonPart} ${episodePart}`.trim();
@@ -76,3 +84,7 @@ export function formatEpisode({ season, episode }: Record<'season' | 'episode', 
 
 export const joinDetails = (...details: (string | number | false | null | undefined)[]) =>
   details.filter(Boolean).join(' · ');
+
+/** "S3 E12 · The Thaw", or as much of that as is known. */
+export const formatEpisodeLine = (showing: Numbered & { episodeTitle: string | null }) =>
+  joinDetails(formatEpisode(showing), showing.episodeTitle);

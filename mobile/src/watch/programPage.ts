@@ -4,7 +4,7 @@ import type { WatchRow, WatchScreen } from '@afterglow/core/watch/protocol';
 import { t } from 'i18next';
 import { programQuery } from '../api/guide';
 import type { Services } from '../app/services';
-import { formatDay, formatEpisode, formatTimeSpan, joinDetails } from '../i18n/format';
+import { formatDayAndTimeSpan, formatEpisode, joinDetails } from '../i18n/format';
 import { statusOf } from '../screens/recordings/wording';
 import { channelNameOf } from './guidePages';
 import { loadPlans, type Plans } from './plans';
@@ -85,7 +85,7 @@ export async function programPage(
   ]);
   const rows = buttonsFor(program, plansOf(program), clock.now());
   const text = lines(
-    `${formatDay(program.start, clock.now())} ${formatTimeSpan(program)}`,
+    formatDayAndTimeSpan(program, clock.now()),
     joinDetails(await channelNameOf(services, program.channelId), formatEpisode(program)),
     rows.length === 0 && t('reminders:refusal.program_ended'),
   );

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@afterglow/core/time';
+import { SECOND } from '@afterglow/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../api/entitlements';
@@ -7,7 +7,7 @@ import { PlayDisc } from '../../components/PlayDisc';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDuration, formatEpisode, joinDetails } from '../../i18n/format';
+import { formatEpisode, formatTimeLeft, joinDetails } from '../../i18n/format';
 import { navigator } from '../../navigation/navigator';
 import {
   findPosition,
@@ -21,7 +21,7 @@ import { CardRow } from './cards/CardRow';
 function StillCard({ position }: { position: PlaybackPosition }) {
   const { t } = useTranslation('titlePlayer');
   const { titleId, title, positionSec, durationSec } = position;
-  const duration = formatDuration(Math.max(MINUTE, (durationSec - positionSec) * SECOND));
+  const duration = formatTimeLeft((durationSec - positionSec) * SECOND);
   return (
     <Touchable onPress={() => navigator.navigate('TitlePlayer', { titleId })} style={styles.card}>
       <Artwork url={title.backdropUrl} name="" style={styles.still}>

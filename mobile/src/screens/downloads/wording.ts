@@ -1,13 +1,13 @@
 import type { Download } from '@afterglow/core/downloads/download';
 import { t } from 'i18next';
-import { formatEpisode, formatPercent, joinDetails } from '../../i18n/format';
+import { formatEpisode, formatEpisodeLine, formatPercent } from '../../i18n/format';
 import type { TitleCard } from '../../store/titleCard';
 
 export const fullNameOf = (title: TitleCard) => `${title.name} ${formatEpisode(title)}`.trim();
 
 /** Empty for a film. */
 export const episodeLineOf = (title: TitleCard) =>
-  joinDetails(formatEpisode(title), title.episodeName);
+  formatEpisodeLine({ ...title, episodeTitle: title.episodeName });
 
 export const fractionOf = ({ bytesDone, bytesTotal }: Download) => bytesDone / bytesTotal;
 

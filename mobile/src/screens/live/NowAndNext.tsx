@@ -1,6 +1,5 @@
 import type { Program } from '@afterglow/core/guide/contract';
 import { endOf } from '@afterglow/core/guide/listings';
-import { MINUTE } from '@afterglow/core/time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -8,7 +7,7 @@ import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Panel, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDuration, formatTime, joinDetails } from '../../i18n/format';
+import { formatTime, formatTimeLeft, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { FavouriteButton } from './FavouriteButton';
@@ -18,7 +17,7 @@ import { usePicture, type Picture } from './usePicture';
 function useDetails({ channel, program, moment }: Picture) {
   const { t } = useTranslation('live');
   if (!program) return t('channelNumber', { number: channel.number });
-  const left = formatDuration(Math.max(MINUTE, endOf(program) - moment));
+  const left = formatTimeLeft(endOf(program) - moment);
   return joinDetails(channel.name, t('left', { left }));
 }
 

@@ -1,19 +1,18 @@
 import type { Program } from '@afterglow/core/guide/contract';
 import { endOf, phaseOf, progressOf, startOf } from '@afterglow/core/guide/listings';
-import { MINUTE } from '@afterglow/core/time';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { formatDuration, formatEpisode, joinDetails } from '../../i18n/format';
+import { formatDuration, formatEpisodeLine, formatTimeLeft } from '../../i18n/format';
 import { colors, space } from '../../theme';
 
 export function ProgramFacts({ program, now }: { program: Program; now: number }) {
   const { t } = useTranslation('guide');
   const phase = phaseOf(program, now);
-  const episode = joinDetails(formatEpisode(program), program.episodeTitle);
+  const episode = formatEpisodeLine(program);
   return (
     <>
       <Row wrap gap={6}>
@@ -29,7 +28,7 @@ export function ProgramFacts({ program, now }: { program: Program; now: number }
             <ProgressBar fraction={progressOf(program, now)} height={4} />
           </Column>
           <Text variant="caption" color={colors.dim}>
-            {t('timeLeft', { duration: formatDuration(Math.max(MINUTE, endOf(program) - now)) })}
+            {t('timeLeft', { duration: formatTimeLeft(endOf(program) - now) })}
           </Text>
         </Row>
       )}

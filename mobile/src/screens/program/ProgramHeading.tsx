@@ -3,7 +3,7 @@ import { useChannel } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatDay, formatTimeSpan, joinDetails } from '../../i18n/format';
+import { formatDayAndTimeSpan, joinDetails } from '../../i18n/format';
 import { colors, space } from '../../theme';
 
 interface Props {
@@ -21,10 +21,7 @@ export function ProgramHeading({ program, now }: Props) {
           {program.title}
         </Text>
         <Text variant="detail" color={colors.dim}>
-          {joinDetails(
-            `${formatDay(program.start, now)} ${formatTimeSpan(program)}`,
-            channel?.name,
-          )}
+          {joinDetails(formatDayAndTimeSpan(program, now), channel?.name)}
         </Text>
       </Column>
     </Row>

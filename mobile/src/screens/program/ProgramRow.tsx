@@ -13,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import {
   formatDay,
   formatDayAndTime,
-  formatEpisode,
+  formatEpisodeLine,
   formatTimeSpan,
   joinDetails,
 } from '../../i18n/format';
@@ -37,7 +37,7 @@ export function ProgramRow({
   const channel = useChannel(program.channelId);
   const marks = useMarks()(program.id);
   const phase = phaseOf(program, now);
-  const episode = joinDetails(formatEpisode(program), program.episodeTitle);
+  const episode = formatEpisodeLine(program);
   const spoken = [
     program.title,
     episode,

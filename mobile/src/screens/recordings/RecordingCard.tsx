@@ -7,7 +7,7 @@ import { useChannel } from '../../api/channels';
 import { Button } from '../../components/Button';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Panel } from '../../components/layout';
-import { formatDayAndTime, formatEpisode, joinDetails } from '../../i18n/format';
+import { formatDayAndTime, formatEpisodeLine } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { space } from '../../theme';
 import { RecordingRow } from './RecordingRow';
@@ -29,7 +29,7 @@ export function RecordingCard(props: Props) {
       <RecordingRow
         {...props}
         title={recording.title}
-        subtitle={joinDetails(formatEpisode(recording), recording.episodeTitle)}
+        subtitle={formatEpisodeLine(recording)}
         detail={formatDayAndTime(recording.start, now)}
         leading={channel && <ChannelLogo channel={channel} size={48} />}
         onPress={() => navigation.navigate('Program', { programId })}

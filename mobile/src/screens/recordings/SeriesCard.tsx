@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
-import { formatDayAndTime, formatEpisode, joinDetails } from '../../i18n/format';
+import { formatDayAndTime, formatEpisodeLine } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors, space } from '../../theme';
 import { RecordingRow } from './RecordingRow';
@@ -56,7 +56,7 @@ export function SeriesCard({ rule, episodes, decoder, now }: Props) {
         <RecordingRow
           key={recording.id}
           {...{ recording, decoder, now }}
-          title={joinDetails(formatEpisode(recording), recording.episodeTitle) || recording.title}
+          title={formatEpisodeLine(recording) || recording.title}
           detail={formatDayAndTime(recording.start, now)}
           onPress={() => navigation.navigate('Program', { programId: recording.programId })}
         />
