@@ -12,7 +12,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../app/services';
 import { useNow } from '../hooks/useNow';
-import { useSession } from '../store/session';
+import { hasHousehold, useSession } from '../store/session';
 import { refusalCodeOf } from './ApiError';
 import type { Api } from './client';
 
@@ -25,8 +25,7 @@ const entitlementsQuery = (api: Api) =>
 /** What the household holds right now. A rental leaves `library` the second that it ends. */
 export function useLibrary() {
   const { api, clock } = useServices();
-  const hasHousehold = useSession((session) => session.householdId !== null);
-  const query = useQuery({ ...entitlementsQuery(api), enabled: hasHousehold });
+  const query = useQuery({ ...entitlementsQuery(api), enabled: useSession(hasHousehold) });
   const nearAnEnd = query.data?.some((held) => Math.abs(endOf(held) - clock.now()) < 2 * MINUTE);
   const now = useNow(nearAnEnd ? SECOND : MINUTE);
   const library = useMemo(() => libraryAt(query.data ?? [], now), [query.data, now]);

@@ -14,7 +14,7 @@ import { SECOND } from '@afterglow/core/time';
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices, type Basics } from '../app/services';
-import { useSession } from '../store/session';
+import { hasHousehold, useSession } from '../store/session';
 import { ApiError } from './ApiError';
 import type { Api } from './client';
 
@@ -49,7 +49,7 @@ export const seriesRulesQuery = (api: Api) =>
   });
 
 const usePolling = (pace: Pace = 'background') => ({
-  enabled: useSession(({ householdId }) => householdId !== null),
+  enabled: useSession(hasHousehold),
   refetchInterval: REFRESH_MS[pace],
 });
 

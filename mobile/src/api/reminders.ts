@@ -11,7 +11,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices, type Basics } from '../app/services';
 import { useAlerts } from '../store/alerts';
-import { useSession } from '../store/session';
+import { hasHousehold, useSession } from '../store/session';
 import { ApiError, refusalCodeOf } from './ApiError';
 import type { Api } from './client';
 
@@ -24,7 +24,7 @@ export const autoSwitchesQuery = (api: Api) =>
 
 /** Asks for nothing while the viewer is away and signed out. */
 export function useAutoSwitches(refetchInterval = MINUTE) {
-  const enabled = useSession((session) => session.householdId !== null);
+  const enabled = useSession(hasHousehold);
   return useQuery({ ...autoSwitchesQuery(useServices().api), enabled, refetchInterval });
 }
 

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { navigator } from '../navigation/navigator';
 import type { RootRoutes } from '../navigation/routes';
-import { obstacleOf, useSession } from '../store/session';
+import { hasHousehold, obstacleOf, useSession } from '../store/session';
 
 const isSignInOpen = () => navigator.getRootState()?.routes.some(({ name }) => name === 'SignIn');
 
@@ -22,8 +22,7 @@ function openSignIn(params?: RootRoutes['SignIn']): Promise<boolean> {
 export const requireSignIn = async () => useSession.getState().signedIn || openSignIn();
 
 /** The same, for what a viewer at home may do without signing in. */
-export const requireHousehold = async () =>
-  useSession.getState().householdId !== null || openSignIn();
+export const requireHousehold = async () => hasHousehold(useSession.getState()) || openSignIn();
 
 /** Returns to Sign-in after a refused refresh. A call from the watch does not wait for it. */
 export async function askToSignInAgain() {

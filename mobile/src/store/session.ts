@@ -1,3 +1,4 @@
+import { judgeChannel, type ChannelRights } from '@afterglow/core/channels/rights';
 import type { NetworkContext, ViewerContext } from '@afterglow/core/context/contract';
 import { create } from 'zustand';
 
@@ -39,3 +40,10 @@ export const hasNoNetwork = ({ context, launching, outage }: Session) =>
 
 export const signedInHousehold = ({ signedIn, householdId }: Session) =>
   signedIn ? householdId : null;
+
+/** Signed in, or at home. */
+export const hasHousehold = ({ householdId }: Session) => householdId !== null;
+
+/** Offline nothing is refused, since the player itself then says what is wrong. */
+export const verdictOn = (channel: ChannelRights, { context, signedIn }: Session) =>
+  context === 'offline' ? 'allowed' : judgeChannel(channel, { context, signedIn });

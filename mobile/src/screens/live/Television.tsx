@@ -1,12 +1,11 @@
 import type { Channel } from '@afterglow/core/channels/contract';
-import { judgeChannel } from '@afterglow/core/channels/rights';
 import { useMemo } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Column } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
-import { useSession } from '../../store/session';
+import { useSession, verdictOn } from '../../store/session';
 import { colors, space } from '../../theme';
 import { ChannelGrid } from './ChannelGrid';
 import { ChannelStrip } from './ChannelStrip';
@@ -33,9 +32,7 @@ function videoWidthBeside(width: number, height: number) {
 /** Lays out the video and the channels. The video stays mounted through every change of layout. */
 export function Television({ viewing, channels }: { viewing: Viewing; channels: Channel[] }) {
   const channel = useStore(viewing.store, (state) => state.channel);
-  const verdict = useSession(({ context, signedIn }) =>
-    context === 'offline' ? 'allowed' : judgeChannel(channel, { context, signedIn }),
-  );
+  const verdict = useSession((session) => verdictOn(channel, session));
   const playing = useInView() && verdict === 'allowed';
   useRunning(viewing, playing);
   const zapper = useZapper(channels);

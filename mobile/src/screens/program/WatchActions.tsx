@@ -1,4 +1,3 @@
-import { judgeChannel } from '@afterglow/core/channels/rights';
 import type { Program } from '@afterglow/core/guide/contract';
 import { phaseOf, startOf } from '@afterglow/core/guide/listings';
 import { restartOfferFor } from '@afterglow/core/timeshift/restart';
@@ -12,19 +11,18 @@ import { Button } from '../../components/Button';
 import { Panel, Row } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
 import { watchChannel } from '../../navigation/navigator';
-import { useSession } from '../../store/session';
+import { useSession, verdictOn } from '../../store/session';
 import { colors } from '../../theme';
 
 export function WatchActions({ program, now }: { program: Program; now: number }) {
   const { t } = useTranslation('guide');
   const channel = useChannel(program.channelId);
-  const { context, signedIn } = useSession();
+  const session = useSession();
   const [refused, setRefused] = useState<{ from?: number } | null>(null);
   if (!channel) return null;
 
   const offer = restartOfferFor(channel, program, now);
-  // Offline, the player itself says what is wrong.
-  const verdict = context === 'offline' ? 'allowed' : judgeChannel(channel, { context, signedIn });
+  const verdict = verdictOn(channel, session);
   const watch = (from?: number) =>
     verdict === 'allowed' ? watchChannel(channel.id, from) : setRefused({ from });
 

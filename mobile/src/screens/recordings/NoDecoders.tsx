@@ -6,15 +6,15 @@ import { Button } from '../../components/Button';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/Skeleton';
 import { requireHousehold } from '../../session/requireSignIn';
-import { useSession } from '../../store/session';
+import { hasHousehold, useSession } from '../../store/session';
 
 /** Stands in for a screen that has no decoder to show, and says why. */
 export function NoDecoders({ queries }: { queries: UseQueryResult[] }) {
   const { t } = useTranslation(['recordings', 'common']);
-  const hasHousehold = useSession(({ householdId }) => householdId !== null);
+  const isStranger = !useSession(hasHousehold);
   const failed = queries.find((query) => query.isError);
 
-  if (!hasHousehold) {
+  if (isStranger) {
     return (
       <EmptyState icon={LogIn} title={t('empty.signInTitle')} message={t('empty.signInMessage')}>
         <Button compact label={t('common:signIn')} onPress={requireHousehold} />
