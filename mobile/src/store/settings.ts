@@ -1,3 +1,4 @@
+import { DownloadQuality } from '@afterglow/core/catalogue/playback-contract';
 import { z } from 'zod';
 import { createStoredState } from './storedState';
 
@@ -8,10 +9,13 @@ export const useSettings = createStoredState(
     favouriteChannelIds: z.array(z.string()).catch([]),
     subtitleLanguage: z.string().nullable().catch(null),
     audioLanguage: z.string().nullable().catch(null),
-    downloadQuality: z.enum(['standard', 'high']).catch('standard'),
+    downloadQuality: DownloadQuality.catch('standard'),
     wifiOnlyDownloads: z.boolean().catch(true),
   }),
 );
+
+export const useIsFavourite = (channelId: string) =>
+  useSettings((settings) => settings.favouriteChannelIds.includes(channelId));
 
 export function toggleFavouriteChannel(channelId: string) {
   useSettings.setState(({ favouriteChannelIds: ids }) => ({

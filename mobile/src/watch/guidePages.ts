@@ -1,3 +1,4 @@
+import { favouritesFirst } from '@afterglow/core/channels/favourites';
 import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import { endOf, phaseOf, programAt, progressOf, startOf } from '@afterglow/core/guide/listings';
 import { DAY, HOUR } from '@afterglow/core/time';
@@ -40,13 +41,9 @@ export async function channelsPage(
     queries.fetchQuery(guideQuery(api, guideBlockAt(now), guideBlockAt(now))),
     useSettings.loaded,
   ]);
-  const isFavourite = ({ id }: { id: string }) =>
-    useSettings.getState().favouriteChannelIds.includes(id);
+  const { favouriteChannelIds } = useSettings.getState();
   const end = skip + ROWS_PER_REPLY;
-  const shown = [
-    ...channels.filter(isFavourite),
-    ...channels.filter((channel) => !isFavourite(channel)),
-  ].slice(skip, end);
+  const shown = favouritesFirst(channels, favouriteChannelIds).slice(skip, end);
   const logos = await logosOf(
     services,
     shown.map(({ id }) => id),

@@ -13,7 +13,7 @@ import { TopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
-import { toggleFavouriteChannel, useSettings } from '../../store/settings';
+import { toggleFavouriteChannel, useIsFavourite } from '../../store/settings';
 import { colors, space } from '../../theme';
 import { DayChips } from './DayChips';
 import { DaySchedule } from './DaySchedule';
@@ -25,7 +25,7 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
   const { channelId } = route.params;
   const channels = useAllChannels().data ?? [];
   const position = channels.findIndex(({ id }) => id === channelId);
-  const favourite = useSettings((settings) => settings.favouriteChannelIds.includes(channelId));
+  const favourite = useIsFavourite(channelId);
   const now = useNow(MINUTE);
   const days = useGuideDays(now);
   const [chosenDay, setChosenDay] = useState<Span>();

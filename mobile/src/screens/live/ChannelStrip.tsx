@@ -1,4 +1,5 @@
 import type { Channel } from '@afterglow/core/channels/contract';
+import { favouritesFirst } from '@afterglow/core/channels/favourites';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
@@ -6,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChannelLogo } from '../../components/ChannelLogo';
-import { useSettings } from '../../store/settings';
+import { useIsFavourite, useSettings } from '../../store/settings';
 import { colors, radius, space } from '../../theme';
 import { ChannelButton } from './ChannelButton';
-import { useIsFavourite } from './FavouriteButton';
-import { favouritesFirst } from './tuning/lineup';
 import { useTuner } from './tuning/TunerContext';
 
 const LOGO_SIZE = 56;

@@ -1,11 +1,8 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { toggleFavouriteChannel, useSettings } from '../../store/settings';
+import { toggleFavouriteChannel, useIsFavourite } from '../../store/settings';
 import { colors } from '../../theme';
-
-export const useIsFavourite = (channelId: string) =>
-  useSettings((settings) => settings.favouriteChannelIds.includes(channelId));
 
 interface Props {
   channelId: string;

@@ -10,8 +10,3 @@ export function neighbourOf(current: Channel, channels: Channel[], side: -1 | 1)
       : inOrder[index + 1];
   return next ?? inOrder[0];
 }
-
-export const favouritesFirst = (channels: Channel[], favouriteIds: string[]) => [
-  ...channels.filter(({ id }) => favouriteIds.includes(id)),
-  ...channels.filter(({ id }) => !favouriteIds.includes(id)),
-];
