@@ -8,7 +8,7 @@ import {
 } from '@afterglow/core/reminders/rules';
 import { HOUR, MINUTE } from '@afterglow/core/time';
 import { create } from 'zustand';
-import { ApiError, refusalCodeOf } from '../api/ApiError';
+import { ApiError, nullIfRefused } from '../api/ApiError';
 import type { Basics } from '../app/services';
 import type { NotificationAccess } from '../platform/notifications';
 import { belongsTo, useAlertStore, type StoredAlert } from '../store/alerts';
@@ -41,10 +41,7 @@ export function createAlerts({ device: { notifications }, api, clock }: Basics) 
   async function follow(programId: string) {
     const program = await api
       .call(getProgram, { params: { id: programId } })
-      .catch((error: unknown) => {
-        if (refusalCodeOf(error) === 'not_found') return null;
-        throw error;
-      });
+      .catch(nullIfRefused('not_found'));
     const isOutdated = (alert: StoredAlert) =>
       alert.programId === programId &&
       isOurs(alert) &&

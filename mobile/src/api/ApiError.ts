@@ -19,6 +19,12 @@ export class ApiError extends Error {
   }
 }
 
-export function refusalCodeOf(error: unknown): RefusalCode | undefined {
-  return error instanceof ApiError ? (error.refusal?.code as RefusalCode | undefined) : undefined;
-}
+export const refusalIn = (error: unknown) => (error instanceof ApiError ? error.refusal : null);
+
+export const refusalCodeOf = (error: unknown) => refusalIn(error)?.code as RefusalCode | undefined;
+
+/** For a `catch` that expects one refusal, and lets every other failure through. */
+export const nullIfRefused = (code: RefusalCode) => (error: unknown) => {
+  if (refusalCodeOf(error) === code) return null;
+  throw error;
+};

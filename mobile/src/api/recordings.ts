@@ -15,7 +15,7 @@ import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query'
 import { useMemo } from 'react';
 import { useServices, type Basics } from '../app/services';
 import { hasHousehold, useSession } from '../store/session';
-import { ApiError } from './ApiError';
+import { refusalIn } from './ApiError';
 import type { Api } from './client';
 
 const KEY = ['household', 'recording'] as const;
@@ -93,5 +93,4 @@ export const cancelSeries = ({ api, queries }: Caller, ruleId: string) =>
   thenRefresh(queries, api.call(deleteSeriesRule, { params: { id: ruleId } }));
 
 /** The programs in the way and the ways out, if that is why `record` failed. */
-export const conflictOf = (error: unknown) =>
-  error instanceof ApiError ? RecordingConflict.safeParse(error.refusal).data : undefined;
+export const conflictOf = (error: unknown) => RecordingConflict.safeParse(refusalIn(error)).data;

@@ -12,7 +12,7 @@ import { useMemo } from 'react';
 import { useServices, type Basics } from '../app/services';
 import { useAlerts } from '../store/alerts';
 import { hasHousehold, useSession } from '../store/session';
-import { ApiError, refusalCodeOf } from './ApiError';
+import { nullIfRefused, refusalIn } from './ApiError';
 import type { Api } from './client';
 
 export const autoSwitchesQuery = (api: Api) =>
@@ -65,9 +65,7 @@ export async function setAutoSwitch(
 }
 
 export async function removeAutoSwitch({ api, queries }: Basics, id: string) {
-  await api.call(cancelAutoSwitch, { params: { id } }).catch((error: unknown) => {
-    if (refusalCodeOf(error) !== 'not_found') throw error;
-  });
+  await api.call(cancelAutoSwitch, { params: { id } }).catch(nullIfRefused('not_found'));
   await queries.invalidateQueries(autoSwitchesQuery(api));
 }
 
@@ -78,4 +76,4 @@ export async function showOnTv({ api }: Basics, decoderId: string, channelId: st
 
 /** The switch that already has the decoder at that moment, if that is why the call failed. */
 export const switchInTheWay = (error: unknown) =>
-  error instanceof ApiError ? SwitchConflict.safeParse(error.refusal).data?.conflict : undefined;
+  SwitchConflict.safeParse(refusalIn(error)).data?.conflict;

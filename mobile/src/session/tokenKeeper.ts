@@ -1,5 +1,5 @@
 import { refreshTokens, Tokens } from '@afterglow/core/accounts/contract';
-import { refusalCodeOf } from '../api/ApiError';
+import { nullIfRefused } from '../api/ApiError';
 import type { Api } from '../api/client';
 import type { Secrets } from '../platform/secrets';
 
@@ -47,10 +47,7 @@ export function createTokenKeeper(secrets: Secrets, api: Api, listeners: Listene
     const startedAfter = replacements;
     const renewed = await api
       .call(refreshTokens, { body: { refreshToken: held.refreshToken } })
-      .catch((error: unknown) => {
-        if (refusalCodeOf(error) === 'sign_in_ended') return null;
-        throw error;
-      });
+      .catch(nullIfRefused('sign_in_ended'));
     if (replacements !== startedAfter) return;
     // Using the new pair retires the stored one, so it must be safe in the keychain first.
     await store(renewed);

@@ -2,7 +2,7 @@ import { SECOND } from '@afterglow/core/time';
 import { readMessage, writeReply } from '@afterglow/core/watch/messages';
 import { WATCH_PATIENCE_MS, WatchRequest, type WatchScreen } from '@afterglow/core/watch/protocol';
 import { t } from 'i18next';
-import { refusalCodeOf } from '../api/ApiError';
+import { nullIfRefused, refusalCodeOf } from '../api/ApiError';
 import { cancelRecording, cancelSeries } from '../api/recordings';
 import { removeAutoSwitch } from '../api/reminders';
 import type { Services } from '../app/services';
@@ -20,9 +20,7 @@ const DEADLINE_MS = WATCH_PATIENCE_MS - 3 * SECOND;
 
 /** What is already gone counts as cancelled, so a repeat gets the same answer. */
 async function cancelled(title: string, cancelling: Promise<void>) {
-  await cancelling.catch((error: unknown) => {
-    if (refusalCodeOf(error) !== 'not_found') throw error;
-  });
+  await cancelling.catch(nullIfRefused('not_found'));
   return confirmation(title);
 }
 

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { ApiError, refusalCodeOf } from '../../api/ApiError';
+import { refusalCodeOf, refusalIn } from '../../api/ApiError';
 import { InlineNotice } from '../../components/InlineNotice';
 import { describeFailure } from '../../i18n/describeFailure';
 
@@ -8,7 +8,7 @@ export function describeAccountFailure(error: unknown): string {
   if (code === 'wrong_credentials' || code === 'wrong_code' || code === 'mail_unavailable') {
     return t(`failure.${code}`, { ns: 'account' });
   }
-  const waitSec = error instanceof ApiError && error.refusal?.retryAfterSec;
+  const waitSec = refusalIn(error)?.retryAfterSec;
   return typeof waitSec === 'number'
     ? t('failure.wait', { ns: 'account', minutes: Math.ceil(waitSec / 60) })
     : describeFailure(error);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAccount } from '../../../api/account';
-import { ApiError, refusalCodeOf } from '../../../api/ApiError';
+import { refusalCodeOf, refusalIn } from '../../../api/ApiError';
 import { entitlementFor, useLibrary, useSale } from '../../../api/entitlements';
 import { Button } from '../../../components/Button';
 import { InlineNotice } from '../../../components/InlineNotice';
@@ -52,7 +52,7 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
           showNotice('success', t(`sale.done.${type}`, { name: title.name, end }));
         },
         onError(error) {
-          const current = CurrentPrice.safeParse(error instanceof ApiError && error.refusal);
+          const current = CurrentPrice.safeParse(refusalIn(error));
           if (current.success) setShown(current.data);
         },
       },

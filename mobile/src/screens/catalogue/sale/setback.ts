@@ -1,6 +1,6 @@
 import { MINUTE } from '@afterglow/core/time';
 import { t } from 'i18next';
-import { ApiError, refusalCodeOf } from '../../../api/ApiError';
+import { refusalCodeOf, refusalIn } from '../../../api/ApiError';
 import type { NoticeTone } from '../../../components/InlineNotice';
 import { describeFailure } from '../../../i18n/describeFailure';
 import { formatDuration } from '../../../i18n/format';
@@ -31,7 +31,7 @@ function lockedOut(retryAfterSec: number): Setback {
 }
 
 export function setbackFrom(error: unknown, price: string): Setback {
-  const refusal = error instanceof ApiError ? error.refusal : null;
+  const refusal = refusalIn(error);
   if (!refusal)
     return { tone: 'warning', message: t('catalogue:sale.unconfirmed'), next: 'enterPin' };
 
