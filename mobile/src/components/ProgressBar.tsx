@@ -1,3 +1,4 @@
+import { clamp } from '@afterglow/core/numbers';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '../theme';
 
@@ -12,7 +13,7 @@ interface Props {
 }
 
 export function ProgressBar({ fraction, label, height = 3, color = colors.ember, style }: Props) {
-  const percent = Math.min(1, Math.max(0, fraction || 0)) * 100;
+  const percent = clamp(fraction || 0, 0, 1) * 100;
   const semantics = label
     ? ({
         accessible: true,

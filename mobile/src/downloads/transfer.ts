@@ -1,4 +1,5 @@
 import type { LicensedDownload } from '@afterglow/core/catalogue/playback-contract';
+import { clamp } from '@afterglow/core/numbers';
 import { SECOND } from '@afterglow/core/time';
 import type { FileFetch, Files } from '../platform/files';
 
@@ -45,10 +46,7 @@ export async function transferFilm(
   { signal, onProgress }: Pick<FileFetch, 'signal' | 'onProgress'>,
 ) {
   const scratch = scratchOf(localPath);
-  const pieceSize = Math.min(
-    LARGEST_PIECE,
-    Math.max(SMALLEST_PIECE, Math.ceil(bytesTotal / PIECES)),
-  );
+  const pieceSize = clamp(Math.ceil(bytesTotal / PIECES), SMALLEST_PIECE, LARGEST_PIECE);
 
   async function addPiece(start: number): Promise<number> {
     const end = Math.min(start + pieceSize, bytesTotal);

@@ -1,3 +1,4 @@
+import { clamp } from '@afterglow/core/numbers';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,8 +32,6 @@ interface Props {
   /** Where a finger rests or lifts. */
   onSeek(value: number): void;
 }
-
-const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
 
 export function Scrubber({ from, to, value, notches = [], step, locked, ...props }: Props) {
   const [width, setWidth] = useState(0);

@@ -1,4 +1,5 @@
 import type { Title } from '@afterglow/core/catalogue/contract';
+import { clamp } from '@afterglow/core/numbers';
 import Info from 'lucide-react-native/icons/info';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ import { lengthOf } from './wording';
 
 export function useHeroHeight() {
   const { height } = useWindowDimensions();
-  return Math.round(Math.min(460, Math.max(220, height * 0.46)));
+  return Math.round(clamp(height * 0.46, 220, 460));
 }
 
 function HeroCard({ title }: { title: Title }) {

@@ -1,3 +1,4 @@
+import { clamp } from '@afterglow/core/numbers';
 import { SECOND } from '@afterglow/core/time';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,7 @@ export function TitleControls({ showing: { playback, facts }, onNext, onScrub }:
     (state) => Math.floor((state.position ?? 0) / SECOND) * SECOND,
   );
   const duration = useStore(facts, (state) => state.durationMs);
-  const seek = (target: number) => playback.seek(Math.max(0, Math.min(target, duration - SECOND)));
+  const seek = (target: number) => playback.seek(clamp(target, 0, duration - SECOND));
   if (duration === 0) return null;
 
   return (

@@ -1,4 +1,5 @@
 import type { Title } from '@afterglow/core/catalogue/contract';
+import { clamp } from '@afterglow/core/numbers';
 import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -60,7 +61,7 @@ export function CardRow<Item extends { id: string }>(props: Props<Item>) {
 export function usePosterWidth() {
   const { width, height, fontScale } = useWindowDimensions();
   const usual = Math.min(width, height) < 600 ? 108 : 140;
-  return usual * Math.min(1.5, Math.max(1, fontScale));
+  return usual * clamp(fontScale, 1, 1.5);
 }
 
 export function PosterRow({ titles, ...heading }: Heading & { titles: Title[] }) {
