@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../theme';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
@@ -17,15 +17,15 @@ interface Props {
   children?: ReactNode;
 }
 
-export function BackButton({ style }: { style?: ViewStyle }) {
+export function BackButton(appearance: Pick<ComponentProps<typeof IconButton>, 'look' | 'style'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <IconButton
       icon={ChevronLeft}
       label={t('back')}
-      style={style}
       onPress={() => navigation.goBack()}
+      {...appearance}
     />
   );
 }

@@ -1,14 +1,13 @@
-import { useCallback, useEffect, useId, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../theme';
+import { Shade } from '../components/Shade';
 
 const HIDE_AFTER_MS = 3500;
 const FADE = { duration: 160 };
 
-export type Controls = ReturnType<typeof useControls>;
+type Controls = ReturnType<typeof useControls>;
 
 /** Whether the controls over a video show. They hide by themselves unless `held`. */
 export function useControls(held: boolean) {
@@ -29,23 +28,13 @@ export function useControls(held: boolean) {
   };
 }
 
-function Shade() {
-  const shade = useId();
-  return (
-    <Svg aria-hidden width="100%" height="100%" style={styles.untouchable}>
-      <Defs>
-        <LinearGradient id={shade} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.page} stopOpacity={0.8} />
-          <Stop offset="0.3" stopColor={colors.page} stopOpacity={0.3} />
-          <Stop offset="0.55" stopColor={colors.page} stopOpacity={0.3} />
-          <Stop offset="0.78" stopColor={colors.page} stopOpacity={0.75} />
-          <Stop offset="1" stopColor={colors.page} stopOpacity={0.95} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${shade})`} />
-    </Svg>
-  );
-}
+const SHADED_EDGES = [
+  { offset: 0, opacity: 0.8 },
+  { offset: 0.3, opacity: 0.3 },
+  { offset: 0.55, opacity: 0.3 },
+  { offset: 0.78, opacity: 0.75 },
+  { offset: 1, opacity: 0.95 },
+];
 
 interface Props {
   controls: Controls;
@@ -81,7 +70,7 @@ export function ControlsOverlay({ controls, shaded, style, children }: Props) {
         />
       )}
       <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, fading]}>
-        {shaded && <Shade />}
+        {shaded && <Shade stops={SHADED_EDGES} />}
         {visible && (
           <View onStartShouldSetResponderCapture={keepShowing} style={[styles.layer, style]}>
             {children}

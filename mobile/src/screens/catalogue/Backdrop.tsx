@@ -1,8 +1,7 @@
 import type { Title } from '@afterglow/core/catalogue/contract';
-import { useId } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Artwork } from '../../components/Artwork';
+import { Shade } from '../../components/Shade';
 import { colors } from '../../theme';
 
 const FADE = [
@@ -14,19 +13,9 @@ const FADE = [
 
 /** A title's wide picture, darkening downward so that text can stand on it. */
 export function Backdrop({ title, style }: { title: Title; style: StyleProp<ViewStyle> }) {
-  const fade = useId();
   return (
     <Artwork url={title.backdropUrl || title.posterUrl} name="" style={[styles.frame, style]}>
-      <Svg aria-hidden width="100%" height="101%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-            {FADE.map(({ offset, opacity }) => (
-              <Stop key={offset} offset={offset} stopColor={colors.page} stopOpacity={opacity} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${fade})`} />
-      </Svg>
+      <Shade stops={FADE} height="101%" />
     </Artwork>
   );
 }

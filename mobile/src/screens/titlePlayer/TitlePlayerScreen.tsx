@@ -1,5 +1,4 @@
 import Captions from 'lucide-react-native/icons/captions';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { PageScroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { BackButton } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { ControlsOverlay, useControls } from '../../player/ControlsOverlay';
 import { PlaybackView } from '../../player/PlaybackView';
@@ -24,7 +24,7 @@ import { usePlayable } from './usePlayable';
 import { useSavedPosition } from './useSavedPosition';
 
 function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
-  const { t } = useTranslation(['common', 'player']);
+  const { t } = useTranslation('player');
   const { titleId } = route.params;
   const services = useServices();
   const [showing] = useState(() => createTitlePlayback(services, titleId));
@@ -48,12 +48,7 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
 
   const heading = (
     <Row gap={space.md} style={styles.heading}>
-      <IconButton
-        look="overVideo"
-        icon={ChevronLeft}
-        label={t('back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton look="overVideo" />
       <Column grow gap={0}>
         {title && (
           <Text role="heading" variant="heading" numberOfLines={1}>
@@ -70,7 +65,7 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
         <IconButton
           look="overVideo"
           icon={Captions}
-          label={t('player:tracks')}
+          label={t('tracks')}
           onPress={() => setChoosingTracks(true)}
         />
       )}

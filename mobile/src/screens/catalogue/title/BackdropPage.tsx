@@ -1,12 +1,8 @@
 import type { Title } from '@afterglow/core/catalogue/contract';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
 import { usePageEndPadding } from '../../../components/Screen';
-import { TopBar } from '../../../components/TopBar';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { BackButton, TopBar } from '../../../components/TopBar';
 import { colors, space } from '../../../theme';
 import { Backdrop } from '../Backdrop';
 
@@ -15,8 +11,6 @@ const OVERLAP = 96;
 
 /** A page that opens on a title's backdrop, and gains a top bar once that has scrolled away. */
 export function BackdropPage({ title, children }: { title: Title; children: ReactNode }) {
-  const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
   const window = useWindowDimensions();
   const height = Math.round(Math.min(window.width * 0.8, window.height * 0.42));
   const [scrolledPast, setScrolledPast] = useState(false);
@@ -27,13 +21,7 @@ export function BackdropPage({ title, children }: { title: Title; children: Reac
           <TopBar title={title.name} />
         </View>
       ) : (
-        <IconButton
-          look="overVideo"
-          icon={ChevronLeft}
-          label={t('back')}
-          onPress={goBack}
-          style={[styles.floating, styles.back]}
-        />
+        <BackButton look="overVideo" style={[styles.floating, styles.back]} />
       )}
       <ScrollView
         scrollEventThrottle={32}
