@@ -1,6 +1,7 @@
+import { favouritesFirst } from '@afterglow/core/channels/favourites';
 import { HOUR, MINUTE, SECOND } from '@afterglow/core/time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { favouritesFirst, neighbourOf } from '../../src/screens/live/tuning/lineup';
+import { neighbourOf } from '../../src/screens/live/tuning/lineup';
 import { hasNoSignal } from '../../src/screens/live/tuning/viewing';
 import { channelNumbered, LIVE_DELAY, switchOn } from './television';
 
