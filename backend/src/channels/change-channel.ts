@@ -7,7 +7,7 @@ import { programs } from '../guide/tables';
 import type { Source } from '../imports/source';
 import { announce } from '../platform/announcements';
 import { onlyRow, type Database } from '../platform/database';
-import { Refusal } from '../platform/refusal';
+import { parseOrRefuse, Refusal } from '../platform/refusal';
 import type { Storage } from '../platform/storage';
 import { CHANNELS_CHANGED } from './lineup';
 import { storeLogo } from './logos';
@@ -58,8 +58,7 @@ export async function changeChannel(
   id: string,
   changes: ChannelChanges,
 ): Promise<ChannelRow> {
-  const { data, error } = ChannelChanges.safeParse(changes);
-  if (error) throw Refusal.fromZod(error);
+  const data = parseOrRefuse(ChannelChanges, changes);
   const given = Object.entries(data).flatMap(([field, value]) =>
     value === undefined ? [] : field,
   );

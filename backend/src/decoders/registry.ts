@@ -4,7 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { announce } from '../platform/announcements';
 import { onlyRow } from '../platform/database';
-import { orNotFound, Refusal } from '../platform/refusal';
+import { orNotFound, parseOrRefuse, Refusal } from '../platform/refusal';
 import type { Storage } from '../platform/storage';
 import { hashCredential, newCredential } from './credentials';
 import { AT_ONCE, decoders } from './tables';
@@ -23,22 +23,20 @@ const summary = { id: decoders.id, name: decoders.name, tuners: decoders.tuners 
 
 /** The credential is given here once, and only its hash is kept. */
 export async function addDecoder({ db }: Storage, householdId: string, details: DecoderDetails) {
-  const { data, error } = Details.safeParse(details);
-  if (error) throw Refusal.fromZod(error);
+  const checked = parseOrRefuse(Details, details);
   const credential = newCredential();
   const added = await db
     .insert(decoders)
-    .values({ ...data, householdId, credentialHash: hashCredential(credential) })
+    .values({ ...checked, householdId, credentialHash: hashCredential(credential) })
     .returning(summary);
   return { ...onlyRow(added), credential };
 }
 
 export async function changeDecoder({ db }: Storage, id: string, change: Partial<DecoderDetails>) {
-  const { data, error } = Details.partial().safeParse(change);
-  if (error) throw Refusal.fromZod(error);
+  const checked = parseOrRefuse(Details.partial(), change);
   const [changed] = await db
     .update(decoders)
-    .set({ ...data, replanAt: AT_ONCE })
+    .set({ ...checked, replanAt: AT_ONCE })
     .where(eq(decoders.id, id))
     .returning(summary);
   return orNotFound(changed, 'decoder');

@@ -1,6 +1,6 @@
 import { hostname } from 'node:os';
 import { z } from 'zod';
-import { Refusal } from './refusal';
+import { parseOrRefuse } from './refusal';
 
 const list = z
   .string()
@@ -57,11 +57,9 @@ export type Settings = z.infer<typeof Settings>;
 
 type Environment = Record<string, string | undefined>;
 
-function read<Schema extends z.ZodType>(schema: Schema, environment: object) {
+function read<Parsed>(schema: z.ZodType<Parsed>, environment: object) {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(given));
-  if (!result.success) throw Refusal.fromZod(result.error);
-  return result.data;
+  return parseOrRefuse(schema, Object.fromEntries(given));
 }
 
 export const readStorageSettings = (environment: Environment) => read(StorageSettings, environment);

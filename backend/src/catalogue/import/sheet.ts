@@ -4,7 +4,7 @@ import { TITLE_KINDS } from '@afterglow/core/catalogue/contract';
 import { z } from 'zod';
 import { MEGABYTE, readText } from '../../imports/source';
 import { readCsv } from '../../platform/csv';
-import { Refusal } from '../../platform/refusal';
+import { parseOrRefuse } from '../../platform/refusal';
 
 const MAX_SIZE = 200 * MEGABYTE;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
@@ -90,9 +90,8 @@ export const readSheet = async (file: string) =>
 /** Holds only the cells that are filled in. */
 export function parseEntry(cells: object): Entry {
   const filled = Object.entries(cells).filter(([, cell]) => cell);
-  const { data, error } = Entry.safeParse(
+  return parseOrRefuse(
+    Entry,
     Object.fromEntries(filled.map(([column, cell]) => [SINGULAR_HEADINGS[column] ?? column, cell])),
   );
-  if (error) throw Refusal.fromZod(error);
-  return data;
 }
