@@ -1,10 +1,9 @@
-import { text as wholeText } from 'node:stream/consumers';
 import { Username } from '@afterglow/core/accounts/contract';
 import { EQUIPMENT_GENERATIONS, type Equipment } from '@afterglow/core/context/contract';
 import { foldText } from '@afterglow/core/text';
 import { z } from 'zod';
 import { NetworkList } from '../context/networks';
-import { MEGABYTE, readText, type Source } from '../imports/source';
+import { MEGABYTE, readWholeText, type Source } from '../imports/source';
 import { readCsv, refuseProblems } from '../platform/csv';
 
 const MAX_SIZE = 200 * MEGABYTE;
@@ -60,7 +59,7 @@ export interface AccountEntry {
 
 /** A household has one row for each account, and the networks of all its rows. */
 export async function readHouseholdFile(source: Source) {
-  const rows = readCsv(await wholeText(readText(source, MAX_SIZE)), Row);
+  const rows = readCsv(await readWholeText(source, MAX_SIZE), Row);
   const households = new Map<string, HouseholdEntry>();
   const accounts = new Map<string, AccountEntry>();
   const problems: string[] = [];

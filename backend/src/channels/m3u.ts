@@ -1,5 +1,4 @@
-import { text as wholeText } from 'node:stream/consumers';
-import { MEGABYTE, readText, type Source } from '../imports/source';
+import { MEGABYTE, readWholeText, type Source } from '../imports/source';
 import { oneLine } from '../imports/text';
 import type { Warn } from '../imports/warnings';
 import { Refusal } from '../platform/refusal';
@@ -114,7 +113,7 @@ function linesOf(content: string): string[] {
 
 /** Reads an M3U line-up. A bad entry is reported by its line and never spoils the next. */
 export async function readLineup(source: Source, warn: Warn): Promise<LineupEntry[]> {
-  const lines = linesOf(await wholeText(readText(source, MAX_SIZE)));
+  const lines = linesOf(await readWholeText(source, MAX_SIZE));
   const starts = lines.flatMap((line, index) => (/^#EXTINF/i.test(line) ? index : []));
   if (starts.length > MAX_CHANNELS) {
     throw new Refusal('too_large', `A line-up may have ${MAX_CHANNELS} channels at most`);

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
+import { text as joined } from 'node:stream/consumers';
 import { MINUTE } from '@afterglow/core/time';
 import { DecodeStream } from 'encoding-sniffer';
 import gunzipMaybe from 'gunzip-maybe';
@@ -74,3 +75,5 @@ export async function* readText(source: Source, limit: number): AsyncGenerator<s
     throw new Refusal('invalid_request', `Could not read ${nameOf(source)}: ${causeOf(error)}`);
   }
 }
+
+export const readWholeText = (source: Source, limit: number) => joined(readText(source, limit));

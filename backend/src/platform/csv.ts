@@ -1,6 +1,5 @@
 import { foldText } from '@afterglow/core/text';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
-import { decodeBuffer } from 'encoding-sniffer';
 import type { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -41,10 +40,8 @@ function findHeader(lines: string[], required: string[]) {
 }
 
 /** The header and the rows under it, as trimmed cells. */
-function readTable(content: string | Buffer, required: string[]) {
-  const decoded =
-    typeof content === 'string' ? content : decodeBuffer(content, { defaultEncoding: 'utf-8' });
-  const text = decoded.replace(/\r\n?/g, '\n');
+function readTable(content: string, required: string[]) {
+  const text = content.replace(/\r\n?/g, '\n');
   if (/[\0\uFFFD]/.test(text)) refuseProblems(['This is not UTF-8 text. Save it as "CSV UTF-8".']);
 
   const firstLines = text.split('\n', MAX_ROWS_ABOVE_HEADER + 1);
@@ -69,7 +66,7 @@ function readTable(content: string | Buffer, required: string[]) {
  * file. `row` is the number that a spreadsheet shows.
  */
 export function readCsv<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
-  content: string | Buffer,
+  content: string,
   schema: Schema,
 ): (z.output<Schema> & { row: number })[] {
   const fields = Object.entries(schema.shape).map(([name, field]) => ({

@@ -1,8 +1,7 @@
-import { text as wholeText } from 'node:stream/consumers';
 import { Id } from '@afterglow/core/api/fields';
 import { TITLE_KINDS } from '@afterglow/core/catalogue/contract';
 import { z } from 'zod';
-import { MEGABYTE, readText } from '../../imports/source';
+import { MEGABYTE, readWholeText } from '../../imports/source';
 import { readCsv } from '../../platform/csv';
 import { parseOrRefuse } from '../../platform/refusal';
 
@@ -85,7 +84,7 @@ const Cells = z.object(
 );
 
 export const readSheet = async (file: string) =>
-  readCsv(await wholeText(readText(file, MAX_SIZE)), Cells);
+  readCsv(await readWholeText(file, MAX_SIZE), Cells);
 
 /** Holds only the cells that are filled in. */
 export function parseEntry(cells: object): Entry {
