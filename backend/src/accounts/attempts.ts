@@ -1,10 +1,10 @@
-import { createHmac } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND } from '@afterglow/core/time';
 import { eq, lt } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { onlyRow, type Database } from '../platform/database';
 import type { Platform } from '../platform/feature';
 import { Refusal } from '../platform/refusal';
+import { secretDigest } from '../platform/secret';
 import { attempts } from './tables';
 
 const LIMITS = {
@@ -25,9 +25,7 @@ const fewAtOnce = pLimit(4);
 const MAX_WAITING = 500;
 
 const keyOf = ({ settings }: Platform, limit: string, subject: string) =>
-  createHmac('sha256', settings.TOKEN_SECRET)
-    .update(`attempt ${limit} ${subject}`)
-    .digest('base64url');
+  secretDigest(settings.TOKEN_SECRET, `attempt ${limit} ${subject}`).toString('base64url');
 
 /** Locks the counter until the transaction ends, and refuses if it is used up. */
 async function lockCounter(tx: Database, limit: Limit, key: string, now: number) {

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_LIFETIME_MIN, MailLanguage } from '@afterglow/core/accounts/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { and, eq, gt, lt } from 'drizzle-orm';
@@ -7,6 +7,7 @@ import type { Database } from '../platform/database';
 import type { Platform } from '../platform/feature';
 import { defineJob, enqueue, onJob } from '../platform/jobs';
 import { Refusal } from '../platform/refusal';
+import { secretDigest } from '../platform/secret';
 import { forgiveAttempts, limitAttempt } from './attempts';
 import { codeMail } from './code-mail';
 import { CODE_PURPOSES, mailedCodes, type CodePurpose } from './tables';
@@ -29,9 +30,9 @@ interface Claimant {
 
 /** The address is part of it, so a code dies when the account's email is corrected. */
 const digestOf = ({ settings }: Platform, user: User | undefined, code: string) =>
-  createHmac('sha256', settings.TOKEN_SECRET)
-    .update(`code ${user?.id} ${user?.email} ${code}`)
-    .digest('base64url');
+  secretDigest(settings.TOKEN_SECRET, `code ${user?.id} ${user?.email} ${code}`).toString(
+    'base64url',
+  );
 
 function demandMailer({ mailer }: Platform) {
   if (!mailer) throw new Refusal('mail_unavailable', 'No code can be mailed: mail is not set up');

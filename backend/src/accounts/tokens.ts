@@ -1,8 +1,9 @@
-import { createHmac, createSecretKey, type KeyObject } from 'node:crypto';
+import { createSecretKey, type KeyObject } from 'node:crypto';
 import type { Tokens } from '@afterglow/core/accounts/contract';
 import { SECOND } from '@afterglow/core/time';
 import jwt from 'jsonwebtoken';
 import type { Platform } from '../platform/feature';
+import { secretDigest } from '../platform/secret';
 
 const ACCESS_LIFETIME = '15 minutes';
 
@@ -21,8 +22,7 @@ export type SignIn = AccessClaims & RefreshClaims;
 
 export function createTokenSigner({ settings, clock }: Platform) {
   // With a key of its own, neither kind of token can pass for the other.
-  const keyFor = (use: string) =>
-    createSecretKey(createHmac('sha256', settings.TOKEN_SECRET).update(use).digest());
+  const keyFor = (use: string) => createSecretKey(secretDigest(settings.TOKEN_SECRET, use));
   const accessKey = keyFor('access tokens');
   const refreshKey = keyFor('refresh tokens');
   const nowSec = () => Math.floor(clock.now() / SECOND);

@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import { endOf, libraryAt, mayDownload, soldAs } from '@afterglow/core/catalogue/entitlements';
 import { createLicenseSigner, DOWNLOAD_LICENSE_MS } from '@afterglow/core/catalogue/license';
 import {
@@ -14,6 +13,7 @@ import type { Platform } from '../platform/feature';
 import { handle, type RouteHandler } from '../platform/http/handler';
 import type { Viewer } from '../platform/http/viewer';
 import { orNotFound, Refusal } from '../platform/refusal';
+import { secretDigest } from '../platform/secret';
 import { findEntitlement, historyOf } from './entitlements';
 import type { TitleRow } from './tables';
 import { episodesOf, findTitle } from './titles';
@@ -36,9 +36,7 @@ async function playableOf(db: Database, title: TitleRow) {
 
 export function playbackRoutes({ db, clock, settings }: Platform): RouteHandler[] {
   const grants = createGrants(settings.TOKEN_SECRET);
-  const signer = createLicenseSigner(
-    createHmac('sha256', settings.TOKEN_SECRET).update('licence key').digest(),
-  );
+  const signer = createLicenseSigner(secretDigest(settings.TOKEN_SECRET, 'licence key'));
   const license = (use: License['use'], held: Entitlement, titleId: string, end: number) =>
     signer.sign({
       use,

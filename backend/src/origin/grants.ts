@@ -1,8 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { HOUR } from '@afterglow/core/time';
 import type { Request } from 'express';
 import { LRUCache } from 'lru-cache';
 import type { GrantHolder } from '../context/admission';
+import { secretDigest } from '../platform/secret';
 
 export const GRANT_LIFETIME_MS = 12 * HOUR;
 
@@ -25,7 +26,7 @@ type Packed = [Grant['kind'], string, string | null, string | null, number];
 
 export function createGrants(secret: string): Grants {
   const signatureOf = (payload: string) =>
-    createHmac('sha256', secret).update(`grant ${payload}`).digest('base64url').slice(0, 24);
+    secretDigest(secret, `grant ${payload}`).toString('base64url').slice(0, 24);
   // A viewer shows the same grant every second, so its signature is checked only once.
   const verified = new LRUCache<string, Grant>({ max: 20_000 });
 
