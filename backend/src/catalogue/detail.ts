@@ -1,5 +1,6 @@
 import type { Season, TitleDetail } from '@afterglow/core/catalogue/contract';
 import { soldAs } from '@afterglow/core/catalogue/entitlements';
+import { groupBy } from '@afterglow/core/collections';
 import type { Database } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { historyOf } from './entitlements';
@@ -15,13 +16,11 @@ const withArtOf = (series: TitleRow, row: TitleRow) =>
   });
 
 async function seasonsOf(db: Database, series: TitleRow): Promise<Season[]> {
-  const seasons: Season[] = [];
-  for (const row of await episodesOf(db, series.id)) {
-    const number = row.season ?? 1;
-    if (seasons.at(-1)?.number !== number) seasons.push({ number, episodes: [] });
-    seasons.at(-1)?.episodes.push(withArtOf(series, row));
-  }
-  return seasons;
+  const bySeason = groupBy(await episodesOf(db, series.id), ({ season }) => season ?? 1);
+  return [...bySeason].map(([number, rows]) => ({
+    number,
+    episodes: rows.map((row) => withArtOf(series, row)),
+  }));
 }
 
 export async function titleDetail(

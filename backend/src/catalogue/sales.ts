@@ -1,8 +1,7 @@
 import { libraryAt, rentalEnd } from '@afterglow/core/catalogue/entitlements';
 import { toDecimal, toMinorUnits } from '@afterglow/core/catalogue/money';
 import type { Entitlement, Order, SaleType } from '@afterglow/core/catalogue/sales-contract';
-import { sql } from 'drizzle-orm';
-import { onlyRow } from '../platform/database';
+import { onlyRow, takeTurn } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import type { Storage } from '../platform/storage';
 import { historyOf, toEntitlement } from './entitlements';
@@ -40,10 +39,8 @@ export function sell(
 ): Promise<{ entitlement: Entitlement; charged: boolean }> {
   const { type, titleId, householdId, userId } = sale;
   return db.transaction(async (tx) => {
-    // Racing sales take turns, on any node, so each sees what the one before it did.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`sale ${householdId} ${titleId}`}, 0))`,
-    );
+    // So that each of several racing sales sees what the one before it did.
+    await takeTurn(tx, `sale ${householdId} ${titleId}`);
     const now = clock.now();
     const [held] = libraryAt(await historyOf(tx, householdId, titleId), now);
     if (held?.type === type) return { entitlement: held, charged: false };

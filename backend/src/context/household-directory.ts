@@ -1,7 +1,7 @@
 import type { Equipment } from '@afterglow/core/context/contract';
 import { sql } from 'drizzle-orm';
 import { announce } from '../platform/announcements';
-import type { Database } from '../platform/database';
+import { takeTurn, type Database } from '../platform/database';
 import { createNetworkIndex } from './network-index';
 
 export const HOUSEHOLDS_CHANGED = 'households';
@@ -23,7 +23,7 @@ type Change = {
  */
 export function changeHouseholds<Result>(db: Database, write: (tx: Database) => Promise<Result>) {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('afterglow households'))`);
+    await takeTurn(tx, 'households');
     await announce(tx, HOUSEHOLDS_CHANGED);
     return write(tx);
   });

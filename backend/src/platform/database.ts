@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { userInfo } from 'node:os';
 import path from 'node:path';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -57,6 +58,11 @@ export async function migrateDatabase(pool: pg.Pool, migrateJobs: () => Promise<
   } finally {
     client.release(true);
   }
+}
+
+/** Waits for other transactions that gave the same name, on any node, and keeps later ones out. */
+export async function takeTurn(tx: Database, name: string) {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 
 /** The row of a statement that always returns one, such as a plain insert. */
