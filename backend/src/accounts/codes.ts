@@ -15,7 +15,7 @@ import { userNamed, userWithId, type User } from './users';
 
 /** The code is made by the job itself, so it never lies in the queue. */
 const mailCode = defineJob({
-  name: 'mail-code',
+  name: 'mail_code',
   payload: z.object({
     userId: z.string().nullable(),
     purpose: z.enum(CODE_PURPOSES),

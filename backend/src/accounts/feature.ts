@@ -29,7 +29,7 @@ import { createTokenSigner } from './tokens';
 import { userWithId } from './users';
 
 export const pruneAccounts = defineJob({
-  name: 'prune-accounts',
+  name: 'prune_accounts',
   payload: z.unknown(),
   schedule: '23 * * * *',
 });

@@ -15,7 +15,7 @@ import { handle } from '../platform/http/handler';
 import { defineJob, onJob } from '../platform/jobs';
 import { orNotFound } from '../platform/refusal';
 import { startFiring } from './firing';
-import { followGuide } from './follow-guide';
+import { alignWithGuide } from './follow-guide';
 import { switchesOf } from './listing';
 import { cancelSwitch, scheduleSwitch, switchNow } from './requests';
 import { autoSwitches } from './tables';
@@ -46,7 +46,7 @@ export function remindersFeature(platform: Platform, lineup: Lineup): Feature {
     ],
     jobs: [
       onJob(switchesFollowGuide, ({ channelIds }) =>
-        followGuide(db, isAnyOf(autoSwitches.channelId, channelIds)),
+        alignWithGuide(db, isAnyOf(autoSwitches.channelId, channelIds)),
       ),
       onJob(pruneSwitches, () =>
         db

@@ -5,7 +5,7 @@ import { sendTunes } from '../decoders/tunes';
 import type { Database } from '../platform/database';
 import { startLoop } from '../platform/loop';
 import type { Storage } from '../platform/storage';
-import { followGuide } from './follow-guide';
+import { alignWithGuide } from './follow-guide';
 import { autoSwitches, isWaiting } from './tables';
 
 const POLL_MS = 250;
@@ -55,7 +55,7 @@ export function startFiring({ db, clock, log }: Storage) {
       .limit(1);
     if (!any) return;
     // The job that follows a new guide may not have run yet, as just after a restart.
-    await followGuide(db, near);
+    await alignWithGuide(db, near);
     let sent;
     do sent = await sendBatch(db, near);
     while (sent === BATCH_SIZE);

@@ -8,7 +8,7 @@ import { autoSwitches, isWaiting } from './tables';
 const itsProgram = eq(programs.id, autoSwitches.programId);
 
 /** Brings the chosen waiting switches in line with the guide. */
-export const followGuide = (db: Database, which: SQL) =>
+export const alignWithGuide = (db: Database, which: SQL) =>
   db.transaction(async (tx) => {
     await tx
       .update(autoSwitches)

@@ -9,7 +9,7 @@ import { programs } from '../guide/tables';
 import { onlyRow, type Database } from '../platform/database';
 import { orNotFound, Refusal } from '../platform/refusal';
 import type { Storage } from '../platform/storage';
-import { followGuide } from './follow-guide';
+import { alignWithGuide } from './follow-guide';
 import { switchesOf, toReminder } from './listing';
 import { autoSwitches } from './tables';
 
@@ -55,7 +55,7 @@ export async function scheduleSwitch(
     return toReminder(onlyRow(added));
   });
   // A guide that was imported meanwhile could not see the new row.
-  await followGuide(db, eq(autoSwitches.id, scheduled.id));
+  await alignWithGuide(db, eq(autoSwitches.id, scheduled.id));
   return scheduled;
 }
 

@@ -14,7 +14,7 @@ import { CLOCK_SET_BACK_MS } from './placement';
 const BATCH = 5000;
 
 export const pruning = defineJob({
-  name: 'prune-archive',
+  name: 'prune_archive',
   payload: z.unknown(),
   schedule: '* * * * *',
 });
