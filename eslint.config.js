@@ -49,7 +49,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['mobile/*.js'],
+    files: ['mobile/*.js', 'mobile/test/native/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
