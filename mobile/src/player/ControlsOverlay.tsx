@@ -65,6 +65,7 @@ export function ControlsOverlay({ controls, shaded, style, children }: Props) {
           aria-label={t('showControls')}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={controls.pin}
+          onAccessibilityTap={controls.pin}
           onFocus={controls.pin}
           style={styles.untouchable}
         />

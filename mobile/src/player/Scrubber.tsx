@@ -56,7 +56,8 @@ export function Scrubber({ from, to, value, notches = [], step, locked, ...props
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // With `role="slider"`, VoiceOver could not move it.
+        accessibilityRole="adjustable"
         aria-label={props.label}
         aria-disabled={locked}
         aria-valuemin={0}
