@@ -1,18 +1,18 @@
 import { decimalsIn } from '@afterglow/core/catalogue/money';
 import { MINUTE } from '@afterglow/core/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 
 /** Epoch milliseconds, or an ISO time from the backend. */
 type Moment = number | string;
 
 function dateFormatter(options: Intl.DateTimeFormatOptions) {
-  let cached: { zoneOffset: number; formatter: Intl.DateTimeFormat } | undefined;
+  let cached: { madeFor: string; formatter: Intl.DateTimeFormat } | undefined;
   return (moment: Moment) => {
-    // A formatter is slow to make, but keeps the time zone it was made in when the phone travels.
-    const zoneOffset = new Date().getTimezoneOffset();
-    if (cached?.zoneOffset !== zoneOffset) {
-      cached = { zoneOffset, formatter: new Intl.DateTimeFormat(undefined, options) };
+    // A formatter is slow to make, but keeps the language and time zone that it was made in.
+    const madeFor = `${i18next.language} ${new Date().getTimezoneOffset()}`;
+    if (cached?.madeFor !== madeFor) {
+      cached = { madeFor, formatter: new Intl.DateTimeFormat(undefined, options) };
     }
     return cached.formatter.format(new Date(moment));
   };

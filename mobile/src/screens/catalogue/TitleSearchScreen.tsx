@@ -18,7 +18,11 @@ function Suggestions() {
   const { categories = [], rows = [] } = useStorefront().data ?? {};
   const paddingBottom = usePageEndPadding();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    >
       <View style={styles.chips}>
         <BrowseChips categories={categories.slice(0, SUGGESTED_CATEGORIES)} />
       </View>
