@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { exitWith } from '@afterglow/backend/platform/fatal';
 import { listen } from '@afterglow/backend/platform/http/listen';
 import { dropDatabase, ensureDatabase } from './backend/database';
@@ -42,6 +42,14 @@ async function startOnOwnData(port: number) {
   });
 }
 
+/** For a real phone. It gets the backend's own routes, and none of those under /dev. */
+async function openToLan(address: string, port: number, answerApp: RequestListener) {
+  const { url } = await listen(createServer(answerApp), port, address).catch(({ code }) => {
+    throw new Error(`LAN_ADDRESS ${address} cannot be used (${code}). Give this machine's own.`);
+  });
+  console.log(`Phones on your network, and anyone else there, can reach the backend at ${url}\n`);
+}
+
 async function run() {
   // The ports come first: if one is taken, the database may belong to a world that is running.
   const [port, appPort] = [await freePort('PORT', 4000), await freePort('APP_PORT', 5173)];
@@ -50,6 +58,7 @@ async function run() {
     startPages(appPort, `http://127.0.0.1:${port}`),
   ]);
   console.log(`\nAfterglow is running at http://127.0.0.1:${appPort}/\n`);
+  if (process.env.LAN_ADDRESS) await openToLan(process.env.LAN_ADDRESS, port, backend.answerApp);
 
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await Promise.all([pages.close(), backend.stop()]);

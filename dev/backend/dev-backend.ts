@@ -1,4 +1,4 @@
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startBackend } from '@afterglow/backend/backend';
 import type { Outside } from '@afterglow/backend/platform/feature';
@@ -58,12 +58,15 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
   ]);
   await backend.admission.catchUp();
 
+  const answerApp: RequestListener = async (request, response) => {
+    if (state.delayMs > 0) await sleep(state.delayMs, null, { ref: false });
+    if (!response.closed) backend.onRequest(request, response);
+  };
   const controls = express().use(express.json());
   const server = createServer((request, response) =>
-    allowBrowser(request, response, async () => {
+    allowBrowser(request, response, () => {
       if (request.url?.startsWith('/dev/')) return controls(request, response);
-      if (state.delayMs > 0) await sleep(state.delayMs, null, { ref: false });
-      if (!response.closed) backend.onRequest(request, response);
+      answerApp(request, response);
     }),
   ).on('upgrade', backend.onUpgrade);
 
@@ -91,6 +94,7 @@ export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: O
     headEndUrl: headEnd.url,
     platform: backend.platform,
     mailbox,
+    answerApp,
     changeState,
     async stop() {
       decoders.stop();
