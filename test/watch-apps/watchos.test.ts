@@ -21,9 +21,12 @@ function syntaxErrors(node) {
   return isBroken ? [`line ${node.range().start.line + 1}`] : node.children().flatMap(syntaxErrors);
 }
 
-test.each(SOURCES)('%s parses', (name) => {
-  expect(syntaxErrors(treeOf(read(name)))).toEqual([]);
-});
+test.each([...SOURCES, '../Afterglow/AppDelegate.swift', '../Afterglow/SceneDelegate.swift'])(
+  '%s parses',
+  (name) => {
+    expect(syntaxErrors(treeOf(read(name)))).toEqual([]);
+  },
+);
 
 test('the parser notices a missing brace', () => {
   expect(syntaxErrors(treeOf(read('PageView.swift').replace('}', '')))).not.toEqual([]);
