@@ -20,6 +20,9 @@ const entitlementsQuery = (api: Api) =>
   queryOptions({
     queryKey: ['household', 'entitlements'],
     queryFn: () => api.call(listEntitlements, {}),
+    // The rest of the household rents and buys too.
+    staleTime: 3 * SECOND,
+    refetchInterval: MINUTE,
   });
 
 /** What the household holds right now. A rental leaves `library` the second that it ends. */

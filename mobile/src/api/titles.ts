@@ -24,7 +24,7 @@ export function useStorefront() {
   });
 }
 
-export const titleQuery = (api: Api, id: string) =>
+const titleQuery = (api: Api, id: string) =>
   queryOptions({
     queryKey: ['viewer', 'title', id],
     queryFn: () => api.call(getTitle, { params: { id } }),
