@@ -5,8 +5,8 @@ import { TitleCard, type Playable } from './titleCard';
 
 const MOST_KEPT = 100;
 
-/** The rest is credits. */
-const FINISHED_FRACTION = 0.9;
+/** What counts as the closing credits: the last tenth, and five minutes at most. */
+const creditsSecOf = (durationSec: number) => Math.min(durationSec / 10, 5 * 60);
 
 const PlaybackPosition = z.object({
   titleId: z.string(),
@@ -29,13 +29,8 @@ export const findPosition = (id: string, { positions } = usePositions.getState()
 
 export const usePosition = (id: string) => usePositions((state) => findPosition(id, state));
 
-export const watchedFraction = ({
-  positionSec,
-  durationSec,
-}: Pick<PlaybackPosition, 'positionSec' | 'durationSec'>) => positionSec / durationSec;
-
-export const isFinished = (position: Parameters<typeof watchedFraction>[0]) =>
-  watchedFraction(position) >= FINISHED_FRACTION;
+export const watchedFraction = ({ positionSec, durationSec }: PlaybackPosition) =>
+  positionSec / durationSec;
 
 /** A finished title is forgotten, and the episode after it takes its place. */
 export function savePosition(
@@ -50,7 +45,8 @@ export function savePosition(
       positionSec: 0,
       durationSec: next.title.durationMin * 60,
     });
-  const latest = isFinished(watched) ? upNext : watched;
+  const isFinished = watched.durationSec - watched.positionSec <= creditsSecOf(watched.durationSec);
+  const latest = isFinished ? upNext : watched;
   const others = usePositions
     .getState()
     .positions.filter(({ titleId }) => titleId !== watched.titleId && titleId !== latest?.titleId);

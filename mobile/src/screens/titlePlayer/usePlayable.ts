@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTitle } from '../../api/titles';
 import { findDownload, useDownloads } from '../../store/downloads';
+import { findPosition } from '../../store/positions';
 import { cardOf, type Playable, type TitleCard } from '../../store/titleCard';
 
 const order = (a: TitleCard, b: TitleCard) =>
@@ -22,7 +23,7 @@ export function usePlayable(titleId: string): { title?: TitleCard; next?: Playab
   const { data: detail } = useTitle(titleId);
   return useMemo(() => {
     if (!detail) {
-      const title = findDownload(titleId)?.title;
+      const title = (findDownload(titleId) ?? findPosition(titleId))?.title;
       return { title, next: title && nextDownloaded(title) };
     }
     const episodes = detail.seasons.flatMap((season) => season.episodes);
