@@ -53,7 +53,7 @@ export function createTitlePlayback(basics: Basics, titleId: string) {
     await usePositions.loaded;
     const { position, faults } = playback.store.getState();
     if (fault === 'decoder' && faults > MOST_DECODER_FAULTS) giveUp('unplayable');
-    if (!source || fault === 'refused') {
+    if (!source || fault === 'refused' || isDownloaded()) {
       source = await findSource().catch((error: unknown) => giveUp(obstacleIn(error)));
     }
     const startSec = position === null ? findPosition(titleId)?.positionSec : position / SECOND;
