@@ -2,7 +2,7 @@ import { checkDownloadLicense, DOWNLOAD_LICENSE_MS } from '@afterglow/core/catal
 import { licenseDownload, LicensedDownload } from '@afterglow/core/catalogue/playback-contract';
 import { HOUR } from '@afterglow/core/time';
 import type { Basics } from '../app/services';
-import { useDownloads, type StoredDownload } from '../store/downloads';
+import { licenseTime, useDownloads, type StoredDownload } from '../store/downloads';
 import { signedInHousehold, useSession } from '../store/session';
 
 const KeptLicense = LicensedDownload.pick({ license: true, publicKey: true });
@@ -27,7 +27,8 @@ export async function fetchLicense({ api, device }: Basics, wanted: Wanted, sign
 
 /** A licence that is under an hour old is not worth a call. */
 export const isDueForRenewal = ({ licenseExpiresAt }: StoredDownload, now: number) =>
-  licenseExpiresAt === null || Date.parse(licenseExpiresAt) - now < DOWNLOAD_LICENSE_MS - HOUR;
+  licenseExpiresAt === null ||
+  Date.parse(licenseExpiresAt) - licenseTime(now) < DOWNLOAD_LICENSE_MS - HOUR;
 
 export const forgetLicense = ({ device }: Basics, titleId: string) =>
   device.secrets.remove(secretName(titleId));
@@ -37,7 +38,7 @@ export async function isLicensed({ device, clock }: Basics, titleId: string): Pr
   const kept = await device.secrets.read(secretName(titleId));
   if (kept === null) return false;
   const { license, publicKey } = KeptLicense.parse(JSON.parse(kept));
-  const now = Math.max(clock.now(), useDownloads.getState().latestSeen);
+  const now = licenseTime(clock.now());
   useDownloads.setState({ latestSeen: now });
   const householdId = signedInHousehold(useSession.getState());
   return checkDownloadLicense(license, publicKey, { titleId, householdId, now }) === 'valid';

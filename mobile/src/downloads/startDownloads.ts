@@ -6,7 +6,7 @@ import { findDownload, useDownloads, type StoredDownload } from '../store/downlo
 import { signedInHousehold, useSession, type Session } from '../store/session';
 import { useSettings } from '../store/settings';
 import type { TitleCard } from '../store/titleCard';
-import { ARTWORK_KINDS, artworkFile } from './artwork';
+import { ARTWORK_KINDS, artworkFile, keepArtwork } from './artwork';
 import { fetchLicense, forgetLicense, isDueForRenewal } from './licenses';
 import { startRunner } from './runner';
 import { scratchOf } from './transfer';
@@ -26,17 +26,19 @@ export function startDownloads(basics: Basics): DownloadService {
   const { files } = basics.device;
   const runner = startRunner(basics);
 
-  /** Fetches again any finished film that is no longer whole on disk, and renews licences. */
+  /** Fetches again whatever a finished download lacks on disk, and renews licences. */
   async function reconcile() {
     const { report, amend } = await runner;
     for (const download of useDownloads.getState().downloads) {
-      const { id, state, localPath, bytesTotal, householdId } = download;
+      const { id, titleId, state, localPath, bytesTotal, householdId } = download;
       if (state !== 'done') continue;
       if ((await files.sizeOf(localPath)) !== bytesTotal) report(id, { type: 'lost' });
       if (householdId !== householdInContact(useSession.getState())) continue;
-      if (!isDueForRenewal(download, basics.clock.now())) continue;
-      const renewed = await fetchLicense(basics, download).catch(() => null);
-      if (renewed) amend(id, { licenseExpiresAt: renewed.license.expiresAt });
+      if (isDueForRenewal(download, basics.clock.now())) {
+        const renewed = await fetchLicense(basics, download).catch(() => null);
+        if (renewed) amend(id, { licenseExpiresAt: renewed.license.expiresAt });
+      }
+      if (findDownload(titleId)?.state === 'done') await keepArtwork(basics.device, download);
     }
   }
 
@@ -49,20 +51,26 @@ export function startDownloads(basics: Basics): DownloadService {
 
   return {
     async add(titleId, title, { id: entitlementId, householdId }) {
-      const { change } = await runner;
+      const { change, amend } = await runner;
       const quality = useSettings.getState().downloadQuality;
       const wanted = { titleId, title, entitlementId, quality };
       const { bytesTotal, sha256, license } = await fetchLicense(basics, wanted);
       const free = await files.freeBytes();
-      if (findDownload(titleId)) return 'added';
+      const ownership = { entitlementId, householdId, licenseExpiresAt: license.expiresAt };
+      const kept = findDownload(titleId);
+      if (kept) {
+        // Another household that uses this phone may have fetched the same film.
+        amend(kept.id, ownership);
+        return 'added';
+      }
       if (free !== null && !hasRoomFor(bytesTotal, free, useDownloads.getState().downloads)) {
         await forgetLicense(basics, titleId);
         return 'no-space';
       }
       const download: StoredDownload = {
         ...wanted,
+        ...ownership,
         id: titleId,
-        householdId,
         state: 'queued',
         reason: null,
         failures: 0,
@@ -70,7 +78,6 @@ export function startDownloads(basics: Basics): DownloadService {
         bytesDone: 0,
         sha256,
         localPath: `${titleId}.mp4`,
-        licenseExpiresAt: license.expiresAt,
       };
       change((downloads) => [...downloads, download]);
       return 'added';

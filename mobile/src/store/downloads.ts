@@ -21,3 +21,7 @@ export const findDownload = (titleId: string, { downloads } = useDownloads.getSt
 
 export const useDownload = (titleId: string) =>
   useDownloads((state) => findDownload(titleId, state));
+
+/** The time by which licences are judged. */
+export const licenseTime = (now: number, { latestSeen } = useDownloads.getState()) =>
+  Math.max(now, latestSeen);

@@ -1,38 +1,6 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { transferFilm } from '../../src/downloads/transfer';
-
-const film = randomBytes(2_000_000);
-const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
-const licensed = { url: 'film', bytesTotal: film.length, sha256: sha256Of(film) };
-
-/** A folder in memory. `tamper` may change the answer to the request that starts at a byte. */
-function folder(tamper = () => ({})) {
-  const stored = new Map();
-  const read = (name) => stored.get(name) ?? Buffer.alloc(0);
-  const files = {
-    stored,
-    tamper,
-    starts: [],
-    sizeOf: async (name) => read(name).length,
-    sha256Of: async (name) => sha256Of(read(name)),
-    append: async (name, source) => stored.set(name, Buffer.concat([read(name), read(source)])),
-    remove: async (name) => stored.delete(name),
-    async fetchTo(name, { headers, signal }) {
-      const [start, end] = headers.Range.match(/\d+/g).map(Number);
-      files.starts.push(start);
-      const answer = {
-        status: 206,
-        contentRange: `bytes ${start}-${end}/${film.length}`,
-        body: film.subarray(start, end + 1),
-        ...(await files.tamper(start, signal)),
-      };
-      stored.set(name, answer.body);
-      return answer;
-    },
-  };
-  return files;
-}
+import { film, folder, licensed } from './folder';
 
 const transfer = (files) =>
   transferFilm(files, 'film.mp4', licensed, {

@@ -41,7 +41,8 @@ interface Props {
 export function DownloadButton({ title, series, entitlement }: Props) {
   const { t } = useTranslation('downloads');
   const { downloads } = useServices();
-  const download = useDownload(title.id);
+  const kept = useDownload(title.id);
+  const download = kept?.householdId === entitlement.householdId ? kept : undefined;
   const card = cardOf(title, series ?? null);
   const adding = useMutation({
     mutationFn: async () => (await requireSignIn()) && downloads.add(title.id, card, entitlement),
