@@ -85,9 +85,34 @@ test('Acceptance 7, Download and offline play: a bought film plays from Download
   expect(await storedFiles(phone)).toEqual([]);
 });
 
+test('a download resumes behind a backend that never answers, and behind a hotel page', async () => {
+  const phone = await openTitle(bought);
+  await button(phone, 'Download').click();
+  await button(phone, 'Downloaded').click();
+  const card = button(phone, `Play ${bought.name}`);
+  await card.click();
+  const { duration } = await watch(phone);
+
+  const hang = () => {};
+  const hotelPage = (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Welcome</h1>' });
+  for (const [answer, fraction] of [
+    [hang, 0.5],
+    [hotelPage, 0.25],
+  ]) {
+    await pauseAt(phone, fraction);
+    await phone.route(`${world.backend.url}/**`, answer);
+    await phone.reload();
+    await button(phone, 'Open Downloads').first().click();
+    await card.click();
+    expect(Math.abs((await watch(phone)).startedAt - duration * fraction)).toBeLessThan(3);
+  }
+});
+
 test('Acceptance 8, Rentals not downloadable: a rented title has no Download button', async () => {
   const phone = await openTitle(rented);
-  await expectVisible(button(phone, 'Play'));
+  await expectVisible(phone.getByText('48 h left').filter({ visible: true }));
+  expect(await button(phone, 'Play').isEnabled()).toBe(true);
   expect(await button(phone, /^Download/).count()).toBe(0);
 });
 
@@ -99,7 +124,10 @@ test('a download cut at 40% carries on from there, also after the app was killed
   await phone.route(/\/(standard|high)\.mp4$/, async (route) => {
     const start = Number(route.request().headers().range.match(/\d+/));
     starts.push(start);
-    if (cut && start >= 0.4 * bytesTotal) return route.abort('connectionreset');
+    if (cut && start >= 0.4 * bytesTotal) {
+      // The retry is left hanging, so that it is still under way when the app is killed.
+      return starts.at(-2) === start || route.abort('connectionreset');
+    }
     const response = await route.fetch();
     bytesTotal = Number(response.headers()['content-range'].split('/')[1]);
     return route.fulfill({ response });
