@@ -31,13 +31,21 @@ export function streamAtHand({ api, queries, clock }: Omit<Basics, 'device'>, id
 
 export const fetchStream = (api: Api, id: string) => api.call(getChannelStream, { params: { id } });
 
-export async function fetchSignal(api: Api, id: string): Promise<Holding & { onAir: boolean }> {
+interface Signal extends Holding {
+  /** The time of the newest picture, or null while the feed is dead. */
+  airsUpTo: number | null;
+}
+
+export async function fetchSignal(api: Api, id: string): Promise<Signal> {
   const { live, held, gaps } = await api.call(getChannelSignal, { params: { id } });
   const past = gaps.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) }));
   const present = held && !live ? [{ from: Date.parse(held.to), to: Infinity }] : [];
   return {
-    onAir: live,
+    airsUpTo: held && live ? Date.parse(held.to) : null,
     heldFrom: held ? Date.parse(held.from) : Infinity,
     gaps: [...past, ...present],
   };
 }
+
+export const signalQuery = (api: Api, id: string) =>
+  queryOptions({ queryKey: ['viewer', 'signal', id], queryFn: () => fetchSignal(api, id) });

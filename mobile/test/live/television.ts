@@ -7,6 +7,8 @@ import { readFailure, readProgress } from '../../src/native/videoEvents';
 import { createTuner } from '../../src/screens/live/tuning/tuner';
 
 export const LIVE_DELAY = 10 * SECOND;
+/** The backend calls a feed dead only after the player has run dry. */
+export const NOTICED_AFTER = LIVE_DELAY + 3 * SECOND;
 const WINDOW = 3 * HOUR;
 const TICK = 250;
 
@@ -22,7 +24,7 @@ function simulatePlayer(platform, playback, feed) {
   const zeroAtLoad = Date.now() - WINDOW;
   const zero = () => (platform === 'android' ? Date.now() - WINDOW : zeroAtLoad);
   const newest = () => feed.diedAt ?? Date.now();
-  const player = { picture: newest() - LIVE_DELAY, tick };
+  const player = { picture: newest() - LIVE_DELAY - feed.playlistAge, tick };
   playback.surface.current = { seek: (seconds) => (player.picture = zero() + seconds * SECOND) };
 
   function tick() {
@@ -49,7 +51,7 @@ function simulatePlayer(platform, playback, feed) {
 
 /** The real tuner between a simulated backend and simulated players, on vitest's fake clock. */
 export function switchOn(platform, channel = channelNumbered(1)) {
-  const feed = { diedAt: null, reachable: true, allowed: true };
+  const feed = { diedAt: null, reachable: true, allowed: true, playlistAge: 0 };
   const told = { onDisplaced: vi.fn(), onRefused: vi.fn() };
 
   async function call(route, { params: { id } }) {
@@ -57,7 +59,8 @@ export function switchOn(platform, channel = channelNumbered(1)) {
     if (!feed.reachable) throw new ApiError('unreachable');
     if (!feed.allowed) throw new ApiError('refused', { code: 'channel_not_allowed' });
     const held = { from: toIso(now - WINDOW), to: toIso(feed.diedAt ?? now) };
-    if (route === getChannelSignal) return { live: !feed.diedAt, held, gaps: [] };
+    const live = !feed.diedAt || now - feed.diedAt < NOTICED_AFTER;
+    if (route === getChannelSignal) return { live, held, gaps: [] };
     return { channelId: id, url: `${id}/${now}`, expiresAt: toIso(now + HOUR) };
   }
 

@@ -3,7 +3,7 @@ import { HOUR, MINUTE, SECOND } from '@afterglow/core/time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { neighbourOf } from '../../src/screens/live/tuning/lineup';
 import { hasNoSignal } from '../../src/screens/live/tuning/viewing';
-import { channelNumbered, LIVE_DELAY, switchOn } from './television';
+import { channelNumbered, LIVE_DELAY, NOTICED_AFTER, switchOn } from './television';
 
 const EIGHT = Date.parse('2027-01-15T08:00:00+01:00');
 
@@ -114,7 +114,7 @@ test('a dead feed shows No signal, still rewinds, and comes back by itself', asy
   const tv = await watch('android');
   const noSignal = () => hasNoSignal(tv.viewing().store.getState());
   tv.feed.diedAt = Date.now();
-  await pass(30 * SECOND);
+  await pass(NOTICED_AFTER + 2 * SECOND);
   expect([noSignal(), tv.playersRunning()]).toEqual([true, 0]);
 
   tv.viewing().skip(-2 * MINUTE);
@@ -126,6 +126,22 @@ test('a dead feed shows No signal, still rewinds, and comes back by itself', asy
 
   tv.feed.diedAt = null;
   await pass(7 * SECOND);
+  expectLive(tv);
+});
+
+test('a viewer who is live stays live when the clock jumps ahead', async () => {
+  const tv = await watch('ios');
+  vi.setSystemTime(Date.now() + HOUR);
+  await pass(2 * SECOND);
+  expectLive(tv);
+});
+
+test('a player that opened on an old playlist does not go on passing for live', async () => {
+  const tv = switchOn('ios');
+  tv.feed.playlistAge = HOUR;
+  await pass(SECOND / 4);
+  tv.feed.playlistAge = 0;
+  await pass(2 * SECOND);
   expectLive(tv);
 });
 

@@ -1,5 +1,5 @@
 import type { Channel, ChannelStream } from '@afterglow/core/channels/contract';
-import { MINUTE } from '@afterglow/core/time';
+import { MINUTE, SECOND } from '@afterglow/core/time';
 import {
   canRewind,
   isLive,
@@ -18,6 +18,10 @@ import type { Basics } from '../../../app/services';
 import { createPlayback, type Fault, type Opening } from '../../../player/playback';
 
 const SIGNAL_REFRESH_MS = MINUTE;
+/** A picture runs dry a little before the backend gives its feed up for dead. */
+const STALLED_SIGNAL_REFRESH_MS = 2 * SECOND;
+/** No live picture is this far from live, unless the clock has jumped or its playlist was old. */
+const ASTRAY_MS = 2 * MINUTE;
 
 export interface ViewingWorld extends Omit<Basics, 'device'> {
   onDisplaced(why: Displacement): void;
@@ -42,11 +46,13 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
   const store = createStore<ViewingState>(() => ({ channel, position: 'live', onAir: true }));
   const { getState: state, setState: set } = store;
   const reach = () => reachOf(state().channel, clock.now(), state());
+  const isAstray = (moment: number) => Math.abs(moment - reach().live) > ASTRAY_MS;
 
   let running = false;
   let stream: ChannelStream | undefined;
   let signalAskedAt = -Infinity;
   let measuresDelay = false;
+  let nextStallCheck: ReturnType<typeof setTimeout> | undefined;
 
   const playback = createPlayback({
     locate: (fault) =>
@@ -68,8 +74,10 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
 
   async function askForSignal() {
     signalAskedAt = clock.now();
-    const signal = await fetchSignal(api, channel.id);
-    set(signal.onAir ? signal : { ...signal, delayMs: undefined });
+    const { airsUpTo, ...holding } = await fetchSignal(api, channel.id);
+    if (airsUpTo === null) return set({ ...holding, onAir: false, delayMs: undefined });
+    const delayMs = isAstray(airsUpTo) ? clock.now() - airsUpTo : state().delayMs;
+    set({ ...holding, onAir: true, delayMs });
   }
 
   function resumption(): Position {
@@ -110,7 +118,15 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
       () => {},
     );
 
+  function checkSignalWhileStalled() {
+    clearTimeout(nextStallCheck);
+    if (playing().status !== 'waiting') return;
+    nextStallCheck = setTimeout(checkSignalWhileStalled, STALLED_SIGNAL_REFRESH_MS);
+    void checkSignal();
+  }
+
   function follow(picture: number, paused: boolean) {
+    if (state().position === 'live' && !paused && isAstray(picture)) return void reopen();
     const position = !paused && isLive(picture, reach()) ? 'live' : picture;
     if (position !== state().position) set({ position });
     if (stream && needsRenewal(stream, clock.now())) reopen();
@@ -120,7 +136,7 @@ export function createViewing(world: ViewingWorld, channel: Channel) {
   playback.store.subscribe(({ position, paused, status }, before) => {
     const changed = position !== before.position || paused !== before.paused;
     if (before.paused && !paused) go(resumption());
-    else if (status === 'waiting' && before.status === 'showing') void checkSignal();
+    else if (status === 'waiting' && before.status === 'showing') checkSignalWhileStalled();
     else if (status === 'showing' && position !== null && changed) follow(position, paused);
   });
 
