@@ -85,6 +85,26 @@ test('a relayed feed that dies keeps its playlist and says that it has no signal
   expect(await signal('dying')).toMatchObject({ live: false });
 });
 
+test('a dead feed is noticed just as soon while another rendition than the lowest is watched', async () => {
+  feed.files['/ladder/live.m3u8'] = `#EXTM3U
+    #EXT-X-STREAM-INF:BANDWIDTH=600000
+    low/live.m3u8
+    #EXT-X-STREAM-INF:BANDWIDTH=2500000
+    high/live.m3u8`;
+  const airBoth = (first) => ['low', 'high'].forEach((name) => air(`ladder/${name}`, { first }));
+  const readsOfLow = () => readsOf('ladder/low').length;
+  airBoth(0);
+  const stream = await openChannel('ladder', { feedMode: 'relay' });
+  expect(await signal('ladder')).toMatchObject({ live: true });
+
+  clock.advance(4 * SECOND);
+  airBoth(2);
+  // By the third read, the second has been taken in.
+  await expect.poll(() => stream.media('v1').then(readsOfLow)).toBeGreaterThanOrEqual(3);
+  clock.advance(8 * SECOND);
+  expect(await signal('ladder')).toMatchObject({ live: false });
+});
+
 test('a relayed feed that stopped long before anyone watched keeps its own times', async () => {
   air('stopped');
   const to = toIso(clock.now());

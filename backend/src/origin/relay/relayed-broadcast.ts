@@ -4,7 +4,7 @@ import type { Storage } from '../../platform/storage';
 import type { Broadcast, Track } from '../broadcast';
 import { hasRestarted } from '../feed/airtimes';
 import { createFeedClient, FeedFault } from '../feed/client';
-import { readLayout, type Layout } from '../feed/layout';
+import { LEAD_TRACK, readLayout, type Layout } from '../feed/layout';
 import { readMedia } from '../feed/media';
 import { readMediaPlaylist } from '../feed/playlist';
 import { keptFresh, keptFreshTimeline } from '../kept-fresh';
@@ -29,10 +29,17 @@ export function relayedBroadcast(
     return readMediaPlaylist(client, { ...source, uri: source.uri + query });
   }
 
+  /** The signal is judged by when the lead track last grew, whichever tracks are being watched. */
+  function followLead() {
+    const lead = tracks.get(LEAD_TRACK);
+    lead?.timeline().catch(() => {});
+  }
+
   function relayedTrack(name: string): Track<MirroredRun> {
     let deltasUntil = 0;
 
     async function reload(mirror?: Mirror) {
+      if (name !== LEAD_TRACK) followLead();
       const asDelta = performance.now() < deltasUntil;
       let playlist = await readPlaylist(name, asDelta);
       if (mirror?.newest && hasRestarted(mirror.newest, playlist.segments)) {
