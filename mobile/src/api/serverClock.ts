@@ -2,12 +2,13 @@ import type { Clock } from '@afterglow/core/time';
 
 /** The backend's time. Every time rule uses this, never the phone's own clock. */
 export interface ServerClock extends Clock {
-  set(serverMs: number): void;
+  /** Takes a time that the backend read at some point of a call that has just ended. */
+  set(serverMs: number, callTookMs: number): void;
   /** Called when the clock is corrected by enough to see. Returns a function that unsubscribes. */
   onJump(listener: () => void): () => void;
 }
 
-// Smaller differences are network delay, and following them would make the picture's time jitter.
+// Following smaller differences would make the picture's time jitter.
 const VISIBLE_JUMP_MS = 1000;
 
 export function createServerClock(): ServerClock {
@@ -17,8 +18,9 @@ export function createServerClock(): ServerClock {
 
   return {
     now,
-    set(serverMs) {
-      if (Math.abs(serverMs - now()) < VISIBLE_JUMP_MS) return;
+    set(serverMs, callTookMs) {
+      const aheadMs = now() - serverMs;
+      if (aheadMs > -VISIBLE_JUMP_MS && aheadMs < callTookMs + VISIBLE_JUMP_MS) return;
       offsetMs = serverMs - Date.now();
       for (const listener of listeners) listener();
     },

@@ -12,8 +12,9 @@ export function createContextCheck({ api, clock, device }: Basics, tokens: Token
   async function ask(ownHouseholdId?: string): Promise<Partial<Session>> {
     try {
       if ((await device.network.current()) === 'none') return { context: 'offline', outage: null };
+      const askedAt = Date.now();
       const { serverTime, householdId, ...answer } = await api.call(getContext, {});
-      clock.set(Date.parse(serverTime));
+      clock.set(Date.parse(serverTime), Date.now() - askedAt);
       return { ...answer, householdId: householdId ?? ownHouseholdId ?? null, outage: null };
     } catch (error) {
       // The last known context stands, so that what is playing plays on.
