@@ -26,7 +26,7 @@ import { TitlePlayerScreen } from '../screens/titlePlayer/TitlePlayerScreen';
 import { colors } from '../theme';
 import { navigator } from './navigator';
 import { openDownloadsWhenOffline } from './openDownloadsWhenOffline';
-import type { RootRoutes } from './routes';
+import { isSheet, type RootRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -38,6 +38,7 @@ const THEME = {
 const PAGE: NativeStackNavigationOptions = { headerShown: false, animation: 'slide_from_right' };
 
 const SHEET: NativeStackNavigationOptions = {
+  ...PAGE,
   presentation: 'containedTransparentModal',
   animation: 'fade',
 };
@@ -55,7 +56,7 @@ export function RootNavigator() {
   useEffect(() => openDownloadsWhenOffline(), []);
   return (
     <NavigationContainer ref={navigator} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={PAGE}>
+      <Stack.Navigator screenOptions={({ route }) => (isSheet(route) ? SHEET : PAGE)}>
         <Stack.Screen name="Tabs" component={Entrance} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
@@ -71,12 +72,10 @@ export function RootNavigator() {
         <Stack.Screen name="TitleSearch" component={TitleSearchScreen} />
         <Stack.Screen name="Title" component={TitleScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Group screenOptions={SHEET}>
-          <Stack.Screen name="Program" component={ProgramSheet} />
-          <Stack.Screen name="Record" component={RecordSheet} />
-          <Stack.Screen name="CancelRecording" component={CancelSheet} />
-          <Stack.Screen name="Sale" component={SaleSheet} />
-        </Stack.Group>
+        <Stack.Screen name="Program" component={ProgramSheet} />
+        <Stack.Screen name="Record" component={RecordSheet} />
+        <Stack.Screen name="CancelRecording" component={CancelSheet} />
+        <Stack.Screen name="Sale" component={SaleSheet} />
       </Stack.Navigator>
     </NavigationContainer>
   );

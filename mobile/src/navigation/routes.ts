@@ -46,4 +46,9 @@ export type RootRoutes = {
   Downloads: undefined;
 };
 
+const SHEETS: (keyof RootRoutes)[] = ['Program', 'Record', 'CancelRecording', 'Sale'];
+
+/** A sheet leaves the screen under it in view. */
+export const isSheet = ({ name }: { name: string }) => SHEETS.some((sheet) => sheet === name);
+
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -4,19 +4,12 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { navigator } from '../../../navigation/navigator';
-import type { RootRoutes } from '../../../navigation/routes';
+import { isSheet } from '../../../navigation/routes';
 import { useTuner } from './TunerContext';
 import type { Viewing } from './viewing';
 
 /** Picture in picture is reported a moment after the app has left the screen. */
 const PICTURE_IN_PICTURE_GRACE_MS = 2 * SECOND;
-
-const LEAVES_TABS_IN_VIEW: string[] = [
-  'Tabs',
-  'Program',
-  'Record',
-  'CancelRecording',
-] satisfies (keyof RootRoutes)[];
 
 const followNavigation = (notify: () => void) => navigator.addListener('state', notify);
 
@@ -30,7 +23,7 @@ export function useInView(): boolean {
   const stack = useNavigation().getParent();
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Live');
   const isCovered = useSyncExternalStore(followNavigation, () =>
-    stack?.getState().routes.some(({ name }) => !LEAVES_TABS_IN_VIEW.includes(name)),
+    stack?.getState().routes.some((route) => route.name !== 'Tabs' && !isSheet(route)),
   );
   return isOpenTab && !isCovered;
 }
