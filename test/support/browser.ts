@@ -23,10 +23,15 @@ function findChromium() {
   return found;
 }
 
-export const launchChromium = () =>
+export const launchChromium = (...args) =>
   chromium.launch({
     executablePath: findChromium(),
-    args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-quic'],
+    args: [
+      '--autoplay-policy=no-user-gesture-required',
+      '--disable-gpu',
+      '--disable-quic',
+      ...args,
+    ],
   });
 
 /** Serves the built browser pages, pointed at the given backend. */
