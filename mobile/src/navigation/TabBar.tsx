@@ -1,8 +1,10 @@
+import { SECOND } from '@afterglow/core/time';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Menu from 'lucide-react-native/icons/menu';
 import Tv from 'lucide-react-native/icons/tv';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../components/Text';
@@ -12,8 +14,16 @@ import type { TabRoutes } from './routes';
 
 const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
 
+/** By now Live TV has its picture, and the guide can be built unseen so that it opens at once. */
+const PREPARE_GUIDE_MS = 3 * SECOND;
+
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.preload('Guide'), PREPARE_GUIDE_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
   const { bottom, left, right } = insets;
   const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? '']?.options ?? {};
   return (

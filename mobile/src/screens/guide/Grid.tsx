@@ -37,15 +37,8 @@ export function Grid({ channels }: { channels: Channel[] }) {
   );
 
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<Channel>) => (
-      <GridRow
-        channel={item}
-        row={index}
-        height={height}
-        scroll={scroll}
-        now={now}
-        marksOf={marksOf}
-      />
+    ({ item }: ListRenderItemInfo<Channel>) => (
+      <GridRow channel={item} height={height} scroll={scroll} now={now} marksOf={marksOf} />
     ),
     [height, marksOf, now, scroll],
   );

@@ -17,15 +17,14 @@ import type { TimeScroll } from './useTimeScroll';
 
 interface Props {
   channel: Channel;
-  row: number;
   height: number;
   scroll: TimeScroll;
   now: number;
   marksOf: MarksOf;
 }
 
-function Cells({ channel, row, scroll, now, marksOf }: Props) {
-  return use(DrawnSlots)(row).map(({ content, from, to }) =>
+function Cells({ channel, scroll, now, marksOf }: Props) {
+  return use(DrawnSlots)(channel).map(({ content, from, to }) =>
     typeof content === 'string' ? (
       <BlankCell key={from} kind={content} from={from} to={to} scroll={scroll} />
     ) : (

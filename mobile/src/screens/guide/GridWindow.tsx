@@ -16,7 +16,7 @@ import type { TimeScroll } from './useTimeScroll';
 const ROWS_PER_STEP = 8;
 
 /** Gives a row the slots it should draw. Rows read it directly, so the list itself never re-renders. */
-export const DrawnSlots = createContext<(row: number) => Slot[]>(() => []);
+export const DrawnSlots = createContext<(channel: Channel) => Slot[]>(() => []);
 
 interface Props {
   channels: Channel[];
@@ -38,10 +38,13 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
 
   // Deferred, so that drawing new cells gives way to the scrolling itself.
   const drawnSlots = useDeferredValue(
-    useMemo(() => (row: number) => slotsIn(slotsOfRow(row), span), [slotsOfRow, span]),
+    useMemo(
+      () => (channel: Channel) => slotsIn(slotsOfRow(channels.indexOf(channel)), span),
+      [channels, slotsOfRow, span],
+    ),
   );
   const anySlot = (test: (slot: Slot) => boolean) =>
-    channels.slice(first, last + 1).some((_, index) => drawnSlots(first + index).some(test));
+    channels.slice(first, last + 1).some((channel) => drawnSlots(channel).some(test));
 
   const failed = failure && anySlot(({ content }) => content === 'loading');
   const empty = !anySlot(({ content }) => content !== 'gap');

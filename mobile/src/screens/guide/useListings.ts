@@ -18,7 +18,7 @@ const range = (first: number, last: number) =>
 
 const bandOf = (row: number) => Math.floor(Math.max(0, row) / ROWS_PER_TILE);
 
-export function tileQuery(api: Api, channels: Channel[], band: number, block: number) {
+function tileQuery(api: Api, channels: Channel[], band: number, block: number) {
   const banded = channels.slice(band * ROWS_PER_TILE, (band + 1) * ROWS_PER_TILE);
   return guideQuery(
     api,
