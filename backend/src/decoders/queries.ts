@@ -7,7 +7,7 @@ import { isOnline } from './presence';
 import { decoders } from './tables';
 
 /** Selects a decoder as the API shows it. */
-export const decoderFields = {
+const decoderFields = {
   id: decoders.id,
   name: decoders.name,
   householdId: decoders.householdId,

@@ -4,7 +4,7 @@ const MAX_LISTED_PER_KIND = 100;
 const MAX_MESSAGE_LENGTH = 300;
 
 /** Something that an import skipped or repaired. */
-export interface Warning {
+interface Warning {
   kind: string;
   message: string;
 }

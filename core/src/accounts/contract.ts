@@ -20,7 +20,7 @@ export const Username = z
   .toLowerCase()
   .max(254)
   .regex(/^\P{Cc}+$/u, 'Must be one line of text');
-export const Pin = digits(PIN_LENGTH);
+const Pin = digits(PIN_LENGTH);
 const Password = typedText(200).normalize();
 const MailedCode = digits(CODE_LENGTH);
 
@@ -32,7 +32,7 @@ export const Tokens = z
   .meta({ id: 'Tokens' });
 export type Tokens = z.infer<typeof Tokens>;
 
-export const Account = z
+const Account = z
   .object({
     username: z.string(),
     email: z.string(),
@@ -40,7 +40,6 @@ export const Account = z
     hasPin: z.boolean(),
   })
   .meta({ id: 'Account' });
-export type Account = z.infer<typeof Account>;
 
 const WithRefreshToken = z.object({ refreshToken: z.string().max(1000) });
 

@@ -19,8 +19,7 @@ export const License = z
   .meta({ id: 'License' });
 export type License = z.infer<typeof License>;
 
-export const TitleStream = z.object({ url: z.url(), license: License }).meta({ id: 'TitleStream' });
-export type TitleStream = z.infer<typeof TitleStream>;
+const TitleStream = z.object({ url: z.url(), license: License }).meta({ id: 'TitleStream' });
 
 export const LicensedDownload = z
   .object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DownloadQuality } from '../catalogue/playback-contract';
 
-export const AUTOMATIC_RETRIES = 3;
+const AUTOMATIC_RETRIES = 3;
 
 export const Download = z.object({
   id: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ById, Id, Instant } from '../api/fields';
 import { defineRoute } from '../api/route';
 
-export const REMINDER_STATES = ['pending', 'fired', 'cancelled'] as const;
+const REMINDER_STATES = ['pending', 'fired', 'cancelled'] as const;
 
 /**
  * Why a reminder ended without firing.
@@ -12,7 +12,6 @@ export const REMINDER_STATES = ['pending', 'fired', 'cancelled'] as const;
  * - `tuners_busy`: switching would have broken a recording.
  */
 export const DROP_REASONS = ['left_guide', 'clash', 'missed', 'tuners_busy'] as const;
-export type DropReason = (typeof DROP_REASONS)[number];
 
 /** The backend keeps auto-switches, and the phone keeps alerts. */
 export const Reminder = z

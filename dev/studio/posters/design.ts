@@ -5,7 +5,7 @@ import { down, layer, pen, rect, text, type Lettering, type Paint } from '../pai
  * One title's art. The scene is 600 high with x = 0 in the middle: a poster shows 200 to either
  * side, and a backdrop all the way to `EDGE`.
  */
-export interface Design {
+interface Design {
   scene(): void;
   /** The title treatment, which only the poster has. */
   lettering(): void;

@@ -32,8 +32,6 @@ export interface CopiedSegment {
   cursor: Cursor;
 }
 
-export type TrackWriter = Awaited<ReturnType<typeof openTrackWriter>>;
-
 /**
  * Appends to one track, a file before its index entry. It adds only to runs that it began
  * itself, so a node that has lost the channel can never overwrite its successor's files.

@@ -33,7 +33,7 @@ export const sequenceAfter = (run: Run) => run.firstSequence + run.durationsMs.l
 export const runHolding = <R extends Run>(runs: R[], sequence: number) =>
   runs.findLast((run) => run.firstSequence <= sequence && sequence < sequenceAfter(run));
 
-export const startOf = (run: Run, sequence: number) =>
+const startOf = (run: Run, sequence: number) =>
   run.durationsMs.slice(0, sequence - run.firstSequence).reduce((sum, ms) => sum + ms, run.start);
 
 /** The number of the first segment that starts at or after `time`, or of the next one to come. */

@@ -13,7 +13,7 @@ export interface Viewer extends Whereabouts {
   suspended: boolean;
 }
 
-export type HouseholdViewer = Viewer & { householdId: string };
+type HouseholdViewer = Viewer & { householdId: string };
 export type SignedInViewer = HouseholdViewer & { userId: string; signInId: string };
 
 export interface ViewerWithAccess {
