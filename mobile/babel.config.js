@@ -11,7 +11,10 @@ module.exports = (api) => ({
     {
       test: (file) => file === require.resolve('./index.js'),
       plugins: [
-        ['transform-define', { 'process.env.BACKEND_URL': readBackendUrl(api.env('production')) }],
+        [
+          'transform-define',
+          { 'process.env.BACKEND_URL': readBackendUrl(api.env() === 'production') },
+        ],
       ],
     },
   ],

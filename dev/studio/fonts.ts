@@ -1,31 +1,30 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import { GlobalFonts } from '@napi-rs/canvas';
 
 const ofTheApp = (name: string) => `${import.meta.dirname}/../../mobile/assets/fonts/${name}.ttf`;
 
-const packaged = (name: string, weight = 400, style = 'normal') =>
-  fileURLToPath(
-    import.meta.resolve(`@fontsource/${name}/files/${name}-latin-${weight}-${style}.woff2`),
-  );
+const require = createRequire(import.meta.url);
 
 const FILES = {
   medium: ofTheApp('Inter-Medium'),
   bold: ofTheApp('Inter-Bold'),
   heavy: ofTheApp('Inter-ExtraBold'),
   display: ofTheApp('SpaceGrotesk-Bold'),
-  narrow: packaged('bebas-neue'),
-  wide: packaged('michroma'),
-  round: packaged('lilita-one'),
-  script: packaged('kaushan-script'),
-  serif: packaged('abril-fatface'),
-  slab: packaged('alfa-slab-one'),
-  roman: packaged('cinzel', 900),
-  deco: packaged('josefin-sans', 700),
-  airy: packaged('josefin-sans'),
-  book: packaged('cormorant-garamond', 700),
-  italic: packaged('cormorant-garamond', 700, 'italic'),
-  antique: packaged('im-fell-english'),
-  typed: packaged('courier-prime', 700),
+  narrow: require.resolve('@fontsource/bebas-neue/files/bebas-neue-latin-400-normal.woff2'),
+  wide: require.resolve('@fontsource/michroma/files/michroma-latin-400-normal.woff2'),
+  round: require.resolve('@fontsource/lilita-one/files/lilita-one-latin-400-normal.woff2'),
+  script: require.resolve('@fontsource/kaushan-script/files/kaushan-script-latin-400-normal.woff2'),
+  serif: require.resolve('@fontsource/abril-fatface/files/abril-fatface-latin-400-normal.woff2'),
+  slab: require.resolve('@fontsource/alfa-slab-one/files/alfa-slab-one-latin-400-normal.woff2'),
+  roman: require.resolve('@fontsource/cinzel/files/cinzel-latin-900-normal.woff2'),
+  deco: require.resolve('@fontsource/josefin-sans/files/josefin-sans-latin-700-normal.woff2'),
+  airy: require.resolve('@fontsource/josefin-sans/files/josefin-sans-latin-400-normal.woff2'),
+  book: require.resolve('@fontsource/cormorant-garamond/files/cormorant-garamond-latin-700-normal.woff2'),
+  italic:
+    require.resolve('@fontsource/cormorant-garamond/files/cormorant-garamond-latin-700-italic.woff2'),
+  antique:
+    require.resolve('@fontsource/im-fell-english/files/im-fell-english-latin-400-normal.woff2'),
+  typed: require.resolve('@fontsource/courier-prime/files/courier-prime-latin-700-normal.woff2'),
 };
 export type Font = keyof typeof FILES;
 
