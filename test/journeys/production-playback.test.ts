@@ -1,25 +1,14 @@
 import { createRequire } from 'node:module';
 import { SECOND } from '@afterglow/core/time';
 import { expect, onTestFinished, test } from 'vitest';
-import { launchChromium, PHONE, servePages } from '../support/browser';
-import { FEED_WINDOW, readPictureTime, SEGMENT_MS } from '../support/encoder';
+import { FEED_WINDOW, readPictureTime, SEGMENT_MS, watchPixels } from '../support/encoder';
 import { lacksFfmpeg } from '../support/ffmpeg';
 import { button, expectVisible } from '../support/journey';
 import { dragTimeline, expectPlaying } from '../support/live';
+import { preparePhoneAt } from '../support/phone';
 import { startLiveProduction } from '../support/production';
 
 const HLS_JS = createRequire(import.meta.url).resolve('hls.js');
-
-/** Runs in the page: gives `pixels()` of the video now, and keeps those that each seek lands on. */
-function watchPixels() {
-  const [width, height] = [160, 2];
-  window.pixels = () => {
-    const canvas = new OffscreenCanvas(width, height).getContext('2d');
-    canvas.drawImage(document.querySelector('video'), 0, 0, width, height);
-    return { data: [...canvas.getImageData(0, 0, width, height).data], width, height };
-  };
-  addEventListener('seeked', () => (window.landedOn = window.pixels()), true);
-}
 
 test.skipIf(lacksFfmpeg)(
   "on the built backend's copy of a live encode, hls.js plays, and the app rewinds, restarts and returns to the right frames",
@@ -27,19 +16,13 @@ test.skipIf(lacksFfmpeg)(
   async () => {
     const { backend, channelId, program, stop } = await startLiveProduction();
     onTestFinished(stop);
-    const [browser, pages] = await Promise.all([launchChromium(), servePages(backend.url)]);
-    onTestFinished(() => Promise.all([browser.close(), pages.close()]));
-    const page = await browser.newPage(PHONE);
+    const { phone: page, open, stop: close } = await preparePhoneAt(backend.url);
+    onTestFinished(close);
     await page.addInitScript(watchPixels);
     const shown = async () => readPictureTime(await page.evaluate('pixels()'));
     const landedOn = async () => readPictureTime(await page.evaluate('landedOn'));
     const get = async (what) => (await backend.api().get(`/channels/${channelId}/${what}`)).body;
 
-    // The backend answers no other site's pages, so the browser is given them at its address.
-    await page.route(`${backend.url}/{phone.html,backend.json,assets/*}`, async (route) => {
-      const url = route.request().url().replace(backend.url, pages.url);
-      await route.fulfill({ response: await route.fetch({ url }) });
-    });
     await page.route('**/stock.html', (route) =>
       route.fulfill({ contentType: 'text/html', body: '<video autoplay></video>' }),
     );
@@ -57,7 +40,7 @@ test.skipIf(lacksFfmpeg)(
     const heldFrom = Date.parse((await get('signal')).held.from);
     await expect.poll(shown, { timeout: 120 * SECOND }).toBeGreaterThan(heldFrom + 22 * SECOND);
 
-    await page.goto(`${backend.url}/phone.html`);
+    await open();
     await Promise.all([page.waitForResponse('**/signal'), expectPlaying(page, 'Studio')]);
     const oldestInFeed = Date.now() - (FEED_WINDOW + 1) * SEGMENT_MS;
     await dragTimeline(page, 0);

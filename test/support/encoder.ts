@@ -26,6 +26,17 @@ export function readPictureTime({ data, width, height }) {
   return tenths * 100;
 }
 
+/** Runs in the page: gives `pixels()` of the video now, and keeps those that each seek lands on. */
+export function watchPixels() {
+  const [width, height] = [160, 2];
+  window.pixels = () => {
+    const canvas = new OffscreenCanvas(width, height).getContext('2d');
+    canvas.drawImage(document.querySelector('video'), 0, 0, width, height);
+    return { data: [...canvas.getImageData(0, 0, width, height).data], width, height };
+  };
+  addEventListener('seeked', () => (window.landedOn = window.pixels()), true);
+}
+
 /** ffmpeg's arguments for H.264 and AAC whose picture counts on from `startedAt`. */
 export function timePicture(startedAt) {
   const bit = `mod(floor((${startedAt}/100+T*10)/pow(2,X)),2)`;

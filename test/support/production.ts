@@ -35,7 +35,8 @@ export async function spawnBackend(env) {
 
   async function stop(signal = 'SIGTERM') {
     child.kill(signal);
-    await closed;
+    const [exitCode] = await closed;
+    return exitCode;
   }
 
   const url = await start(0);
@@ -56,13 +57,17 @@ export async function spawnBackend(env) {
   };
 }
 
+/** Rejects unless the command succeeds. The promise's `child` is its process. */
+export const runBuiltOperator = (env, ...args) =>
+  promisify(execFile)(process.execPath, [`${DIST}/operator.js`, ...args], {
+    env: { ...process.env, ...env },
+  });
+
 /** Runs `operator TOPIC import` from the build, on a file with the given text. */
 export async function importText(scratch, topic, text) {
   const file = path.join(scratch.dir, topic);
   await writeFile(file, text);
-  await promisify(execFile)(process.execPath, [`${DIST}/operator.js`, topic, 'import', file], {
-    env: { ...process.env, ...scratch.env },
-  });
+  await runBuiltOperator(scratch.env, topic, 'import', file);
 }
 
 const xmltvTime = (epochMs) => `${toIso(epochMs).replace(/\D/g, '').slice(0, 14)} +0000`;
