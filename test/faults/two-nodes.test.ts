@@ -19,7 +19,7 @@ test.skipIf(lacksS3)(
     const nodes = await Promise.all([service.startNode(), service.startNode()]);
     const nginx = await startNginx(service.scratch, nodes);
     const front = { ...service, ...nginx, clock: Date };
-    const encoder = await startEncoder();
+    const encoder = await startEncoder(30);
     onTestFinished(encoder.stop);
 
     // With the second node down, the first gets both the channel and the decoder.
@@ -65,6 +65,7 @@ test.skipIf(lacksS3)(
       // nginx leaves a node alone for a few seconds after it has failed.
       await nginx.untilUsing(node);
     }
+    expect((await api.get('/channels/studio/signal')).body.gaps).toEqual([]);
     expect(failures).toEqual([]);
   },
 );

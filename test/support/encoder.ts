@@ -9,7 +9,7 @@ import { SECOND, toIso } from '@afterglow/core/time';
 
 export const SEGMENT_MS = 2 * SECOND;
 
-/** The encoder lists only this many segments. */
+/** Unless told otherwise, the encoder lists only this many segments. */
 export const FEED_WINDOW = 3;
 
 // The picture is the time in tenths of a second, as black and white bars, lowest bit on the left.
@@ -49,13 +49,13 @@ export function timePicture(startedAt) {
 }
 
 /** A live HLS feed from ffmpeg. Each start numbers its segments from 0 and reuses their names. */
-export async function startEncoder() {
+export async function startEncoder(window = FEED_WINDOW) {
   let run;
 
   async function start() {
     const dir = await mkdtemp(path.join(tmpdir(), 'afterglow-encoder-'));
     const startedAt = Date.now();
-    const output = `-t 1800 -f hls -hls_time ${SEGMENT_MS / SECOND} -hls_list_size ${FEED_WINDOW} -hls_flags temp_file live.m3u8`;
+    const output = `-t 1800 -f hls -hls_time ${SEGMENT_MS / SECOND} -hls_list_size ${window} -hls_flags temp_file live.m3u8`;
     const ffmpeg = spawn(
       'ffmpeg',
       ['-loglevel', 'error', '-re', ...timePicture(startedAt), ...output.split(' ')],

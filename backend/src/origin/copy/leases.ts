@@ -1,5 +1,5 @@
 import { SECOND } from '@afterglow/core/time';
-import { and, eq, gte, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { channels } from '../../channels/tables';
 import type { Database } from '../../platform/database';
 import { feeds, originNodes } from '../tables';
@@ -15,17 +15,27 @@ export const SILENCE_LIMIT_MS = 5 * SECOND;
 // Whether a node lives is judged by the database's clock, the only one that all nodes share.
 const NOW = sql`now()`;
 const PRESUMED_DEAD = sql`now() - ${SILENCE_LIMIT_MS} * interval '1 millisecond'`;
+const OVERDUE = sql`now() - interval '1.5 seconds'`;
+
+/** Each connection that a node checks in through keeps this lock until it closes. */
+const NODE_LOCK = sql`hashtextextended(${originNodes.id}, 0)`;
 
 export async function checkIn(db: Database, nodeId: string) {
   await db
     .insert(originNodes)
     .values({ id: nodeId, seenAt: NOW })
-    .onConflictDoUpdate({ target: originNodes.id, set: { seenAt: NOW } });
+    .onConflictDoUpdate({ target: originNodes.id, set: { seenAt: NOW } })
+    .returning({ locked: sql`pg_try_advisory_lock_shared(${NODE_LOCK})` });
 }
 
-/** Frees the channels of nodes that have stopped checking in. */
+/**
+ * Frees the channels of nodes that have stopped checking in. One whose connections have closed
+ * is not waited for, so its channels move before the players' buffers run out.
+ */
 export async function dismissSilentNodes(db: Database) {
-  await db.delete(originNodes).where(lt(originNodes.seenAt, PRESUMED_DEAD));
+  const { seenAt } = originNodes;
+  const hasDied = and(lt(seenAt, OVERDUE), sql`pg_try_advisory_xact_lock(${NODE_LOCK})`);
+  await db.delete(originNodes).where(or(hasDied, lt(seenAt, PRESUMED_DEAD)));
 }
 
 export const countNodes = (db: Database) => db.$count(originNodes);
