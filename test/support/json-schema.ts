@@ -49,7 +49,7 @@ function fitting(schema, known) {
   if (type !== 'object') throw new Error(`Cannot make values for ${JSON.stringify(schema)}`);
 
   const fields = Object.entries(properties).map(([name, field]) => {
-    const invented = mostly(fitting(field, known), anything, 1);
+    const invented = mostly(fitting(field, known), anything, 3);
     return [name, known[name] ? mostly(fc.constantFrom(...known[name]), invented, 2) : invented];
   });
   return fc.record(Object.fromEntries(fields), { requiredKeys: required });

@@ -52,6 +52,7 @@ beforeAll(async () => {
     episodeId: ['episode', 'film'],
     entitlementId: await made('/titles/film/buy', { pin }),
     username: [household.login.username, ...'abcdefgh'],
+    replace: [[], idsByResource.recordings, true],
     pin: [pin],
     code: ['12345678'],
     from: [toIso(Date.now())],
