@@ -15,7 +15,7 @@ function mayNotImport(folders, ...otherPatterns) {
 }
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.cache', 'mobile/ios', 'mobile/android'] },
+  { ignores: ['**/dist', '**/.cache', 'mobile/ios', 'mobile/android', 'test/releases/*/'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -18,9 +18,10 @@ export function movableClock(startAt = Date.now()) {
   };
 }
 
-/** The real backend in this process, on an empty database. */
-export async function startTestBackend({ clock = movableClock(), env = {} } = {}) {
+/** The real backend in this process, on a database that is empty unless `prepare` fills it. */
+export async function startTestBackend({ clock = movableClock(), env = {}, prepare } = {}) {
   const scratch = await createScratch();
+  await prepare?.(scratch.env);
   const settings = readSettings({ ...scratch.env, TRUSTED_PROXIES: 'loopback', ...env });
   const mailbox = [];
   const logLines = [];
