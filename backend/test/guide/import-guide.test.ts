@@ -205,6 +205,19 @@ describe('what an import leaves alone', () => {
       programme(id, at(time, day), 60, ['News', 'Quiz', 'Drama'][index]),
     );
 
+  test("an overrun by the guide's last program shortens the next one, which keeps its id", async () => {
+    await load(evening('one', 15));
+    const ids = async () => (await stored()).map(({ id }) => id);
+    const before = await ids();
+    await load(programme('one', at('19:00', 15), 65, 'Quiz'));
+    expect(await slots()).toEqual([
+      'one News 18:00-19:00',
+      'one Quiz 19:00-20:05',
+      'one Drama 20:05-21:00',
+    ]);
+    expect(await ids()).toEqual(before);
+  });
+
   test('a bad file loses nothing, and its cause is kept beside the last good import', async () => {
     await load(evening('one', 15));
     const before = await stored();

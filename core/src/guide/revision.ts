@@ -22,12 +22,12 @@ export interface Revision {
   unchanged: number;
 }
 
-function hoursCoveredBy(airings: ListedAiring[]): Stretch[] {
-  const stretches: Stretch[] = [];
+function hoursCoveredBy(airings: ListedAiring[]) {
+  const stretches: (Stretch & { lastStart: number })[] = [];
   for (const { start, end } of airings) {
     const last = stretches.at(-1);
-    if (last && start - last.end <= MAX_COVERED_GAP) last.end = end;
-    else stretches.push({ start, end });
+    if (last && start - last.end <= MAX_COVERED_GAP) Object.assign(last, { end, lastStart: start });
+    else stretches.push({ start, end, lastStart: start });
   }
   return stretches;
 }
@@ -59,7 +59,10 @@ function findMovedFromOutside(stored: StoredAiring[], airings: ListedAiring[]) {
 const isSame = (a: StoredAiring, b: StoredAiring) =>
   (Object.keys(a) as (keyof StoredAiring)[]).every((field) => a[field] === b[field]);
 
-/** Both lists are in order of start. Programs outside the hours that the guide covers stay. */
+/**
+ * Both lists are in order of start. Programs outside the hours that the guide covers stay, and one
+ * that its first or last program runs into is only shortened.
+ */
 export function reviseChannel(
   stored: StoredAiring[],
   listed: ListedAiring[],
@@ -84,6 +87,8 @@ export function reviseChannel(
     const cover = coverOf(old);
     if (!cover) atOtherHours.push(old);
     else if (old.start < cover.start) revision.changed.push({ ...old, end: cover.start });
+    else if (old.start > cover.lastStart && old.end > cover.end)
+      revision.changed.push({ ...old, start: cover.end });
     else revision.removed.push(old);
   }
 
