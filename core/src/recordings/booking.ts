@@ -51,6 +51,13 @@ export const cancelled = (reason: RecordingReason | null = null): Standing => ({
 export const isActive = ({ state }: Pick<Standing, 'state'>) =>
   state === 'scheduled' || state === 'recording';
 
+/** The decoder is recording the program itself, and not just the padding before it. */
+export const isUnderWay = ({ state, start }: Booking, now: number) =>
+  state === 'recording' && start <= now;
+
+/** Other recordings hold every tuner. */
+export const hasLost = ({ reason }: Standing) => reason === 'conflict';
+
 /** Neither the viewer nor the decoder has had the last word on it. */
 export const isOpen = (booking: Standing) =>
   isActive(booking) || PLANNING_REASONS.some((reason) => reason === booking.reason);

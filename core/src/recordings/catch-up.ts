@@ -1,5 +1,14 @@
 import { MINUTE } from '../time';
-import { failed, isActive, isOpen, SCHEDULED, type Booking, type Showing } from './booking';
+import {
+  failed,
+  hasLost,
+  isActive,
+  isOpen,
+  isUnderWay,
+  SCHEDULED,
+  type Booking,
+  type Showing,
+} from './booking';
 import { PADDING } from './padding';
 import { overlap } from './tuners';
 
@@ -10,11 +19,14 @@ export const resultDeadline = (booking: Booking) => booking.end + PADDING.afterM
 
 function followGuide(booking: Booking, showing: Showing | undefined, now: number): Booking {
   const awaited =
-    booking.end > now && (booking.state === 'scheduled' || booking.reason === 'conflict');
+    booking.end > now && (isActive(booking) || hasLost(booking)) && !isUnderWay(booking, now);
   if (!showing) return awaited ? { ...booking, ...failed('left_guide') } : { ...booking };
 
   const moved = { ...booking, ...showing };
   if (awaited && showing.end <= now) return { ...moved, ...failed('moved_earlier') };
+  // At a new time it meets other rivals, so it competes afresh.
+  if (hasLost(booking) && showing.start !== booking.start && showing.start > now)
+    return { ...moved, ...SCHEDULED };
   if (isOpen(booking) || booking.state === 'cancelled') return moved;
 
   // A result stands, unless it turns out that the program had not begun.

@@ -3,8 +3,10 @@ import {
   cancelled,
   episodeOf,
   failed,
+  hasLost,
   isActive,
   isOpen,
+  isUnderWay,
   isUnwanted,
   newBooking,
   SCHEDULED,
@@ -43,9 +45,9 @@ const oldestFirst = (a: Request, b: Request) =>
 const earliestFirst = (a: Showing, b: Showing) =>
   a.start - b.start || (a.programId < b.programId ? -1 : 1);
 
-/** Otherwise each loser's last minutes would be recorded once its rival ends, and pass for it. */
-const isTooLateToJoin = ({ reason, start, end }: Booking, now: number) =>
-  reason === 'conflict' && now - start > (end - start) / 10;
+/** What is left of it would pass for the whole. */
+const isTooLateToJoin = (booking: Booking, now: number) =>
+  !isActive(booking) && now - booking.start > (booking.end - booking.start) / 10;
 
 /** The rule's episodes in order of airing, each as its showings from best to worst. */
 function episodesOf(rule: Rule, candidates: Booking[], now: number) {
@@ -61,7 +63,8 @@ function episodesOf(rule: Rule, candidates: Booking[], now: number) {
 
 /**
  * Decides what one decoder records. Tuners go first to what is being recorded, then to singles,
- * then to series, and within each to the older request. Planning a plan again changes nothing.
+ * then to series, and within each to the older request. A single that has lost its tuner takes
+ * none from another single. Planning a plan again changes nothing.
  */
 export function planRecordings(agenda: Agenda, now: number, newId: () => string): Plan {
   const guide = new Map(agenda.showings.map((showing) => [showing.programId, showing]));
@@ -81,7 +84,8 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
 
   function place(booking: Booking): boolean {
     const rest = booking.start < now ? { ...booking, start: now } : booking;
-    if (isTooLateToJoin(booking, now) || !fits(placed, rest, agenda.tuners)) return false;
+    if (hasLost(booking) && isTooLateToJoin(booking, now)) return false;
+    if (!fits(placed, rest, agenda.tuners)) return false;
     if (!isActive(booking)) Object.assign(booking, SCHEDULED);
     placed.push(booking);
     covered.add(episodeOf(booking));
@@ -102,7 +106,8 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
       .map((showing) => ({ ...newBooking(newId(), showing, rule, rule.id), ...cancelled() }));
 
     for (const [episode, showings] of episodesOf(rule, [...known, ...fresh], now)) {
-      const chosen = covered.has(episode) || unwanted.has(episode) ? null : showings.find(place);
+      const usable = showings.filter((one) => showings.length === 1 || !isTooLateToJoin(one, now));
+      const chosen = covered.has(episode) || unwanted.has(episode) ? null : usable.find(place);
       for (const showing of showings)
         if (showing !== chosen) Object.assign(showing, whyNot(episode));
     }
@@ -110,13 +115,12 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
       (booking.state === 'cancelled' ? passedOver : bookings).push(booking);
   }
 
-  const isUnderWay = (booking: Booking) => booking.state === 'recording' && booking.start <= now;
-  const waiting = contenders.filter((booking) => !(isUnderWay(booking) && place(booking)));
+  const waiting = contenders.filter((booking) => !(isUnderWay(booking, now) && place(booking)));
   const waitingFor = (ruleId: string | null) =>
     waiting.filter((booking) => (booking.kind === 'series' ? booking.ruleId : null) === ruleId);
 
-  for (const single of waitingFor(null))
-    if (!place(single)) Object.assign(single, failed('conflict'));
+  const singles = waitingFor(null).sort((a, b) => Number(hasLost(a)) - Number(hasLost(b)));
+  for (const single of singles) if (!place(single)) Object.assign(single, failed('conflict'));
   for (const rule of [...agenda.rules].sort(oldestFirst)) planSeries(rule, waitingFor(rule.id));
   addPadding(placed.sort(earliestFirst), agenda.tuners, now);
 

@@ -6,6 +6,9 @@ import { overlap } from './tuners';
 /** A tuner takes a moment to change channel, and that does not make a recording partial. */
 const SLACK_MS = 15 * SECOND;
 
+/** Out of reach, a decoder also records what the planner has since given up for these reasons. */
+const TAKEN_BACK = ['conflict', 'other_showing', 'moved_earlier'] as const;
+
 function applyReport(booking: Booking, report: RecordingReport): Booking {
   const captured = { start: Date.parse(report.from), end: Date.parse(report.until) };
   // A decoder that missed a guide change has captured some other program.
@@ -18,8 +21,7 @@ function applyReport(booking: Booking, report: RecordingReport): Booking {
     case 'failed':
       return awaited ? { ...booking, ...failed(report.reason) } : booking;
     case 'done': {
-      // Out of reach, a decoder also records what the planner has since taken back.
-      const takenBack = booking.reason === 'conflict' || booking.reason === 'other_showing';
+      const takenBack = TAKEN_BACK.some((reason) => reason === booking.reason);
       if (!awaited && !takenBack) return booking;
       const missedMs = Math.max(captured.start - booking.start, booking.end - captured.end);
       const partial = report.interrupted || missedMs > SLACK_MS;

@@ -94,6 +94,18 @@ describe('a guide change', () => {
     expect(desk.relist(film('22:00')).verdicts()).toEqual({ Film: 'scheduled' });
   });
 
+  test('that drops a program during its padding keeps its replacement from being recorded', () => {
+    const desk = createDesk(1, [film('21:00')]).request('Film');
+    desk.plan({ now: at('20:59') }).report('Film', { state: 'recording' });
+    expect(desk.unlist('Film').verdicts()).toEqual({ Film: 'left_guide' });
+  });
+
+  test('that ends a program early keeps what a decoder out of reach has recorded', () => {
+    const desk = createDesk(1, [film('21:00')]).request('Film');
+    desk.plan({ now: at('21:28') }).relist({ ...film('21:00'), end: at('21:25') });
+    expect(desk.report('Film', DONE).verdicts()).toEqual({ Film: 'done' });
+  });
+
   test('that moves a program into the past says so', () => {
     const desk = createDesk(1, [film('21:00')]).request('Film');
     expect(desk.relist(film('05:00')).verdicts()).toEqual({ Film: 'moved_earlier' });
@@ -105,6 +117,36 @@ describe('a guide change', () => {
     expect(desk.relist(match('21:00')).verdicts()).toEqual({ Match: 'scheduled' });
     desk.report('Match', DONE, match('18:00'));
     expect(desk.verdicts()).toEqual({ Match: 'scheduled' });
+  });
+});
+
+describe('a recording that has lost its tuner', () => {
+  const lost = () =>
+    createDesk(1, [
+      showing('Film', 'one', at('20:00')),
+      showing('Match', 'two', at('22:00')),
+      showing('Quiz', 'three', at('20:00')),
+      showing('News', 'four', at('20:30')),
+    ])
+      .request('Film')
+      .request('Match')
+      .relist(showing('Match', 'two', at('20:15')));
+
+  test('does not take the room that the viewer makes for another', () => {
+    const desk = lost();
+    desk.request('Quiz', 'single', [desk.booking('Film').id]);
+    expect(desk.verdicts()).toEqual({ Film: 'replaced', Match: 'conflict', Quiz: 'scheduled' });
+  });
+
+  test('does not push out what has been promised since', () => {
+    const desk = lost().request('News').cancel('Film');
+    expect(desk.verdicts()).toMatchObject({ Match: 'conflict', News: 'scheduled' });
+  });
+
+  test('competes by age again when a guide moves it', () => {
+    const desk = lost().request('News');
+    desk.relist(showing('Match', 'two', at('20:30')));
+    expect(desk.verdicts()).toMatchObject({ Match: 'scheduled', News: 'conflict' });
   });
 });
 
@@ -169,6 +211,17 @@ describe('a series rule', () => {
     const desk = twice().request('Mon', 'series');
     desk.request('Film', 'single', [desk.booking('Mon').id]);
     expect(desk.verdicts()).toEqual({ Mon: 'replaced', Thu: 'scheduled', Film: 'scheduled' });
+  });
+
+  test('does not let the last minutes of one showing pass for an episode that is shown again', () => {
+    const desk = twice()
+      .relist(showing('Film', 'two', at('22:00', 3)))
+      .request('Film')
+      .request('Thu', 'series')
+      .plan({ now: at('20:25') });
+    desk.relist(showing('Film', 'two', at('20:00', 3)));
+    expect(desk.verdicts()).toEqual({ Film: 'scheduled', Mon: 'conflict', Thu: 'conflict' });
+    expect(desk.cancel('Film').verdicts()).toMatchObject({ Thu: 'scheduled' });
   });
 
   test('skips every showing of a cancelled episode, until it is restored', () => {
