@@ -1,18 +1,22 @@
 import { SECOND } from '@afterglow/core/time';
-import { useImperativeHandle, useMemo, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import Video, { SelectedTrackType, type VideoRef } from 'react-native-video';
-import type { VideoProps } from '../platform/video';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Video, { SelectedTrackType, type OnLoadData, type VideoRef } from 'react-native-video';
+import type { VideoProps, VideoTrack, VideoTracks } from '../platform/video';
 import { useInterruptions } from './useInterruptions';
 import { usePictureInPicture } from './usePictureInPicture';
 import { readFailure, readProgress, readTracks } from './videoEvents';
 
-const trackIn = (language: string | null, otherwise: SelectedTrackType) =>
-  language ? { type: SelectedTrackType.LANGUAGE, value: language } : { type: otherwise };
+/** Asked for a language that the source lacks, the player would turn the sound off. */
+const trackIn = (offered: VideoTrack[], language: string | null, otherwise: SelectedTrackType) =>
+  language && offered.some((track) => track.language === language)
+    ? { type: SelectedTrackType.LANGUAGE, value: language }
+    : { type: otherwise };
 
 export function NativeVideo({ ref, source, paused, standby, ...props }: VideoProps) {
   const player = useRef<VideoRef>(null);
   const seeking = useRef(false);
+  const [tracks, setTracks] = useState<VideoTracks>({ audio: [], subtitles: [] });
   const interruptions = useInterruptions(player, seeking, { ...props, paused, standby });
   const pictureInPicture = usePictureInPicture(player, !standby && !paused, props.onElsewhere);
 
@@ -33,6 +37,12 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
     [source],
   );
 
+  function onLoad(event: OnLoadData) {
+    const offered = readTracks(event);
+    setTracks(offered);
+    props.onLoad(offered);
+  }
+
   return (
     <Video
       ref={player}
@@ -44,13 +54,17 @@ export function NativeVideo({ ref, source, paused, standby, ...props }: VideoPro
       paused={paused}
       muted={props.muted}
       maxBitRate={props.maxBitRate}
-      selectedAudioTrack={trackIn(props.audioLanguage, SelectedTrackType.SYSTEM)}
-      selectedTextTrack={trackIn(props.subtitleLanguage, SelectedTrackType.DISABLED)}
+      selectedAudioTrack={trackIn(tracks.audio, props.audioLanguage, SelectedTrackType.SYSTEM)}
+      selectedTextTrack={trackIn(
+        tracks.subtitles,
+        props.subtitleLanguage,
+        SelectedTrackType.DISABLED,
+      )}
       allowsExternalPlayback={!standby && props.allowsAirPlay}
       preventsDisplaySleepDuringVideoPlayback={!paused}
       ignoreSilentSwitch="ignore"
       playWhenInactive
-      onLoad={(event) => props.onLoad(readTracks(event))}
+      onLoad={onLoad}
       onProgress={(event) => props.onProgress(readProgress(event))}
       onSeek={() => (seeking.current = false)}
       onEnd={props.onEnd}

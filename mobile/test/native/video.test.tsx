@@ -5,6 +5,7 @@ import { ServicesContext } from '../../src/app/services';
 import { NativeVideo } from '../../src/native/NativeVideo';
 import { createPlayback } from '../../src/player/playback';
 import { PlaybackView } from '../../src/player/PlaybackView';
+import { useSettings } from '../../src/store/settings';
 import { activity, liveEdge, players, setInCall, WINDOW_MS } from './doubles/player';
 import { isAndroid, moveAppTo } from './doubles/system';
 
@@ -154,6 +155,15 @@ test('the picture comes back from its small window, playing', async () => {
   });
   expect([playback.state().elsewhere, player.paused]).toEqual([false, false]);
   expect(player.props.restoreUserInterfaceForPIPStopCompletionHandler).toBe(!isAndroid);
+});
+
+test.each([
+  ['en', 'en'],
+  ['de', 'nb'],
+])('a viewer who has chosen %s hears %s', async (audioLanguage, heard) => {
+  useSettings.setState({ audioLanguage });
+  await watch();
+  expect(players[0].heard).toBe(heard);
 });
 
 test('AirPlay follows the rights', async () => {

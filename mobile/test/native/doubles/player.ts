@@ -6,6 +6,7 @@ import { isAndroid } from './system';
 const TICK_MS = 250;
 const SEGMENT_MS = 2 * SECOND;
 const FILM_MS = 2 * HOUR;
+const LANGUAGES = ['nb', 'en'];
 export const WINDOW_MS = 3 * HOUR;
 export const liveEdge = () => Date.now() - 3 * SEGMENT_MS;
 const windowStart = () => Math.floor((Date.now() - WINDOW_MS) / SEGMENT_MS) * SEGMENT_MS;
@@ -32,11 +33,21 @@ export class Player extends Component {
     return isAndroid ? windowStart() : this.firstWindowStart;
   }
 
+  /** Undefined for silence. */
+  get heard() {
+    const { type, value } = this.props.selectedAudioTrack;
+    return LANGUAGES.find((language) => type === 'system' || language === value);
+  }
+
   componentDidMount() {
     players.push(this);
     const { startPosition } = this.props.src;
     if (isAndroid ? startPosition > 0 : startPosition >= 0) this.at = this.zero + startPosition;
     activity.entersPictureInPicture = this.props.enterPictureInPictureOnLeave;
+    this.emit('onVideoLoad', {
+      audioTracks: LANGUAGES.map((language) => ({ language })),
+      textTracks: [],
+    });
     this.ticking = setInterval(() => this.tick(), TICK_MS);
   }
 
