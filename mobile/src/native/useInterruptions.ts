@@ -14,7 +14,7 @@ export function useInterruptions(
 
   function setPaused(pause: boolean) {
     // In Android's picture in picture no change of props arrives, but commands do.
-    if (Platform.OS === 'android') player.current?.[pause ? 'pause' : 'resume']();
+    if (pause && Platform.OS === 'android') player.current?.pause();
     onSystemPause(pause);
   }
 
@@ -24,8 +24,13 @@ export function useInterruptions(
     setPaused(!hasFocus);
   });
 
-  // Android pauses the player when its small window is closed, and does not say so.
-  const carryOn = useEffectEvent(() => paused || player.current?.resume());
+  // Android pauses the player when its small window is closed, and does not say so. Another app
+  // may have taken the sound since.
+  const carryOn = useEffectEvent(() => {
+    if (paused) return;
+    player.current?.resume();
+    AudioFocus?.take();
+  });
 
   useEffect(() => {
     if (standby || !AudioFocus) return;

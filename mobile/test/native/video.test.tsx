@@ -116,6 +116,15 @@ test('the end of a call does not start what the viewer had paused', async () => 
   expect(players[0].paused).toBe(true);
 });
 
+test('the end of a call starts no sound in the background', async () => {
+  await watch();
+  act(() => setInCall(true));
+  act(() => moveAppTo('background'));
+  act(() => setInCall(false));
+  expect(players[0].paused).toBe(true);
+  act(() => moveAppTo('active'));
+});
+
 test('unplugged headphones pause, and then the screen may sleep', async () => {
   await watch();
   expect(players[0].props.preventsDisplaySleepDuringVideoPlayback).toBe(true);

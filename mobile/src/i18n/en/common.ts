@@ -19,7 +19,7 @@ export const common = {
   loadFailed: 'This could not be loaded',
   crash: {
     title: 'Something went wrong',
-    hint: 'Your recordings, reminders and downloads are safe.',
+    hint: 'Your recordings and downloads are safe.',
     wayBack: 'Back to Live TV',
   },
   failure: {

@@ -21,7 +21,7 @@ export const common: typeof english = {
   loadFailed: 'Dette kunne ikke lastes',
   crash: {
     title: 'Noe gikk galt',
-    hint: 'Opptakene, påminnelsene og nedlastingene dine er trygge.',
+    hint: 'Opptakene og nedlastingene dine er trygge.',
     wayBack: 'Tilbake til direkte-TV',
   },
   failure: {
