@@ -3,9 +3,6 @@ import { launchChromium, PHONE, servePages } from './browser';
 import { apiClient } from './http';
 import { createScratch } from './scratch';
 
-// react-native-web reports a cell's size a tick late, when FlashList's data may have shrunk.
-const LATE_CELL_SIZE = 'index out of bounds, not enough layouts';
-
 /** What `npm run dev` runs, on a database and ports of its own, with a browser to drive it. */
 export async function startWorld() {
   const scratch = await createScratch();
@@ -29,10 +26,7 @@ export async function startWorld() {
     /** A newly installed phone. `prepare` sees the page before the app starts. */
     async openPhone({ path = '/phone.html', prepare, ...device } = {}) {
       const context = await browser.newContext({ ...PHONE, ...device });
-      context.on('weberror', (failure) => {
-        const { message, stack } = failure.error();
-        if (message !== LATE_CELL_SIZE) pageErrors.push(stack);
-      });
+      context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
       const page = await context.newPage();
       await prepare?.(page);
       await page.goto(pages.url + path);

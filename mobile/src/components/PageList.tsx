@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_MAX_WIDTH, space } from '../theme';
+import { List } from './List';
 import { usePageEndPadding } from './Screen';
 
 const Gap = () => <View style={styles.gap} />;
@@ -10,11 +11,10 @@ export function PageList<Item extends { id: string }>(props: FlashListProps<Item
   const paddingBottom = usePageEndPadding();
   return (
     <View style={styles.column}>
-      <FlashList
+      <List
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: space.gutter, paddingBottom }}
         ItemSeparatorComponent={Gap}
         {...props}

@@ -1,5 +1,4 @@
 import { MINUTE } from '@afterglow/core/time';
-import { FlashList } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useAllChannels } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
@@ -46,7 +46,7 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
         />
       </TopBar>
       <View role="radiogroup" aria-label={t('channel')} style={styles.strip}>
-        <FlashList
+        <List
           horizontal
           data={channels}
           initialScrollIndex={position > 2 ? position - 2 : undefined}

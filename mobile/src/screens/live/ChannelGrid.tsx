@@ -1,6 +1,5 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -8,6 +7,7 @@ import { useOnAir } from '../../api/guide';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/layout';
+import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../store/settings';
@@ -55,12 +55,11 @@ export const ChannelGrid = memo(function ChannelGrid({ channels, width, header }
   const columns = Math.floor((width - 2 * EDGE) / (NARROWEST_TILE * Math.max(1, fontScale)));
 
   return (
-    <FlashList
+    <List
       data={chosen?.channels}
       numColumns={Math.max(2, columns)}
       keyExtractor={(channel) => channel.id}
       renderItem={({ item }) => <ChannelTile channel={item} program={onAir(item.id)} now={now} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap={space.md} style={styles.header}>

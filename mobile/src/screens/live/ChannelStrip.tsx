@@ -1,12 +1,13 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import { favouritesFirst } from '@afterglow/core/channels/favourites';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { List } from '../../components/List';
 import { useIsFavourite, useSettings } from '../../store/settings';
 import { colors, radius, space } from '../../theme';
 import { ChannelButton } from './ChannelButton';
@@ -59,14 +60,13 @@ export const ChannelStrip = memo(function ChannelStrip({ channels }: { channels:
 
   return (
     <View role="radiogroup" aria-label={t('strip')} style={styles.strip}>
-      <FlashList
+      <List
         ref={list}
         horizontal
         data={ordered}
         keyExtractor={(channel) => channel.id}
         renderItem={({ item }) => <StripLogo channel={item} />}
         showsHorizontalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         onLoad={() => setLaidOut(true)}
       />

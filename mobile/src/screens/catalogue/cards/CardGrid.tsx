@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../../components/layout';
+import { List } from '../../../components/List';
 import { SectionLabel } from '../../../components/ListGroup';
 import { usePageEndPadding } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -28,7 +29,7 @@ export function CardGrid<Item extends { id: string }>({ items, renderCard, ...li
   const columns = useColumnCount();
   const paddingBottom = usePageEndPadding();
   return (
-    <FlashList
+    <List
       data={items}
       numColumns={columns}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
@@ -43,7 +44,6 @@ export function CardGrid<Item extends { id: string }>({ items, renderCard, ...li
           <View style={styles.cell}>{renderCard(item)}</View>
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={2}

@@ -1,11 +1,11 @@
 import type { Title } from '@afterglow/core/catalogue/contract';
 import { clamp } from '@afterglow/core/numbers';
-import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../../components/layout';
+import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, space, TOUCH_TARGET } from '../../../theme';
@@ -44,12 +44,11 @@ export function CardRow<Item extends { id: string }>(props: Props<Item>) {
           </Touchable>
         )}
       </Row>
-      <FlashList
+      <List
         horizontal
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.cards}
