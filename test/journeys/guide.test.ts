@@ -99,7 +99,7 @@ test('a channel starred in its schedule is the only one under Favourites', async
   const channel = await findChannel(({ number }) => number === 3);
   const phone = await openGuide();
   await button(phone, `${channel.name} schedule`).click();
-  await expectVisible(button(phone, /on now$/).filter({ hasText: (await onAir(channel)).title }));
+  await expectVisible(button(phone, /Live$/).filter({ hasText: (await onAir(channel)).title }));
   await phone.getByRole('switch', { name: 'Favourite channel' }).click();
   await button(phone, 'Back').click();
   await phone.getByRole('switch', { name: 'Favourites only' }).click();

@@ -2,6 +2,7 @@ import { fillPath, type Route, type RouteResult, type SentInput } from '@aftergl
 import { SECOND } from '@afterglow/core/time';
 import axios, { isAxiosError, isCancel, type AxiosInstance } from 'axios';
 import { ApiError } from './ApiError';
+import { nameUntitled } from './nameUntitled';
 
 const TIMEOUT_MS = 10 * SECOND;
 
@@ -24,6 +25,7 @@ export function createApi(baseURL: string): Api {
   const http = axios.create({
     baseURL,
     timeout: TIMEOUT_MS,
+    transformResponse: [axios.defaults.transformResponse ?? [], nameUntitled].flat(),
     transitional: { clarifyTimeoutError: true },
   });
 

@@ -21,9 +21,9 @@ export const guide = {
   noResultsHint: 'Check the spelling, or try fewer words.',
 
   program: 'Program',
+  untitled: 'Untitled program',
   programGone: 'This program is no longer in the guide.',
   live: 'Live',
-  onNow: 'on now',
   ended: 'Ended',
   series: 'Series',
   timeLeft: '{{duration}} left',

@@ -23,9 +23,9 @@ export const guide: typeof english = {
   noResultsHint: 'Sjekk stavemåten, eller prøv færre ord.',
 
   program: 'Program',
+  untitled: 'Program uten tittel',
   programGone: 'Dette programmet står ikke lenger i TV-guiden.',
   live: 'Direkte',
-  onNow: 'sendes nå',
   ended: 'Ferdig',
   series: 'Serie',
   timeLeft: '{{duration}} igjen',

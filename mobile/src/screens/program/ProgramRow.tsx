@@ -10,15 +10,9 @@ import { Column } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import {
-  formatDay,
-  formatDayAndTime,
-  formatEpisodeLine,
-  formatTimeSpan,
-  joinDetails,
-} from '../../i18n/format';
+import { formatDayAndTime, formatEpisodeLine, joinDetails } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
-import { describeMarks, MarkIcons, useMarks } from './marks';
+import { MarkIcons, useMarks } from './marks';
 import { useOpenProgram } from './useOpenProgram';
 
 interface Props {
@@ -34,26 +28,12 @@ export function ProgramRow({
 }: Props & { leading: ReactNode; detail: string }) {
   const { t } = useTranslation('guide');
   const open = useOpenProgram();
-  const channel = useChannel(program.channelId);
   const marks = useMarks()(program.id);
   const phase = phaseOf(program, now);
   const episode = formatEpisodeLine(program);
-  const spoken = [
-    program.title,
-    episode,
-    channel?.name,
-    formatDay(program.start, now),
-    formatTimeSpan(program),
-    phase === 'airing' && t('onNow'),
-    ...describeMarks(marks),
-  ];
 
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => open(program)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => open(program)} style={styles.row}>
       {leading}
       <Column grow gap={space.xxs}>
         <Text

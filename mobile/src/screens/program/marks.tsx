@@ -47,7 +47,7 @@ export function MarkIcons({ marks, children }: { marks: Mark[]; children: ReactN
   if (marks.length === 0) return children;
   return (
     <Row gap={4}>
-      <Row gap={3}>
+      <Row role="img" aria-label={describeMarks(marks).join(', ')} gap={3}>
         {marks.map((mark) => {
           const { Glyph, ...look } = LOOKS[mark];
           return <Glyph key={mark} size={11} strokeWidth={2.75} {...look} />;
