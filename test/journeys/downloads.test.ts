@@ -57,6 +57,8 @@ async function pauseAt(phone, fraction) {
     .toBeCloseTo(fraction, 1);
 }
 
+const downloadCard = (phone) => phone.getByRole('button', { name: `Play ${bought.name}` });
+
 const storedFiles = (phone) =>
   phone.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
 
@@ -66,7 +68,7 @@ test('Acceptance 7, Download and offline play: a bought film plays from Download
   await expectVisible(button(phone, 'Downloaded'));
 
   await restartInAirplaneMode(phone);
-  const card = button(phone, `Play ${bought.name}`);
+  const card = downloadCard(phone);
   await expect
     .poll(() => card.locator('img').evaluate((poster) => poster.naturalWidth))
     .toBeGreaterThan(0);
@@ -143,7 +145,7 @@ test('a download cut at 40% carries on from there, also after the app was killed
   starts.length = 0;
   await phone.goBack();
   await openFromMenu(phone, 'Downloads');
-  await expectVisible(button(phone, `Play ${bought.name}`));
+  await expectVisible(downloadCard(phone));
   expect(Math.min(...starts) / bytesTotal).toBeCloseTo(0.4);
 });
 
@@ -164,7 +166,7 @@ test('a download needs room, and waits for Wi-Fi until Settings allow mobile dat
   await phone.getByRole('switch', { name: 'Wi-Fi only' }).click();
   await button(phone, 'Back').click();
   await openFromMenu(phone, 'Downloads');
-  await expectVisible(button(phone, `Play ${bought.name}`));
+  await expectVisible(downloadCard(phone));
 });
 
 test('an expired licence locks a download, turning the clock back does not help, and going online renews it', async () => {
@@ -176,7 +178,7 @@ test('an expired licence locks a download, turning the clock back does not help,
     await phone.clock.setSystemTime(Date.now() + daysAhead * DAY);
     await restartInAirplaneMode(phone);
     await expectVisible(phone.getByText('Locked. Go online once to renew it.'));
-    await button(phone, `Play ${bought.name}`).click();
+    await downloadCard(phone).click();
     await expectVisible(phone.getByText('This download is locked'));
   }
 
@@ -186,7 +188,7 @@ test('an expired licence locks a download, turning the clock back does not help,
   await switchNetwork(phone, 'wifi');
   await expectGone(phone.getByText(/^Locked/));
   await restartInAirplaneMode(phone);
-  await button(phone, `Play ${bought.name}`).click();
+  await downloadCard(phone).click();
   expect((await watch(phone)).startedAt).toBeLessThan(1);
 });
 

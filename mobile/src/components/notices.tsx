@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, space } from '../theme';
@@ -19,9 +20,19 @@ const config = {
     ),
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function NoticeHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + space.sm} visibilityTime={4500} />;
+  return (
+    <Toast
+      config={config}
+      type="notice"
+      topOffset={top + space.sm}
+      visibilityTime={4500}
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

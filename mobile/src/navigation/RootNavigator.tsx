@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { NewPasswordScreen } from '../screens/account/NewPasswordScreen';
 import { SetPinScreen } from '../screens/account/SetPinScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
@@ -35,10 +36,8 @@ const THEME = {
   colors: { ...DarkTheme.colors, primary: colors.ember, background: colors.page },
 };
 
-const PAGE: NativeStackNavigationOptions = { headerShown: false, animation: 'slide_from_right' };
-
 const SHEET: NativeStackNavigationOptions = {
-  ...PAGE,
+  headerShown: false,
   presentation: 'containedTransparentModal',
   animation: 'fade',
 };
@@ -53,10 +52,12 @@ const THEATRE: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator() {
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  const page: NativeStackNavigationOptions = { headerShown: false, animation };
   useEffect(() => openDownloadsWhenOffline(), []);
   return (
     <NavigationContainer ref={navigator} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={({ route }) => (isSheet(route) ? SHEET : PAGE)}>
+      <Stack.Navigator screenOptions={({ route }) => (isSheet(route) ? SHEET : page)}>
         <Stack.Screen name="Tabs" component={Entrance} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />

@@ -36,7 +36,7 @@ export function WaitingSign({ playback }: { playback: Playback }) {
 const styles = StyleSheet.create({
   sign: {
     position: 'absolute',
-    bottom: '70%',
+    bottom: '76%',
     alignSelf: 'center',
     paddingVertical: 6,
     paddingLeft: space.sm,

@@ -68,6 +68,13 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
   const lock = useLock(download);
   const done = download.state === 'done';
   const Summary = done ? Touchable : View;
+  const about = episodeLineOf(title) || title.synopsis;
+  const facts = joinDetails(
+    formatDuration(title.durationMin * MINUTE),
+    t(`quality.${download.quality}`),
+    formatBytes(download.bytesTotal),
+  );
+  const spoken = joinDetails(t('play', { name: title.name }), about, facts);
 
   async function play() {
     if (await requireSignIn()) navigator.navigate('TitlePlayer', { titleId });
@@ -76,10 +83,7 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
   return (
     <Panel gap={10} style={styles.card}>
       <Row gap={space.xs}>
-        <Summary
-          {...(done && { 'aria-label': t('play', { name }), onPress: play })}
-          style={styles.summary}
-        >
+        <Summary {...(done && { 'aria-label': spoken, onPress: play })} style={styles.summary}>
           <KeptArtwork titleId={titleId} title={title} kind="poster" style={styles.poster}>
             {done && <PlayDisc locked={lock !== null} />}
           </KeptArtwork>
@@ -88,14 +92,10 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
               {title.name}
             </Text>
             <Text variant="detail" color={colors.dim} numberOfLines={2}>
-              {episodeLineOf(title) || title.synopsis}
+              {about}
             </Text>
             <Text variant="caption" color={colors.muted}>
-              {joinDetails(
-                formatDuration(title.durationMin * MINUTE),
-                t(`quality.${download.quality}`),
-                formatBytes(download.bytesTotal),
-              )}
+              {facts}
             </Text>
           </Column>
         </Summary>

@@ -1,3 +1,4 @@
+import { phaseOf } from '@afterglow/core/guide/listings';
 import { SECOND } from '@afterglow/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,9 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
     );
   }
 
+  // What a viewer most likely came for is first: to watch, or else to plan.
+  const coming = phaseOf(program, now) === 'coming';
+  const watchActions = <WatchActions program={program} now={now} />;
   return (
     <SheetFrame
       key={program.id}
@@ -45,9 +49,10 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
     >
       <ProgramFacts program={program} now={now} />
       <Column>
-        <WatchActions program={program} now={now} />
+        {!coming && watchActions}
         <RecordButton program={program} now={now} />
         <ReminderActions program={program} now={now} />
+        {coming && watchActions}
       </Column>
       <OtherShowings programId={program.id} now={now} />
     </SheetFrame>

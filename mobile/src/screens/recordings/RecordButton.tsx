@@ -28,7 +28,8 @@ export function RecordButton({ program, now }: { program: Program; now: number }
   const hasRule = rules.some(
     (rule) => rule.seriesId === program.seriesId && rule.channelId === program.channelId,
   );
-  const mayRecord = phaseOf(program, now) !== 'ended';
+  const phase = phaseOf(program, now);
+  const mayRecord = phase !== 'ended';
 
   async function open(kind: Recording['kind']) {
     if (!(await requireHousehold())) return;
@@ -55,7 +56,12 @@ export function RecordButton({ program, now }: { program: Program; now: number }
         );
       })}
       {mayRecord && !isSet && (
-        <Button look="record" icon={CircleDot} label={t('record')} onPress={() => open('single')} />
+        <Button
+          look={phase === 'airing' ? 'secondary' : 'record'}
+          icon={CircleDot}
+          label={t('record')}
+          onPress={() => open('single')}
+        />
       )}
       {mayRecord && isSet && program.seriesId !== null && !hasRule && (
         <Button

@@ -70,7 +70,9 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: numbe
         </Column>
       </Touchable>
       <IconButton
+        look="bare"
         icon={X}
+        color={colors.dim}
         label={t(pending ? `cancelNamed.${type}` : 'clearNamed', { title })}
         disabled={removal.isPending}
         onPress={() => removal.mutate()}
@@ -81,7 +83,7 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: numbe
 
 const styles = StyleSheet.create({
   card: {
-    paddingRight: space.md,
+    paddingRight: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -19,7 +19,8 @@ export function TitleResults({ filter }: { filter: TitleFilter }) {
   if (!titles?.[0]) {
     const hint = t(filter.q ? 'noMatchesHint' : 'noTitlesHint');
     return (
-      <PageScroll>
+      // Kept at the top, clear of the keyboard.
+      <PageScroll contentContainerStyle={{ flexGrow: 0 }}>
         {titles ? (
           <EmptyState icon={SearchX} title={t('noTitles')} message={hint} />
         ) : (
