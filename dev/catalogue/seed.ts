@@ -23,8 +23,16 @@ const CLIP_BY_CATEGORY: Record<string, ClipName> = {
   Romance: 'balloons',
 };
 
-const clipFor = ({ categories: [first = ''] }: SampleTitle) =>
-  CLIP_BY_CATEGORY[first] ?? 'lighthouse';
+const CLIP_BY_TITLE: Record<string, ClipName> = {
+  'night-train-to-narvik': 'train',
+  'the-midnight-mail': 'train',
+  'the-white-wall': 'train',
+  'the-amber-road': 'desert',
+  'dust-county': 'desert',
+};
+
+const clipFor = ({ id, categories: [first = ''] }: SampleTitle) =>
+  CLIP_BY_TITLE[id] ?? CLIP_BY_CATEGORY[first] ?? 'lighthouse';
 
 const FIRST_NAMES =
   'Alma Anders Ayo Birk Clara Dario Edda Farid Greta Hugo Ines Joakim Kaia Leon Mei Nils Oona Pavel Ronja Samir Tuva Viggo';

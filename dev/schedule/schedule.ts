@@ -41,8 +41,7 @@ function blocksOf({ genres }: SampleChannel, day: Date) {
 
 /** Every episode of a show's seasons, in the order in which the channel airs them, one a day. */
 function planRun(channel: SampleChannel, { episodes = [], form }: Genre, [title, , premise]: Show) {
-  const random = seededRandom(channel.id, title);
-  const order = shuffled(episodes, random);
+  const order = shuffled(episodes, seededRandom(title));
   const run = SEASONS.flatMap((season) =>
     order.map(([episodeTitle, story], index) => ({
       episodeTitle,
@@ -50,7 +49,7 @@ function planRun(channel: SampleChannel, { episodes = [], form }: Genre, [title,
       numbering: form === 'series' ? { season, episode: index + 1 } : undefined,
     })),
   );
-  const headStart = random(0, 99);
+  const headStart = seededRandom(channel.id, title)(0, 99);
   return run.map((_, day) => cycle(run, day + headStart));
 }
 

@@ -7,6 +7,9 @@ import { followDevClock } from '../dev-clock';
 import { wrist } from './ask-phone';
 import { Page } from './Page';
 
+/** A watch leaves out AM and PM. */
+const DAY_PERIOD = /^\D+|\D+$/g;
+
 function Watch() {
   const [appOpen, setAppOpen] = useState(false);
   const [now, setNow] = useState(Date.now);
@@ -19,7 +22,7 @@ function Watch() {
           <button className="crown" aria-label="Crown" onClick={() => setAppOpen(!appOpen)} />
           <div className={appOpen ? 'screen' : 'screen dial'}>
             {!appOpen && <small>{formatDate(now)}</small>}
-            <time>{formatTime(now)}</time>
+            <time>{formatTime(now).replace(DAY_PERIOD, '')}</time>
             {appOpen ? (
               <Page target={FIRST_PAGE} />
             ) : (
