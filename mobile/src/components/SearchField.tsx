@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, fonts, radius, space, TOUCH_TARGET } from '../theme';
+import { colors, fonts, PINNED_TEXT_SCALE, radius, space, TOUCH_TARGET } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 
@@ -29,6 +29,7 @@ export function SearchField({ label, value, onChange }: Props) {
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxLength={100}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         value={value}
         onChangeText={onChange}
         style={styles.input}

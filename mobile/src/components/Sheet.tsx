@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, space } from '../theme';
+import { colors, PINNED_TEXT_SCALE, radius, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -34,6 +34,7 @@ interface Props {
 export function SheetFrame({ title, header, footer, covered, onClose, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const end = { paddingBottom: Math.max(bottom, space.lg) };
   const lowered = useSharedValue(RISE_DISTANCE);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: lowered.get() }] }));
   useEffect(() => lowered.set(withTiming(0, RISE)), [lowered]);
@@ -46,17 +47,17 @@ export function SheetFrame({ title, header, footer, covered, onClose, children }
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          { paddingBottom: Math.max(bottom, space.lg) },
-          covered && styles.covered,
-          rising,
-        ]}
+        style={[styles.sheet, covered && styles.covered, rising]}
       >
         <Row gap={space.md} style={styles.header}>
           <Column grow>
             {header ?? (
-              <Text role="heading" variant="title" numberOfLines={3}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              >
                 {title}
               </Text>
             )}
@@ -64,13 +65,13 @@ export function SheetFrame({ title, header, footer, covered, onClose, children }
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
         </Row>
         <ScrollView
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !footer && end]}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
         >
           {children}
         </ScrollView>
-        {!!footer && <Column style={styles.footer}>{footer}</Column>}
+        {!!footer && <Column style={[styles.footer, end]}>{footer}</Column>}
       </Animated.View>
     </View>
   );

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../theme';
+import { colors, PINNED_TEXT_SCALE, space } from '../theme';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
@@ -35,7 +35,13 @@ export function TopBar({ title, leading = 'back', children }: Props) {
     <Row style={styles.bar}>
       {leading === 'back' ? <BackButton /> : <BrandMark size={32} />}
       {title !== undefined && (
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -63,7 +63,7 @@ export const formatPercent = (fraction: number) =>
 
 export function formatBytes(bytes: number): string {
   const [amount, unit] = bytes >= 1e9 ? [bytes / 1e9, 'GB'] : [bytes / 1e6, 'MB'];
-  return `${amount.toLocaleString(undefined, { maximumFractionDigits: amount < 100 ? 1 : 0 })} ${unit}`;
+  return `${amount.toLocaleString(undefined, { maximumFractionDigits: amount < 100 ? 1 : 0 })}\u00A0${unit}`;
 }
 
 /** A whole amount drops its decimals, as on a price tag. */

@@ -6,16 +6,19 @@ import Menu from 'lucide-react-native/icons/menu';
 import Tv from 'lucide-react-native/icons/tv';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { colors, fonts, space } from '../theme';
+import { colors, fonts, space, TOUCH_TARGET } from '../theme';
 import type { TabRoutes } from './routes';
 
 const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
 
 /** By now Live TV has its picture, and the guide can be built unseen so that it opens at once. */
 const PREPARE_GUIDE_MS = 3 * SECOND;
+
+/** A phone on its side sets each label beside its icon, to leave more of the screen. */
+const LOW_SCREEN = 480;
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     return () => clearTimeout(timer);
   }, [navigation]);
 
+  const low = useWindowDimensions().height < LOW_SCREEN;
   const { bottom, left, right } = insets;
   const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? '']?.options ?? {};
   return (
@@ -44,7 +48,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           if (!active) navigation.navigate(name);
         }
         return (
-          <Touchable key={name} role="tab" aria-selected={active} onPress={open} style={styles.tab}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={active}
+            onPress={open}
+            style={[styles.tab, low && styles.lowTab]}
+          >
             {active && <View style={styles.marker} />}
             <Glyph size={22} color={active ? colors.ember : colors.muted} />
             <Text
@@ -71,6 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  lowTab: { minHeight: TOUCH_TARGET, flexDirection: 'row', gap: space.sm },
   label: { fontSize: 10, fontFamily: fonts.semibold },
   marker: {
     position: 'absolute',

@@ -30,4 +30,7 @@ export const typeScale = {
   badge: face(fonts.bold, 10, 14, { textTransform: 'uppercase', letterSpacing: 0.5 }),
 } satisfies Record<string, TextStyle>;
 
+/** Text that stays put while the rest scrolls grows less, so that the rest has room. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 export type TypeVariant = keyof typeof typeScale;

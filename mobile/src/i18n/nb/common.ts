@@ -17,7 +17,7 @@ export const common: typeof english = {
   hoursAndMinutes: '{{hours}} t {{minutes}} min',
   seasonShort: 'S{{season}}',
   episodeShort: 'E{{episode}}',
-  tabs: { Live: 'Direkte-TV', Guide: 'TV-guide', Catalogue: 'Film og serier', Menu: 'Meny' },
+  tabs: { Live: 'Direkte-TV', Guide: 'Guide', Catalogue: 'Film og serier', Menu: 'Meny' },
   loadFailed: 'Dette kunne ikke lastes',
   crash: {
     title: 'Noe gikk galt',

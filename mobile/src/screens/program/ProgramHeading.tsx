@@ -4,7 +4,7 @@ import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { formatDayAndTimeSpan, joinDetails } from '../../i18n/format';
-import { colors, space } from '../../theme';
+import { colors, PINNED_TEXT_SCALE, space } from '../../theme';
 
 interface Props {
   program: Pick<Program, 'channelId' | 'title' | 'start' | 'end'>;
@@ -13,15 +13,26 @@ interface Props {
 
 export function ProgramHeading({ program, now }: Props) {
   const channel = useChannel(program.channelId);
+  const unbrokenName = channel?.name.replaceAll(' ', '\u00A0');
   return (
     <Row gap={space.md}>
       {channel && <ChannelLogo channel={channel} size={52} />}
       <Column grow gap={space.xxs}>
-        <Text role="heading" variant="title" numberOfLines={3}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        >
           {program.title}
         </Text>
-        <Text variant="detail" color={colors.dim}>
-          {joinDetails(formatDayAndTimeSpan(program, now), channel?.name)}
+        <Text
+          variant="detail"
+          color={colors.dim}
+          numberOfLines={2}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        >
+          {joinDetails(formatDayAndTimeSpan(program, now), unbrokenName)}
         </Text>
       </Column>
     </Row>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useChannel } from '../../api/channels';
 import { Badge } from '../../components/Badge';
 import { ChannelLogo } from '../../components/ChannelLogo';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -54,10 +54,12 @@ export function ProgramRow({
           </Text>
         </MarkIcons>
         {phase === 'airing' && (
-          <ProgressBar fraction={progressOf(program, now)} style={styles.progress} />
+          <Row style={styles.onAir}>
+            <Badge tone="live" label={t('live')} />
+            <ProgressBar fraction={progressOf(program, now)} style={styles.progress} />
+          </Row>
         )}
       </Column>
-      {phase === 'airing' && <Badge tone="live" label={t('live')} />}
     </Touchable>
   );
 }
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   detail: { flexShrink: 1 },
-  progress: { marginTop: 6 },
+  onAir: { marginTop: space.xs },
+  progress: { flex: 1 },
 });
