@@ -1,0 +1,45 @@
+import axe from 'axe-core';
+import { TOUCH_TARGET } from '../../mobile/src/theme/metrics';
+
+const ROLES = ['button', 'link', 'tab', 'radio', 'switch', 'checkbox', 'slider'];
+const CONTROLS = ['button', 'input', ...ROLES.map((role) => `[role=${role}]`)].join();
+
+/** A guide cell's name has the channel between the title and the time that the cell shows. */
+const KNOWN = /^label-content-name-mismatch: <button aria-label="[^"]*, \d\d:\d\d–\d\d:\d\d/;
+
+async function seriousViolations(phone) {
+  if (!(await phone.evaluate("'axe' in window"))) await phone.evaluate(axe.source);
+  const { violations } = await phone.evaluate(
+    "axe.run({ resultTypes: ['violations'], preload: false })",
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
+    .filter((finding) => !KNOWN.test(finding));
+}
+
+async function poorControls(phone) {
+  const controls = await phone
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((elements) =>
+      elements
+        .filter((element) => !element.closest('[aria-hidden=true]'))
+        .map(({ ariaLabel, textContent, outerHTML, offsetWidth: width, offsetHeight: height }) => ({
+          label: ariaLabel || textContent,
+          html: outerHTML.slice(0, 200),
+          width,
+          height,
+        })),
+    );
+  return controls.flatMap(({ label, html, width, height }) => {
+    if (!label.trim()) return `No name: ${html}`;
+    return Math.min(width, height) < TOUCH_TARGET ? `Only ${width}×${height}: ${label}` : [];
+  });
+}
+
+/** What would stand in someone's way on the screen that the phone shows. */
+export const audit = async (phone) => [
+  ...(await seriousViolations(phone)),
+  ...(await poorControls(phone)),
+];

@@ -1,0 +1,60 @@
+import { changeChannel } from '@afterglow/backend/channels/change-channel';
+import { SECOND } from '@afterglow/core/time';
+import { CHANNELS } from '../../dev/schedule/channels';
+import { startWorld } from '../support/world';
+import { account, obstacles } from './parts/account';
+import { guide } from './parts/guide';
+import { away, live } from './parts/live';
+import { recordings, reminders } from './parts/plans';
+import { states } from './parts/states';
+import { playback, store } from './parts/store';
+import { startVisitor } from './visitor';
+
+const PARTS = {
+  live,
+  away,
+  guide,
+  recordings,
+  reminders,
+  store,
+  playback,
+  account,
+  obstacles,
+  states,
+};
+
+export const TOUR_PARTS = Object.keys(PARTS);
+
+/** The other parts do not pay for decoding it. */
+const WITH_VIDEO = ['live', 'away', 'playback'];
+
+/** One evening, so that every tour meets the same programs. Its download licences lie ahead. */
+const EVENING = Date.parse('2040-01-13T20:18+01:00');
+
+const beginEvening = (world) =>
+  world.backend.changeState({
+    network: 'home',
+    clockOffsetSec: (EVENING - Date.now()) / SECOND,
+  });
+
+export async function startTourWorld() {
+  const world = await startWorld();
+  // A copied channel would store its three hours anew after each jump of the clock.
+  for (const { id } of CHANNELS.filter(({ copied }) => copied)) {
+    await changeChannel(world.backend.platform, id, { feedMode: 'relay' });
+  }
+  await beginEvening(world);
+  return world;
+}
+
+/** Walks one part on a new phone, and calls `atStop(name, phone)` on each of its screens. */
+export async function walk(world, part, atStop, device = {}) {
+  await beginEvening(world);
+  const visitor = await startVisitor(world, { ...device, playsVideo: WITH_VIDEO.includes(part) });
+  await PARTS[part]({
+    ...visitor,
+    world,
+    get: async (path) => (await world.api().get(path)).body,
+    stop: (name) => atStop(`${part}-${name}`, visitor.phone),
+  }).finally(world.closePhones);
+}
