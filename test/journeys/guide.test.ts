@@ -1,4 +1,4 @@
-import { MINUTE } from '@afterglow/core/time';
+import { MINUTE, toIso } from '@afterglow/core/time';
 import { addDays, format, set } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
@@ -18,7 +18,7 @@ async function openGuide(device) {
 }
 
 async function onAir(channel) {
-  const [from, to] = [NOON, NOON + MINUTE].map((moment) => new Date(moment).toISOString());
+  const [from, to] = [NOON, NOON + MINUTE].map(toIso);
   const { body } = await world.api().get(`/guide?from=${from}&to=${to}&channels=${channel.id}`);
   return body[0];
 }
@@ -93,6 +93,24 @@ test('away from home, Go to channel explains itself, and carries on after sign-i
   await button(sheet, 'Sign in').click();
   await completeSignIn(phone);
   await expectPlaying(phone, channel.name);
+});
+
+test("a program's details offer Restart only if its start has been stored", async () => {
+  const channel = await findChannel(({ number }) => number === 2);
+  const program = await onAir(channel);
+  const asked = [];
+  const phone = await openGuide({
+    prepare: (page) => page.route(`**/${channel.id}/signal`, (route) => asked.push(route)),
+  });
+  const restart = button(phone.getByRole('dialog'), 'Restart');
+  await cell(phone, channel, program).click();
+  await expectVisible(restart);
+
+  const held = { from: toIso(Date.parse(program.start) + 1), to: toIso(NOON) };
+  await expect.poll(() => asked).toHaveLength(1);
+  await asked[0].fulfill({ json: { channelId: channel.id, live: true, held, gaps: [] } });
+  await expectGone(restart);
+  await expectVisible(button(phone, 'Go to channel'));
 });
 
 test('a channel starred in its schedule is the only one under Favourites', async () => {

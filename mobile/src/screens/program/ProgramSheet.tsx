@@ -3,6 +3,7 @@ import { SECOND } from '@afterglow/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '../../api/ApiError';
+import { useChannel } from '../../api/channels';
 import { useProgram } from '../../api/guide';
 import { LoadFailure } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -24,6 +25,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
   const focused = useIsFocused();
   const query = useProgram(route.params.programId);
   const { data: program } = query;
+  const channel = useChannel(program?.channelId);
   const gone = refusalCodeOf(query.error) === 'not_found';
 
   if (!program || gone) {
@@ -38,7 +40,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
 
   // What a viewer most likely came for is first: to watch, or else to plan.
   const coming = phaseOf(program, now) === 'coming';
-  const watchActions = <WatchActions program={program} now={now} />;
+  const watchActions = channel && <WatchActions channel={channel} program={program} now={now} />;
   return (
     <SheetFrame
       key={program.id}

@@ -1,12 +1,15 @@
+import type { Channel } from '@afterglow/core/channels/contract';
 import type { Program } from '@afterglow/core/guide/contract';
 import { phaseOf, startOf } from '@afterglow/core/guide/listings';
 import { restartOfferFor } from '@afterglow/core/timeshift/restart';
+import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useChannel } from '../../api/channels';
+import { signalQuery } from '../../api/streams';
+import { useServices } from '../../app/services';
 import { Button } from '../../components/Button';
 import { Panel, Row } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
@@ -14,15 +17,24 @@ import { watchChannel } from '../../navigation/navigator';
 import { useSession, verdictOn } from '../../store/session';
 import { colors } from '../../theme';
 
-export function WatchActions({ program, now }: { program: Program; now: number }) {
-  const { t } = useTranslation('guide');
-  const channel = useChannel(program.channelId);
-  const session = useSession();
-  const [refused, setRefused] = useState<{ from?: number } | null>(null);
-  if (!channel) return null;
+interface Props {
+  channel: Channel;
+  program: Program;
+  now: number;
+}
 
-  const offer = restartOfferFor(channel, program, now);
-  const verdict = verdictOn(channel, session);
+export function WatchActions({ channel, program, now }: Props) {
+  const { t } = useTranslation('guide');
+  const { api } = useServices();
+  const verdict = verdictOn(channel, useSession());
+  const [refused, setRefused] = useState<{ from?: number } | null>(null);
+
+  // Nearly every channel holds its full hours, so the offer stands until the signal says otherwise.
+  const { data: signal } = useQuery({
+    ...signalQuery(api, channel.id),
+    enabled: verdict === 'allowed' && restartOfferFor(channel, program, now) !== null,
+  });
+  const offer = restartOfferFor(channel, program, now, signal?.heldFrom);
   const watch = (from?: number) =>
     verdict === 'allowed' ? watchChannel(channel.id, from) : setRefused({ from });
 
