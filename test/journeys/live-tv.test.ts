@@ -17,7 +17,7 @@ const world = useWorld();
 const now = () => world.backend.platform.clock.now();
 const allChannels = async () => (await world.api().get('/guide/channels')).body;
 const namesOf = (channels) => new Set(channels.map(({ name }) => name));
-const behind = async (phone) => now() - (await readBroadcastTime(phone, now())).shown;
+const behind = async (phone) => (await readBroadcastTime(phone, { now })).behind;
 const players = (phone) => phone.locator('video').count();
 
 async function watch(suits = ({ timeshiftHours }) => timeshiftHours === 3) {
@@ -239,9 +239,17 @@ test("Acceptance 5, Restart: playback begins within one segment of the program's
   await button(phone, 'Restart').click();
   await expect.poll(() => behind(phone)).toBeGreaterThan(2 * MINUTE);
   await expectPlaying(phone);
-  const { earliest } = await readBroadcastTime(phone, now());
+  const { earliest } = await readBroadcastTime(phone, { now });
   expect(Math.abs(earliest - Date.parse(program.start))).toBeLessThanOrEqual(2 * SECOND);
   await expectVisible(phone.getByLabel(`Now: ${program.title},`));
+});
+
+test('a viewer who is live stays live when the clock jumps an hour ahead', async () => {
+  const phone = await watch();
+  await world.backend.changeState({ clockOffsetSec: HOUR / SECOND });
+  await movePhone(world, phone, 'home');
+  await expect.poll(() => behind(phone), { timeout: 90 * SECOND }).toBeLessThan(MINUTE);
+  await expectPlaying(phone);
 });
 
 test('a pause that outlasts the window resumes just inside it, with a notice', async () => {

@@ -35,7 +35,7 @@ export const openPhoneWith = (world, settings, device) =>
  * When the frame on screen was broadcast, and the earliest one played so far, as the sample
  * channels' own subtitles have it. They must be switched on.
  */
-export async function readBroadcastTime(phone, now = Date.now()) {
+export async function readBroadcastTime(phone, clock = Date) {
   const found = await phone.waitForFunction((selector) => {
     const video = document.querySelector(selector);
     const cue = [...(video?.textTracks ?? [])].find(({ mode }) => mode === 'showing')
@@ -44,9 +44,10 @@ export async function readBroadcastTime(phone, now = Date.now()) {
     return { text: cue.text, sinceEarliest: cue.startTime - video.played.start(0) };
   }, WATCHED_VIDEO);
   const { text, sinceEarliest } = await found.jsonValue();
+  const now = clock.now();
   const today = parse(text, 'HH:mm:ss', now);
   const shown = Number(today > now + 60 * SECOND ? subDays(today, 1) : today);
-  return { shown, earliest: shown - sinceEarliest * SECOND };
+  return { shown, behind: now - shown, earliest: shown - sinceEarliest * SECOND };
 }
 
 /** Drags the time indicator to a fraction of the timeline, where 0 is far left and 1 is live. */
