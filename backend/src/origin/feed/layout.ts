@@ -72,6 +72,10 @@ const inStartingOrder = (variants: types.Variant[]) =>
       Number(isSoundOnly(one)) - Number(isSoundOnly(other)) || one.bandwidth - other.bandwidth,
   );
 
+/** Audio description, or subtitles for foreign speech alone. */
+const isSpecial = ({ forced, characteristics }: types.Rendition) =>
+  !!forced || !!characteristics?.includes('public.accessibility.describes-video');
+
 export function parseLayout(text: string, base: string, feedUrl = base): Layout {
   const playlist = parsePlaylist(text);
   const tracks = new Map<string, Resource>();
@@ -95,6 +99,8 @@ export function parseLayout(text: string, base: string, feedUrl = base): Layout 
     .flatMap(({ audio = [], subtitles = [], closedCaptions = [] }) =>
       [audio, subtitles, closedCaptions].flat(),
     )
+    // A viewer who chooses a language gets the first track in it.
+    .sort((one, other) => Number(isSpecial(one)) - Number(isSpecial(other)))
     .map((rendition) => {
       // Named by language, so that a stored track keeps its meaning when the feed reorders them.
       const language = /^[a-z]{2,3}/.exec(rendition.language?.toLowerCase() ?? '')?.[0] ?? 'und';
