@@ -1,4 +1,5 @@
 import { hostname } from 'node:os';
+import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
 import { parseOrRefuse } from './refusal';
 
@@ -10,6 +11,14 @@ const list = z
 /** Catches what people type in place of a secret: few letters, a repeat or a placeholder. */
 const looksRandom = (secret: string) =>
   new Set(secret).size >= 8 && !/^(.+)\1+$|change.?me|replace.?me/i.test(secret);
+
+function areNetworks(entries: string[]) {
+  try {
+    return !!proxyAddress.compile(entries);
+  } catch {
+    return false;
+  }
+}
 
 const port = z.coerce.number().int().min(0).max(65535);
 
@@ -45,7 +54,10 @@ const Settings = StorageSettings.extend({
     .string({ error: 'Set it to a random secret, such as the output of: openssl rand -base64 32' })
     .min(32, { error: 'Must be at least 32 characters long', abort: true })
     .refine(looksRandom, 'Is too easy to guess. Use the output of: openssl rand -base64 32'),
-  TRUSTED_PROXIES: list,
+  TRUSTED_PROXIES: list.refine(
+    areNetworks,
+    'Must list IP addresses or prefixes, such as 10.0.0.0/24',
+  ),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z

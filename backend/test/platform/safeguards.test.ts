@@ -22,3 +22,12 @@ test.each([
 ])('the secret "%s" is refused', (TOKEN_SECRET) => {
   expect(() => readSettings({ ...backend.scratch.env, TOKEN_SECRET })).toThrow('TOKEN_SECRET');
 });
+
+test.each(['true', '*', 'nginx', '0.0.0.0/0'])(
+  'the proxy list "%s" is refused',
+  (TRUSTED_PROXIES) => {
+    expect(() => readSettings({ ...backend.scratch.env, TRUSTED_PROXIES })).toThrow(
+      'TRUSTED_PROXIES',
+    );
+  },
+);
