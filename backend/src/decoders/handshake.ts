@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { LINK_PATH } from '@afterglow/core/decoders/protocol';
 import { MINUTE } from '@afterglow/core/time';
 import { LRUCache } from 'lru-cache';
-import pLimit from 'p-limit';
+import { createBatcher } from '../platform/batching';
 import type { Platform } from '../platform/feature';
 import { limitedAddress } from '../platform/http/rate-limit';
 import { credentialIn } from './credentials';
@@ -22,20 +22,10 @@ export function createHandshake(platform: Platform, nodeId: string) {
   });
 
   // After a restart every decoder calls at once. Those that arrive during a query share the next.
-  const inTurn = pLimit(1);
-  const waiting = new Set<string>();
-  let nextBatch = Promise.resolve(new Map<string, Presence>());
-
-  async function admit(credential: string) {
-    if (waiting.add(credential).size === 1) {
-      nextBatch = inTurn(() => {
-        const credentials = [...waiting];
-        waiting.clear();
-        return markConnected(platform, nodeId, credentials);
-      });
-    }
-    return (await nextBatch).get(credential);
-  }
+  const admissions = createBatcher(async (credentials: string[]) => {
+    const admitted = await markConnected(platform, nodeId, credentials);
+    return credentials.map((credential) => admitted.get(credential));
+  });
 
   return async (request: IncomingMessage): Promise<Presence | number> => {
     if (request.url !== LINK_PATH) return 404;
@@ -45,9 +35,10 @@ export function createHandshake(platform: Platform, nodeId: string) {
     const address = addressOf(request);
     const wrongSoFar = () => wrongByAddress.get(address) ?? 0;
     if (wrongSoFar() >= MAX_WRONG_CREDENTIALS_PER_MINUTE) return 429;
-    if (waiting.size >= MAX_WAITING || waiting.has(credential)) return 503;
+    const waiting = admissions.waiting();
+    if (waiting.length >= MAX_WAITING || waiting.includes(credential)) return 503;
 
-    const presence = await admit(credential);
+    const presence = await admissions.ask(credential);
     if (!presence) wrongByAddress.set(address, wrongSoFar() + 1);
     return presence ?? 401;
   };

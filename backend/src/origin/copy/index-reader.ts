@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { createBatcher } from '../../platform/batching';
 import type { Database } from '../../platform/database';
 import type { StoredRun } from '../tables';
 import { storedRuns, type WantedRuns } from './archive';
@@ -10,22 +10,6 @@ export type IndexReader = (wanted: WantedRuns) => Promise<StoredRun[]>;
 
 /** Reads the index for all of a node's watched tracks in one statement at a time. */
 export function createIndexReader(db: Database): IndexReader {
-  let nextTurn: Promise<unknown> = Promise.resolve();
-  let gathering: { wanted: WantedRuns[]; answers: Promise<StoredRun[][]> } | undefined;
-
-  function gather() {
-    const wanted: WantedRuns[] = [];
-    const answers = nextTurn.then(() => {
-      gathering = undefined;
-      return storedRuns(db, wanted);
-    });
-    nextTurn = Promise.allSettled([answers]).then(() => sleep(GATHER_MS));
-    return { wanted, answers };
-  }
-
-  return async (runs) => {
-    const { wanted, answers } = (gathering ??= gather());
-    const position = wanted.push(runs) - 1;
-    return (await answers)[position] ?? [];
-  };
+  const reads = createBatcher((wanted: WantedRuns[]) => storedRuns(db, wanted), GATHER_MS);
+  return async (runs) => (await reads.ask(runs)) ?? [];
 }
