@@ -66,6 +66,12 @@ export const isOpen = (booking: Standing) =>
 export const isUnwanted = ({ ruleId, state, reason }: Booking) =>
   ruleId !== null && state === 'cancelled' && reason === null;
 
+type OfSeries = Pick<Showing, 'seriesId' | 'channelId'>;
+
+/** A series rule covers its series on its own channel alone. */
+export const inSameSeries = (a: OfSeries, b: OfSeries) =>
+  a.seriesId !== null && a.seriesId === b.seriesId && a.channelId === b.channelId;
+
 /** Equal for showings of one episode. A showing that cannot be told is an episode of its own. */
 export const episodeOf = ({ seriesId, episodeKey, programId }: Showing) =>
   seriesId === null || episodeKey === null ? programId : `${seriesId} ${episodeKey}`;

@@ -4,6 +4,7 @@ import {
   episodeOf,
   failed,
   hasLost,
+  inSameSeries,
   isActive,
   isOpen,
   isUnderWay,
@@ -99,9 +100,7 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
 
   function planSeries(rule: Rule, known: Booking[]) {
     const fresh = unbooked
-      .filter(
-        ({ seriesId, channelId }) => seriesId === rule.seriesId && channelId === rule.channelId,
-      )
+      .filter((showing) => inSameSeries(showing, rule))
       .filter((showing) => showing.start >= Math.min(now, rule.requestedAt))
       .map((showing) => ({ ...newBooking(newId(), showing, rule, rule.id), ...cancelled() }));
 

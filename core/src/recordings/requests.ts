@@ -1,4 +1,12 @@
-import { cancelled, episodeOf, isActive, isOpen, isUnwanted, type Booking } from './booking';
+import {
+  cancelled,
+  episodeOf,
+  inSameSeries,
+  isActive,
+  isOpen,
+  isUnwanted,
+  type Booking,
+} from './booking';
 
 /** The decoder has reported on it, or its time has passed in silence. */
 export const hasResult = (booking: Booking) => !isOpen(booking) && booking.state !== 'cancelled';
@@ -8,7 +16,7 @@ export const tunerHolders = (bookings: Booking[], now: number) =>
   bookings.filter((booking) => isActive(booking) && booking.end > now);
 
 function amend(booking: Booking, wanted: Booking, replacedIds: string[]): Booking {
-  const { ruleId, kind, seriesId, channelId } = wanted;
+  const { ruleId, kind } = wanted;
   if (booking.programId === wanted.programId) {
     if (isActive(booking)) return booking;
     return { ...wanted, id: booking.id, ruleId: ruleId ?? booking.ruleId };
@@ -20,8 +28,7 @@ function amend(booking: Booking, wanted: Booking, replacedIds: string[]): Bookin
 
   // A new rule starts afresh, whatever was cancelled before it.
   const leftOver = booking.state === 'cancelled' && booking.ruleId === null;
-  const matches =
-    kind === 'series' && booking.seriesId === seriesId && booking.channelId === channelId;
+  const matches = kind === 'series' && inSameSeries(booking, wanted);
   return leftOver && matches
     ? { ...booking, ruleId, kind, ...cancelled('other_showing') }
     : booking;

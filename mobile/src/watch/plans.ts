@@ -1,4 +1,5 @@
 import type { Program } from '@afterglow/core/guide/contract';
+import { inSameSeries } from '@afterglow/core/recordings/booking';
 import {
   decodersQuery,
   recordingsByProgram,
@@ -26,10 +27,10 @@ export async function loadPlans({ api, queries, alerts }: Services) {
   const recorded = recordingsByProgram(recordings.filter(({ state }) => state !== 'failed'));
   const reminded = pendingByProgram([...alerts.list(), ...switches]);
 
-  return ({ id, seriesId, channelId }: Program) => ({
-    ...reminded.get(id),
-    recording: recorded.get(id),
-    rule: rules.find((rule) => rule.seriesId === seriesId && rule.channelId === channelId),
+  return (program: Program) => ({
+    ...reminded.get(program.id),
+    recording: recorded.get(program.id),
+    rule: rules.find((rule) => inSameSeries(rule, program)),
     decoderOf: (plan: { decoderId: string | null }) =>
       decoders.find((decoder) => decoder.id === plan.decoderId),
   });

@@ -1,6 +1,6 @@
 import type { Program } from '@afterglow/core/guide/contract';
 import { phaseOf } from '@afterglow/core/guide/listings';
-import { isActive } from '@afterglow/core/recordings/booking';
+import { inSameSeries, isActive } from '@afterglow/core/recordings/booking';
 import type { Recording } from '@afterglow/core/recordings/contract';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Layers from 'lucide-react-native/icons/layers';
@@ -25,9 +25,7 @@ export function RecordButton({ program, now }: { program: Program; now: number }
     ({ programId, state }) => programId === program.id && state !== 'cancelled',
   );
   const isSet = own.some(isActive);
-  const hasRule = rules.some(
-    (rule) => rule.seriesId === program.seriesId && rule.channelId === program.channelId,
-  );
+  const hasRule = rules.some((rule) => inSameSeries(rule, program));
   const phase = phaseOf(program, now);
   const mayRecord = phase !== 'ended';
 
