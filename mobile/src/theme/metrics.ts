@@ -1,4 +1,4 @@
-export const space = { xxs: 2, xs: 4, sm: 8, md: 12, gutter: 16, lg: 20, xl: 24, xxl: 32 } as const;
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, gutter: 16, lg: 20, xl: 24 } as const;
 
 export const radius = { badge: 5, cell: 8, card: 12, panel: 16, sheet: 24, pill: 999 } as const;
 
