@@ -26,10 +26,10 @@ export function addCommands(topic: Command) {
       const { timeZone, output, json } = command.optsWithGlobals<ExportOptions>();
       const period = monthIn(month, timeZone);
       await withStorage(async ({ db }) => {
-        const destination = output ? createWriteStream(output, { flags: 'wx' }) : process.stdout;
-        if (!json) return writeBillingCsv(db, period, destination);
+        const open = () => (output ? createWriteStream(output, { flags: 'wx' }) : process.stdout);
+        if (!json) return writeBillingCsv(db, period, open());
         const charges = await Readable.from(chargesIn(db, period)).toArray();
-        await pipeline([`${JSON.stringify(charges)}\n`], destination);
+        await pipeline([`${JSON.stringify(charges)}\n`], open());
       });
     });
 }
