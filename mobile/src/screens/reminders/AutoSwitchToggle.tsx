@@ -6,11 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useDecoders } from '../../api/recordings';
 import { removeAutoSwitch, setAutoSwitch, switchInTheWay } from '../../api/reminders';
 import { useServices } from '../../app/services';
-import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showNotice } from '../../components/notices';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { colors } from '../../theme';
 import { ReminderToggle } from './ReminderToggle';
 import { useDecoderChoice } from './useDecoderChoice';
 import { describeSwitch, describeSwitchConflict, describeSwitchFailure } from './wording';
@@ -55,25 +52,14 @@ export function AutoSwitchToggle({ program, current }: { program: Program; curre
       />
       {sheet}
       {clash && (
-        <Sheet
+        <ConfirmSheet
           title={t('title')}
+          message={describeSwitchConflict(clash.other, clash.decoder)}
+          confirmLabel={t('replace', { title: program.title })}
+          keepLabel={t('keep', { title: clash.other.title })}
+          onConfirm={() => mutate({ replacingOn: clash.decoder })}
           onClose={reset}
-          footer={
-            <>
-              <Button
-                label={t('replace', { title: program.title })}
-                onPress={() => mutate({ replacingOn: clash.decoder })}
-              />
-              <Button
-                look="secondary"
-                label={t('keep', { title: clash.other.title })}
-                onPress={reset}
-              />
-            </>
-          }
-        >
-          <Text color={colors.dim}>{describeSwitchConflict(clash.other, clash.decoder)}</Text>
-        </Sheet>
+        />
       )}
     </>
   );
