@@ -55,7 +55,7 @@ export function startIngest(storage: Storage, lineup: Lineup) {
     if (now - (checkedInAt ?? now) > SILENCE_LIMIT_MS / 2)
       lenientUntil = now + SILENCE_LIMIT_MS / 2;
     checkedInAt = now;
-    if (now > lenientUntil) await dismissSilentNodes(db);
+    if (now > lenientUntil) await dismissSilentNodes(db, nodeId);
     return countNodes(db);
   }
 

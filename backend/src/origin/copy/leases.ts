@@ -1,5 +1,5 @@
 import { SECOND } from '@afterglow/core/time';
-import { and, eq, gte, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import { channels } from '../../channels/tables';
 import type { Database } from '../../platform/database';
 import { feeds, originNodes } from '../tables';
@@ -32,10 +32,10 @@ export async function checkIn(db: Database, nodeId: string) {
  * Frees the channels of nodes that have stopped checking in. One whose connections have closed
  * is not waited for, so its channels move before the players' buffers run out.
  */
-export async function dismissSilentNodes(db: Database) {
-  const { seenAt } = originNodes;
+export async function dismissSilentNodes(db: Database, ownId: string) {
+  const { id, seenAt } = originNodes;
   const hasDied = and(lt(seenAt, OVERDUE), sql`pg_try_advisory_xact_lock(${NODE_LOCK})`);
-  await db.delete(originNodes).where(or(hasDied, lt(seenAt, PRESUMED_DEAD)));
+  await db.delete(originNodes).where(and(ne(id, ownId), or(hasDied, lt(seenAt, PRESUMED_DEAD))));
 }
 
 export const countNodes = (db: Database) => db.$count(originNodes);
