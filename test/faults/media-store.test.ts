@@ -23,7 +23,7 @@ test('a disk that takes only half of each segment serves none of them, and nothi
   limitFileSize(47_000);
   await untilFailing(node, true);
   expect((await expectListedWhole(stream)).length).toBeLessThan(feed.aired());
-  expect((await node.operator('status')).stdout).toMatch(/live +│ The copy could not be stored/);
+  expect((await node.operator('status')).stdout).toMatch(/live +The copy could not be stored/);
 
   limitFileSize('unlimited');
   await expectWholeCopy(stream, feed);

@@ -39,7 +39,9 @@ test('"First start" leads from nothing to a household that watches and records',
   const printed = await runInShell(withOurAddresses, dir);
 
   expect(printed).toMatch(/Video: h264.*640x360/);
-  expect(printed).toMatch(/one +│ Copying/);
+  await expect
+    .poll(async () => (await runBuiltOperator(env, 'status')).stdout)
+    .toMatch(/one +Copying/);
   expect(printed).toContain('Opening Night');
   await expect
     .poll(async () => (await apiClient(`http://127.0.0.1:${ports[4000]}`).get('/recordings')).body)
