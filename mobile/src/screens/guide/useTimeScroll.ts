@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, type Span } from './timeAxis';
 
 /** How much of the past shows to the left of the now-line. */
-export const NOW_LEAD_MS = 20 * MINUTE;
+const NOW_LEAD_MS = 20 * MINUTE;
 
 // Gliding further would only flash days of listings past.
 const LONGEST_GLIDE = 1500;
