@@ -34,7 +34,7 @@ export function FormPage({ title, lead, footer, children }: Props) {
         <PageScroll automaticallyAdjustKeyboardInsets contentContainerStyle={styles.column}>
           <Column style={styles.heading}>
             {height >= MIN_HEIGHT_FOR_MARK && <BrandMark size={72} />}
-            <Text role="heading" variant="display" centered maxFontSizeMultiplier={1.4}>
+            <Text role="heading" variant="display" centered>
               {title}
             </Text>
             <Text color={colors.dim} centered>

@@ -19,7 +19,7 @@ export function OtherEquipmentScreen() {
     <ObstaclePage>
       <Column gap={space.lg} style={styles.stage}>
         <Column>
-          <Text role="heading" variant="display" centered maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display" centered>
             {t('equipment.title')}
           </Text>
           <Text color={colors.dim} centered>

@@ -31,7 +31,9 @@ export function ConflictWays({ conflict, decoderName, now, onWayOut }: Props) {
       <InlineNotice tone="error" message={t('conflict.heading', { decoder: decoderName })}>
         {conflicts.map((held) => (
           <Column key={held.id} gap={0} style={{ marginTop: space.xs }}>
-            <Text variant="strong">{held.title}</Text>
+            <Text variant="strong" numberOfLines={2}>
+              {held.title}
+            </Text>
             <Text variant="detail" color={colors.dim}>
               {joinDetails(formatTimeSpan(held), channelName(held.channelId))}
             </Text>
