@@ -82,6 +82,9 @@ export function formatEpisode({ season, episode }: Numbered) {
   return `${seasonPart} ${episodePart}`.trim();
 }
 
+/** Keeps a few words together when a line wraps. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
+
 export const joinDetails = (...details: (string | number | false | null | undefined)[]) =>
   details.filter(Boolean).join(' · ');
 

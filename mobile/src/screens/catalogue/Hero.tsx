@@ -18,8 +18,8 @@ import { OfferButton } from './sale/OfferButton';
 import { lengthOf } from './wording';
 
 export function useHeroHeight() {
-  const { height } = useWindowDimensions();
-  return Math.round(clamp(height * 0.46, 220, 460));
+  const { height, fontScale } = useWindowDimensions();
+  return Math.round(clamp(height * 0.46, 220, 460) * clamp(fontScale, 1, 1.4));
 }
 
 function HeroCard({ title }: { title: Title }) {

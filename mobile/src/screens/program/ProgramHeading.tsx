@@ -3,7 +3,7 @@ import { useChannel } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatDayAndTimeSpan, joinDetails } from '../../i18n/format';
+import { formatDayAndTimeSpan, joinDetails, unbroken } from '../../i18n/format';
 import { colors, PINNED_TEXT_SCALE, space } from '../../theme';
 
 interface Props {
@@ -13,7 +13,6 @@ interface Props {
 
 export function ProgramHeading({ program, now }: Props) {
   const channel = useChannel(program.channelId);
-  const unbrokenName = channel?.name.replaceAll(' ', '\u00A0');
   return (
     <Row gap={space.md}>
       {channel && <ChannelLogo channel={channel} size={52} />}
@@ -32,7 +31,7 @@ export function ProgramHeading({ program, now }: Props) {
           numberOfLines={2}
           maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         >
-          {joinDetails(formatDayAndTimeSpan(program, now), unbrokenName)}
+          {joinDetails(formatDayAndTimeSpan(program, now), channel && unbroken(channel.name))}
         </Text>
       </Column>
     </Row>
