@@ -1,7 +1,6 @@
 import { CHANNELS_CHANGED } from '@afterglow/backend/channels/lineup';
 import { inNewEdition } from '@afterglow/backend/guide/edition';
 import { announce } from '@afterglow/backend/platform/announcements';
-import { sql } from 'drizzle-orm';
 
 const NAMES = [
   'The Remarkably Long and Entirely True Account of the Lighthouse Keeper Who Rowed to Lisbon and Back',
@@ -11,19 +10,15 @@ const NAMES = [
   'Последний рейс',
 ];
 
-const oneOf = (names, seed) =>
-  sql`(${sql.param(names)}::text[])[1 + abs(hashtext(${sql.identifier(seed)}) % ${names.length})]`;
+const pickedBy = (column) => `($1::text[])[1 + abs(hashtext(${column}) % cardinality($1::text[]))]`;
 
 /** Gives everything a very long name or one in another script, and takes the artwork away. */
-export const makeContentAwkward = ({ db }) =>
-  inNewEdition(db, async (tx) => {
-    await tx.execute(sql`update programs set title = ${oneOf([...NAMES, ''], 'title')}`);
-    await tx.execute(
-      sql`update titles set name = ${oneOf(NAMES, 'id')} || ' ' || arrival, poster = null, backdrop = null`,
-    );
-    await tx.execute(
-      sql`update channels set name = name || ' International Extra HD', logo = null`,
-    );
-    await tx.execute(sql`update decoders set name = name || ' at the top of the stairs'`);
-    await announce(tx, CHANNELS_CHANGED);
-  });
+export async function makeContentAwkward({ db, pool }) {
+  await pool.query(`update programs set title = ${pickedBy('title')}`, [[...NAMES, '']]);
+  await pool.query(`update titles set name = ${pickedBy('id')} || ' ' || arrival`, [NAMES]);
+  await pool.query(`
+    update titles set poster = null, backdrop = null;
+    update channels set name = name || ' International Extra HD', logo = null;
+    update decoders set name = name || ' at the top of the stairs'`);
+  await inNewEdition(db, (tx) => announce(tx, CHANNELS_CHANGED));
+}

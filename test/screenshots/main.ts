@@ -1,12 +1,20 @@
 import path from 'node:path';
 import { Argument, Option, program } from 'commander';
+import { drawStrip, STRIP_SCALE } from '../../dev/studio/strip';
 import build from '../support/build';
 import { startTourWorld, TOUR_PARTS, walk } from '../tour/tour';
 import { makeContentAwkward } from './awkward';
 import { capture, SIZES } from './capture';
-import { drawStrip, STRIP_SCALE, STRIP_STOPS } from './strip';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
+
+const STRIP_STOPS = [
+  'live-watching',
+  'guide-grid',
+  'recordings-list',
+  'store-front',
+  'playback-series',
+];
 
 program
   .name('npm run screenshots --')

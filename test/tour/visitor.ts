@@ -1,4 +1,3 @@
-import { createInstance } from 'i18next';
 import logins from '../../dev/accounts.json' with { type: 'json' };
 import { en } from '../../mobile/src/i18n/en';
 import { nb } from '../../mobile/src/i18n/nb';
@@ -9,21 +8,16 @@ export const [VIEWER, , OTHER_EQUIPMENT_VIEWER] = logins;
 const NO_TIMEOUTS = "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })";
 
 /** Matches one of the app's strings from its start. A value that is left out matches anything. */
-function wordsIn(locale) {
-  const i18n = createInstance();
-  void i18n.init({
-    lng: locale,
-    resources: { en, nb },
-    defaultNS: 'common',
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  return (key, values) => {
-    const literals = i18n.t(key, values).split(/{{\w+}}/);
-    const escaped = literals.map((text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
-    return new RegExp(`^${escaped.join('.*')}`);
+const wordsIn =
+  (language) =>
+  (key, values = {}) => {
+    const path = (key.includes(':') ? key : `common:${key}`).split(/[:.]/);
+    const words = path.reduce((strings, name) => strings[name], language);
+    const pattern = words
+      .replaceAll('?', '\\?')
+      .replace(/{{(\w+)}}/g, (_, name) => values[name] ?? '.*');
+    return new RegExp(`^${pattern}`);
   };
-}
 
 /** Someone with a new phone, who finds things by the keys of their words and so in any language. */
 export async function startVisitor(world, { locale = 'en-GB', playsVideo, ...device }) {
@@ -38,7 +32,7 @@ export async function startVisitor(world, { locale = 'en-GB', playsVideo, ...dev
       if (!playsVideo) await page.route('**/play/**', () => {});
     },
   });
-  const words = wordsIn(locale);
+  const words = wordsIn(locale === 'nb-NO' ? nb : en);
   const shown = (locator) => locator.filter({ visible: true });
   const control = (role, key, values) => shown(phone.getByRole(role, { name: words(key, values) }));
 

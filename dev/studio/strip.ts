@@ -1,22 +1,13 @@
 import { writeFile } from 'node:fs/promises';
-import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { createCanvas, loadImage, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 import { colors } from '../../mobile/src/theme/colors';
-import { SIZES } from './capture';
-
-export const STRIP_STOPS = [
-  'live-watching',
-  'guide-grid',
-  'recordings-list',
-  'store-front',
-  'playback-series',
-];
 
 export const STRIP_SCALE = 1.5;
 
-const { width, height } = SIZES.phone;
+const [width, height] = [390, 844];
 const [MARGIN, GAP, BEZEL, CORNER] = [64, 56, 10, 22];
 
-function paintDusk(pen, size) {
+function paintDusk(pen: SKRSContext2D, size: { width: number; height: number }) {
   const dusk = pen.createLinearGradient(0, 0, 0, size.height);
   dusk.addColorStop(0, colors.panel);
   dusk.addColorStop(0.55, '#3A1730');
@@ -26,7 +17,7 @@ function paintDusk(pen, size) {
   pen.fill();
 }
 
-function paintPhone(pen, screen, left) {
+function paintPhone(pen: SKRSContext2D, screen: Image, left: number) {
   pen.save();
   pen.translate(left, MARGIN);
   pen.beginPath();
@@ -42,7 +33,7 @@ function paintPhone(pen, screen, left) {
 }
 
 /** Sets phone screenshots side by side, for the README. */
-export async function drawStrip(screenshots, file) {
+export async function drawStrip(screenshots: string[], file: string) {
   const size = {
     width: 2 * MARGIN + screenshots.length * (width + GAP) - GAP,
     height: 2 * MARGIN + height,
