@@ -83,7 +83,7 @@ describe.each(versions)('what version %s stored', (version) => {
         target.duration === 30 && (window.resumedAt = target.currentTime);
       addEventListener('loadeddata', noteFilm, true);
     });
-    await button(phone, 'Play Kept').click();
+    await button(phone, /^Play Kept/).click();
     await expect.poll(() => phone.evaluate('window.resumedAt')).toBeGreaterThan(1);
   });
 });

@@ -753,16 +753,16 @@ ALTER TABLE ONLY public.households ALTER COLUMN revision SET DEFAULT nextval('pu
 INSERT INTO drizzle.__drizzle_migrations (id, hash, created_at) VALUES (1, 'fc27e97b9a61877f7f59d59a69c8c0bd2cd3271bc44b9f208800ed458d18a10b', 1799407222820);
 INSERT INTO drizzle.__drizzle_migrations (id, hash, created_at) VALUES (2, 'e1ac164fb826c79a6891c30f98739149a307e6911b220ef09691d23dfc82dabb', 1799408973838);
 
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune-accounts', '2027-01-08 12:07:43.128+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('refresh_guide', '2027-01-08 12:07:43.128+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_tunes', '2027-01-08 12:07:43.128+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_recordings', '2027-01-08 12:07:43.128+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_auto_switches', '2027-01-08 12:07:43.128+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune-archive', '2027-01-08 12:07:43.128+00', '2027-01-08 12:08:00+00');
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_accounts', '2027-01-08 12:36:42.741+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('refresh_guide', '2027-01-08 12:36:42.741+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_tunes', '2027-01-08 12:36:42.741+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_recordings', '2027-01-08 12:36:42.741+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_auto_switches', '2027-01-08 12:36:42.741+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution) VALUES ('prune_archive', '2027-01-08 12:36:42.741+00', '2027-01-08 12:37:00+00');
 
-INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (1, 'mail-code');
-INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (2, 'prune-accounts');
-INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (3, 'prune-archive');
+INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (1, 'mail_code');
+INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (2, 'prune_accounts');
+INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (3, 'prune_archive');
 INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (4, 'refresh_guide');
 INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (5, 'prune_tunes');
 INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (6, 'recordings_follow_guide');
@@ -770,80 +770,80 @@ INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VA
 INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (8, 'switches_follow_guide');
 INSERT INTO graphile_worker._private_tasks (id, identifier) OVERRIDING SYSTEM VALUE VALUES (9, 'prune_auto_switches');
 
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (1, '2027-01-08 12:07:42.664156+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (2, '2027-01-08 12:07:42.681849+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (3, '2027-01-08 12:07:42.690289+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (4, '2027-01-08 12:07:42.697898+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (5, '2027-01-08 12:07:42.703357+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (6, '2027-01-08 12:07:42.707866+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (7, '2027-01-08 12:07:42.713313+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (8, '2027-01-08 12:07:42.719102+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (9, '2027-01-08 12:07:42.726853+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (10, '2027-01-08 12:07:42.729621+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (11, '2027-01-08 12:07:42.73263+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (12, '2027-01-08 12:07:42.78279+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (13, '2027-01-08 12:07:42.785839+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (14, '2027-01-08 12:07:42.793446+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (15, '2027-01-08 12:07:42.798075+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (16, '2027-01-08 12:07:42.809379+00', true);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (17, '2027-01-08 12:07:42.81772+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (18, '2027-01-08 12:07:42.823943+00', false);
-INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (19, '2027-01-08 12:07:42.830586+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (1, '2027-01-08 12:36:41.791299+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (2, '2027-01-08 12:36:41.836891+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (3, '2027-01-08 12:36:41.84902+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (4, '2027-01-08 12:36:41.862545+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (5, '2027-01-08 12:36:41.867518+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (6, '2027-01-08 12:36:41.883139+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (7, '2027-01-08 12:36:41.898993+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (8, '2027-01-08 12:36:41.908279+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (9, '2027-01-08 12:36:41.932372+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (10, '2027-01-08 12:36:41.941638+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (11, '2027-01-08 12:36:41.949998+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (12, '2027-01-08 12:36:42.116382+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (13, '2027-01-08 12:36:42.119798+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (14, '2027-01-08 12:36:42.128828+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (15, '2027-01-08 12:36:42.137255+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (16, '2027-01-08 12:36:42.145594+00', true);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (17, '2027-01-08 12:36:42.157731+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (18, '2027-01-08 12:36:42.165739+00', false);
+INSERT INTO graphile_worker.migrations (id, ts, breaking) VALUES (19, '2027-01-08 12:36:42.174343+00', true);
 
-INSERT INTO public.attempts (key, count, since) VALUES ('0_d_sic4KGFHxFDrF04UFcl5FzYT7PJFjYS-K_v4xV8', 0, '2027-01-08 12:07:47.247+00');
-INSERT INTO public.attempts (key, count, since) VALUES ('n4n4zBCFDhSVFz4CYRi9XCmUe2BSC-NIpZ1XM61uSNo', 0, '2027-01-08 12:07:43.325+00');
-INSERT INTO public.attempts (key, count, since) VALUES ('NovoEw-v5aUBmdfWO3WVfxuu_CUMy-tfZyW7ml1Lfkw', 0, '2027-01-08 12:07:43.328+00');
+INSERT INTO public.attempts (key, count, since) VALUES ('9rwyH7zPoxfO1y2xpZGJKAHCGsL-0ctfwy5dUQFm3yQ', 0, '2027-01-08 12:36:51.51+00');
+INSERT INTO public.attempts (key, count, since) VALUES ('dULQ2WlIuytSLkGYEQ17927Cihh_jn402q4x-vB9PVo', 0, '2027-01-08 12:36:43.458+00');
+INSERT INTO public.attempts (key, count, since) VALUES ('7Y_Kn8DpNgN7BcZmTnEocsYP_hGJ6NOeCcxyMuk3BKQ', 0, '2027-01-08 12:36:43.462+00');
 
-INSERT INTO public.auto_switches (id, decoder_id, program_id, channel_id, title, start, fire_at, stage, reason, "position") VALUES ('694c5b31-3eba-475b-a539-bc404635bc94', '2731e032-3062-4729-9a43-f7b5f65fafb8', '1974ebc54ba9c000000', 'one', 'Quiz Night', '2027-01-08 15:07:44+00', '2027-01-08 15:07:44+00', 'waiting', NULL, 1);
+INSERT INTO public.auto_switches (id, decoder_id, program_id, channel_id, title, start, fire_at, stage, reason, "position") VALUES ('1f98f034-f0d0-4ea3-8b61-22e30fbf0297', 'd8b087e9-639d-4021-bda2-1f2da387b615', '3e55a058533c2700000', 'one', 'Quiz Night', '2027-01-08 15:36:46+00', '2027-01-08 15:36:46+00', 'waiting', NULL, 1);
 
-INSERT INTO public.channels (id, name, number, "group", logo, guide_id, guide_shift_min, feed_url, feed_headers, feed_mode, timeshift_hours, restart_allowed, allowed_home, allowed_away, home_only, listed_name, listed_guide_id, logo_source, pinned) VALUES ('one', 'One', 1, NULL, NULL, 'one', 0, 'http://127.0.0.1:35181/one.m3u8', '{}', 'copy', 2, true, true, false, false, 'One', 'one', NULL, '{away,timeshiftHours}');
+INSERT INTO public.channels (id, name, number, "group", logo, guide_id, guide_shift_min, feed_url, feed_headers, feed_mode, timeshift_hours, restart_allowed, allowed_home, allowed_away, home_only, listed_name, listed_guide_id, logo_source, pinned) VALUES ('one', 'One', 1, NULL, NULL, 'one', 0, 'http://127.0.0.1:38611/one.m3u8', '{}', 'copy', 2, true, true, false, false, 'One', 'one', NULL, '{away,timeshiftHours}');
 
-INSERT INTO public.charges (id, entitlement_id, user_id, title_name, amount, currency, charged_at) VALUES ('db119062-1e87-407a-8f1a-15d06a1aa22d', '77b6e8fb-f432-4c2a-9691-d9eb83ae12af', '8dc97906-324a-4c31-84bd-c2a9dbb0772b', 'Kept', 12950, 'NOK', '2027-01-08 12:07:47.431+00');
-INSERT INTO public.charges (id, entitlement_id, user_id, title_name, amount, currency, charged_at) VALUES ('3b4056ae-39e4-4ae1-b095-72599d735123', '231c4c7d-7de8-4480-96b4-e5bf42574ae0', '8dc97906-324a-4c31-84bd-c2a9dbb0772b', 'Borrowed', 4900, 'NOK', '2027-01-08 12:07:47.585+00');
+INSERT INTO public.charges (id, entitlement_id, user_id, title_name, amount, currency, charged_at) VALUES ('ca916841-6c65-4bae-a340-9e6693c3c189', '967ba2c7-b02f-440a-bcc0-45e3dc57c69b', '01af470f-b712-4979-b10a-370120f78c27', 'Kept', 12950, 'NOK', '2027-01-08 12:36:51.577+00');
+INSERT INTO public.charges (id, entitlement_id, user_id, title_name, amount, currency, charged_at) VALUES ('f2a4d8b2-55d2-481e-8c06-c78e7e2b70bb', '0d5cc9e8-754b-4647-a78c-f19e9317e927', '01af470f-b712-4979-b10a-370120f78c27', 'Borrowed', 4900, 'NOK', '2027-01-08 12:36:51.705+00');
 
-INSERT INTO public.decoders (id, household_id, "position", name, tuners, credential_hash, free_storage_min, connection_id, node_id, last_seen_at, schedule_version, confirmed_version, replan_at) VALUES ('2731e032-3062-4729-9a43-f7b5f65fafb8', '886faed1-fb08-429f-b6c4-d922065eb5ef', 1, 'Living room', 2, 'y_s4tupasyaZRe8BMLb6HWbI_VetiPXoemIC2rXUGd0', 6000, NULL, NULL, '2027-01-08 12:08:01.058+00', 2, 2, '2027-01-08 15:58:44+00');
+INSERT INTO public.decoders (id, household_id, "position", name, tuners, credential_hash, free_storage_min, connection_id, node_id, last_seen_at, schedule_version, confirmed_version, replan_at) VALUES ('d8b087e9-639d-4021-bda2-1f2da387b615', 'ee7590c5-cec8-4009-8578-b20a1097cb1e', 1, 'Living room', 2, 'aDvA01mGa6_1J67LVt9j7KFkVL_rQV7NWuSs0n35nKA', 6000, NULL, NULL, '2027-01-08 12:37:18.986+00', 2, 2, '2027-01-08 16:27:46+00');
 
-INSERT INTO public.entitlements (id, household_id, title_id, type, acquired_at, expires_at) VALUES ('77b6e8fb-f432-4c2a-9691-d9eb83ae12af', '886faed1-fb08-429f-b6c4-d922065eb5ef', 'kept', 'buy', '2027-01-08 12:07:47.431+00', NULL);
-INSERT INTO public.entitlements (id, household_id, title_id, type, acquired_at, expires_at) VALUES ('231c4c7d-7de8-4480-96b4-e5bf42574ae0', '886faed1-fb08-429f-b6c4-d922065eb5ef', 'borrowed', 'rent', '2027-01-08 12:07:47.585+00', '2027-01-10 12:07:47.585+00');
+INSERT INTO public.entitlements (id, household_id, title_id, type, acquired_at, expires_at) VALUES ('967ba2c7-b02f-440a-bcc0-45e3dc57c69b', 'ee7590c5-cec8-4009-8578-b20a1097cb1e', 'kept', 'buy', '2027-01-08 12:36:51.577+00', NULL);
+INSERT INTO public.entitlements (id, household_id, title_id, type, acquired_at, expires_at) VALUES ('0d5cc9e8-754b-4647-a78c-f19e9317e927', 'ee7590c5-cec8-4009-8578-b20a1097cb1e', 'borrowed', 'rent', '2027-01-08 12:36:51.705+00', '2027-01-10 12:36:51.705+00');
 
-INSERT INTO public.feeds (channel_id, node_id, term, master, tracks, fault, sequence_shift, discontinuity_shift) VALUES ('one', 'd2e32003-f654-4197-9ab8-bcd176ec2081', 1, '#EXTM3U
+INSERT INTO public.feeds (channel_id, node_id, term, master, tracks, fault, sequence_shift, discontinuity_shift) VALUES ('one', '2c3247a8-8cbf-4138-be63-85773084cbd8', 1, '#EXTM3U
 #EXT-X-STREAM-INF:BANDWIDTH=2500000
 v0/index.m3u8
 ', '{v0}', 'The feed could not be read (ECONNREFUSED)', 0, 0);
 
-INSERT INTO public.guide_edition (key, edition) VALUES (true, '27a31424-bffd-4b3a-8761-772e80a59bcf');
+INSERT INTO public.guide_edition (key, edition) VALUES (true, 'e188901b-be48-4e41-9633-5595975d38b9');
 
-INSERT INTO public.household_networks (household_id, network, released_at) VALUES ('886faed1-fb08-429f-b6c4-d922065eb5ef', '127.0.0.1/32', NULL);
+INSERT INTO public.household_networks (household_id, network, released_at) VALUES ('ee7590c5-cec8-4009-8578-b20a1097cb1e', '127.0.0.1/32', NULL);
 
-INSERT INTO public.households (id, reference, equipment, suspended, revision) VALUES ('886faed1-fb08-429f-b6c4-d922065eb5ef', 'household-1', 'printed-logo', false, 1);
+INSERT INTO public.households (id, reference, equipment, suspended, revision) VALUES ('ee7590c5-cec8-4009-8578-b20a1097cb1e', 'household-1', 'printed-logo', false, 1);
 
-INSERT INTO public.imports (id, kind, source, finished_at, report, failure) OVERRIDING SYSTEM VALUE VALUES (1, 'lineup', 'the given content', '2027-01-08 12:07:44.91+00', '{"added": ["one"], "logos": 0, "changed": [], "missing": [], "warnings": [], "unchanged": [], "warningCounts": {}}', NULL);
-INSERT INTO public.imports (id, kind, source, finished_at, report, failure) OVERRIDING SYSTEM VALUE VALUES (2, 'guide', 'the given content', '2027-01-08 12:07:45.16+00', '{"added": 3, "logos": 0, "until": "2027-01-10T15:52:44.000Z", "tooOld": 0, "changed": 0, "removed": 0, "channels": 1, "warnings": [], "unchanged": 0, "warningCounts": {}}', NULL);
+INSERT INTO public.imports (id, kind, source, finished_at, report, failure) OVERRIDING SYSTEM VALUE VALUES (1, 'lineup', 'the given content', '2027-01-08 12:36:46.003+00', '{"added": ["one"], "logos": 0, "changed": [], "missing": [], "warnings": [], "unchanged": [], "warningCounts": {}}', NULL);
+INSERT INTO public.imports (id, kind, source, finished_at, report, failure) OVERRIDING SYSTEM VALUE VALUES (2, 'guide', 'the given content', '2027-01-08 12:36:47.145+00', '{"added": 3, "logos": 0, "until": "2027-01-10T16:21:46.000Z", "tooOld": 0, "changed": 0, "removed": 0, "channels": 1, "warnings": [], "unchanged": 0, "warningCounts": {}}', NULL);
 
-INSERT INTO public.link_nodes (id, leased_until) VALUES ('c56b8db7-f530-40df-b6ad-ea4db82a1aa9', '2027-01-08 12:08:08.952+00');
+INSERT INTO public.link_nodes (id, leased_until) VALUES ('76d354c2-f788-45e8-a452-45fbd03a8d2a', '2027-01-08 12:37:26.171+00');
 
-INSERT INTO public.origin_nodes (id, seen_at) VALUES ('d2e32003-f654-4197-9ab8-bcd176ec2081', '2027-01-08 12:08:00.366+00');
+INSERT INTO public.origin_nodes (id, seen_at) VALUES ('2c3247a8-8cbf-4138-be63-85773084cbd8', '2027-01-08 12:37:19.507+00');
 
-INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('1974ebc54ba9c000000', 'one', 'Quiz Night', '2027-01-08 15:07:44+00', '2027-01-08 15:52:44+00', '', NULL, 1, 1, NULL, 'dd628d0758f4379c7f69', 's1e1', 'quiz night', NULL, false);
-INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('1974ebc54ba9c000001', 'one', 'Quiz Night', '2027-01-09 15:07:44+00', '2027-01-09 15:52:44+00', '', NULL, 1, 2, NULL, 'dd628d0758f4379c7f69', 's1e2', 'quiz night', NULL, false);
-INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('1974ebc54ba9c000002', 'one', 'Quiz Night', '2027-01-10 15:07:44+00', '2027-01-10 15:52:44+00', '', NULL, 1, 3, NULL, 'dd628d0758f4379c7f69', 's1e3', 'quiz night', NULL, false);
+INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('3e55a058533c2700000', 'one', 'Quiz Night', '2027-01-08 15:36:46+00', '2027-01-08 16:21:46+00', '', NULL, 1, 1, NULL, 'dd628d0758f4379c7f69', 's1e1', 'quiz night', NULL, false);
+INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('3e55a058533c2700001', 'one', 'Quiz Night', '2027-01-09 15:36:46+00', '2027-01-09 16:21:46+00', '', NULL, 1, 2, NULL, 'dd628d0758f4379c7f69', 's1e2', 'quiz night', NULL, false);
+INSERT INTO public.programs (id, channel_id, title, start, "end", synopsis, episode_title, season, episode, category, series_id, episode_key, folded_title, content_id, restart_blocked) VALUES ('3e55a058533c2700002', 'one', 'Quiz Night', '2027-01-10 15:36:46+00', '2027-01-10 16:21:46+00', '', NULL, 1, 3, NULL, 'dd628d0758f4379c7f69', 's1e3', 'quiz night', NULL, false);
 
-INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('e614a040-eeff-4e2d-ab5a-b5be76917546', '2731e032-3062-4729-9a43-f7b5f65fafb8', '1974ebc54ba9c000000', 'one', 'Quiz Night', 'phone', '2027-01-08 12:07:47.039+00', 'eb153ac5-47dd-4ef3-b267-0bc3a762a230', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e1', NULL, 1, 1, '2027-01-08 15:07:44+00', '2027-01-08 15:52:44+00', '2027-01-08 15:05:44+00', '2027-01-08 15:57:44+00', 2);
-INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('f37c30d8-8a71-4103-817d-a9a79359b8c5', '2731e032-3062-4729-9a43-f7b5f65fafb8', '1974ebc54ba9c000001', 'one', 'Quiz Night', 'phone', '2027-01-08 12:07:47.039+00', 'eb153ac5-47dd-4ef3-b267-0bc3a762a230', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e2', NULL, 1, 2, '2027-01-09 15:07:44+00', '2027-01-09 15:52:44+00', '2027-01-09 15:05:44+00', '2027-01-09 15:57:44+00', 2);
-INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('4d6a1fc6-862c-4f5f-8665-045cba0c5a39', '2731e032-3062-4729-9a43-f7b5f65fafb8', '1974ebc54ba9c000002', 'one', 'Quiz Night', 'phone', '2027-01-08 12:07:47.039+00', 'eb153ac5-47dd-4ef3-b267-0bc3a762a230', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e3', NULL, 1, 3, '2027-01-10 15:07:44+00', '2027-01-10 15:52:44+00', '2027-01-10 15:05:44+00', '2027-01-10 15:57:44+00', 2);
+INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('090d0d8e-234b-44d3-ab1d-4c3c18f458e6', 'd8b087e9-639d-4021-bda2-1f2da387b615', '3e55a058533c2700000', 'one', 'Quiz Night', 'phone', '2027-01-08 12:36:51.352+00', '950419d8-f0ba-449d-8a8b-4808e9e79ff1', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e1', NULL, 1, 1, '2027-01-08 15:36:46+00', '2027-01-08 16:21:46+00', '2027-01-08 15:34:46+00', '2027-01-08 16:26:46+00', 2);
+INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('29c92e1a-4474-435e-8139-fc7882a59ed7', 'd8b087e9-639d-4021-bda2-1f2da387b615', '3e55a058533c2700001', 'one', 'Quiz Night', 'phone', '2027-01-08 12:36:51.352+00', '950419d8-f0ba-449d-8a8b-4808e9e79ff1', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e2', NULL, 1, 2, '2027-01-09 15:36:46+00', '2027-01-09 16:21:46+00', '2027-01-09 15:34:46+00', '2027-01-09 16:26:46+00', 2);
+INSERT INTO public.recordings (id, decoder_id, program_id, channel_id, title, created_from, requested_at, rule_id, kind, state, reason, series_id, episode_key, episode_title, season, episode, start, "end", record_from, record_until, since_version) VALUES ('0fda9d9d-f902-4dad-b22e-f29eb8ca32e6', 'd8b087e9-639d-4021-bda2-1f2da387b615', '3e55a058533c2700002', 'one', 'Quiz Night', 'phone', '2027-01-08 12:36:51.352+00', '950419d8-f0ba-449d-8a8b-4808e9e79ff1', 'series', 'scheduled', NULL, 'dd628d0758f4379c7f69', 's1e3', NULL, 1, 3, '2027-01-10 15:36:46+00', '2027-01-10 16:21:46+00', '2027-01-10 15:34:46+00', '2027-01-10 16:26:46+00', 2);
 
-INSERT INTO public.segment_runs (id, channel_id, track, first_sequence, discontinuity, start, "end", durations_ms, target_sec, init, extension, gap, cursor) VALUES ('d85f8f40-08db-4d9a-a636-35eb927de147', 'one', 'v0', 0, 0, 1799410059103, 1799410065103, '{2000,2000,2000}', 2, NULL, 'ts', false, '{"end": 1799410065103, "date": null, "feed": "4f4dcf272c1532ca", "heardAt": 1799410065154, "sequence": 2, "discontinuity": 0}');
-INSERT INTO public.segment_runs (id, channel_id, track, first_sequence, discontinuity, start, "end", durations_ms, target_sec, init, extension, gap, cursor) VALUES ('d42839c7-41a1-47f2-ae2b-0242aecb1e53', 'one', 'v0', 3, 0, 1799410065103, 1799410065106, '{1,1,1}', 2, NULL, 'ts', true, '{"end": 1799410065103, "date": null, "feed": "4f4dcf272c1532ca", "heardAt": 1799410065154, "sequence": 2, "discontinuity": 0}');
+INSERT INTO public.segment_runs (id, channel_id, track, first_sequence, discontinuity, start, "end", durations_ms, target_sec, init, extension, gap, cursor) VALUES ('de235ab1-fcd8-461b-bed1-380a4d1295ad', 'one', 'v0', 0, 0, 1799411800665, 1799411806665, '{2000,2000,2000}', 2, NULL, 'ts', false, '{"end": 1799411806665, "date": null, "feed": "71c78487b2c82ac1", "heardAt": 1799411807438, "sequence": 2, "discontinuity": 0}');
+INSERT INTO public.segment_runs (id, channel_id, track, first_sequence, discontinuity, start, "end", durations_ms, target_sec, init, extension, gap, cursor) VALUES ('0f60e486-b2e7-42fb-9a6b-d71fb16a667e', 'one', 'v0', 3, 0, 1799411806665, 1799411806671, '{1,1,1,1,1,1}', 2, NULL, 'ts', true, '{"end": 1799411806665, "date": null, "feed": "71c78487b2c82ac1", "heardAt": 1799411807438, "sequence": 2, "discontinuity": 0}');
 
-INSERT INTO public.series_rules (id, decoder_id, program_id, channel_id, title, created_from, requested_at, series_id) VALUES ('eb153ac5-47dd-4ef3-b267-0bc3a762a230', '2731e032-3062-4729-9a43-f7b5f65fafb8', '1974ebc54ba9c000000', 'one', 'Quiz Night', 'phone', '2027-01-08 12:07:47.039+00', 'dd628d0758f4379c7f69');
+INSERT INTO public.series_rules (id, decoder_id, program_id, channel_id, title, created_from, requested_at, series_id) VALUES ('950419d8-f0ba-449d-8a8b-4808e9e79ff1', 'd8b087e9-639d-4021-bda2-1f2da387b615', '3e55a058533c2700000', 'one', 'Quiz Night', 'phone', '2027-01-08 12:36:51.352+00', 'dd628d0758f4379c7f69');
 
-INSERT INTO public.sign_ins (id, user_id, issued_serial, traded_serial, refreshed_at, ended_at) VALUES ('8415ffe3-dc34-4a67-bca0-fc7000a6db1a', '8dc97906-324a-4c31-84bd-c2a9dbb0772b', 1, NULL, '2027-01-08 12:07:43.357+00', NULL);
-INSERT INTO public.sign_ins (id, user_id, issued_serial, traded_serial, refreshed_at, ended_at) VALUES ('d80716be-760f-43bf-b648-789870077124', '8dc97906-324a-4c31-84bd-c2a9dbb0772b', 1, NULL, '2027-01-08 12:07:50.778+00', NULL);
+INSERT INTO public.sign_ins (id, user_id, issued_serial, traded_serial, refreshed_at, ended_at) VALUES ('9744b07b-4f4b-4bc4-b56d-9fdc4f592a18', '01af470f-b712-4979-b10a-370120f78c27', 1, NULL, '2027-01-08 12:36:43.551+00', NULL);
+INSERT INTO public.sign_ins (id, user_id, issued_serial, traded_serial, refreshed_at, ended_at) VALUES ('8316d048-7d9f-4b17-aab3-b9ef9f8a2fd7', '01af470f-b712-4979-b10a-370120f78c27', 1, NULL, '2027-01-08 12:37:01.27+00', NULL);
 
 INSERT INTO public.titles (id, kind, name, search_name, categories, category_keys, synopsis, year, age_limit, directors, "cast", poster, backdrop, video_id, duration_min, season_count, rent_price, buy_price, currency, series_id, season, episode, featured, withdrawn, arrival) OVERRIDING SYSTEM VALUE VALUES ('kept', 'movie', 'Kept', ' kept', '{}', '{}', '', NULL, NULL, '{}', '{}', 'd7ee011817a14a1a165caed7b716a51e.webp', NULL, '6fc0afe23b1c3ec570c3aa1952aa8915', 1, 0, 4900, 12950, 'NOK', NULL, NULL, NULL, false, false, 1);
 INSERT INTO public.titles (id, kind, name, search_name, categories, category_keys, synopsis, year, age_limit, directors, "cast", poster, backdrop, video_id, duration_min, season_count, rent_price, buy_price, currency, series_id, season, episode, featured, withdrawn, arrival) OVERRIDING SYSTEM VALUE VALUES ('borrowed', 'movie', 'Borrowed', ' borrowed', '{}', '{}', '', NULL, NULL, '{}', '{}', 'd7ee011817a14a1a165caed7b716a51e.webp', NULL, '6fc0afe23b1c3ec570c3aa1952aa8915', 1, 0, 4900, 12950, 'NOK', NULL, NULL, NULL, false, false, 2);
 
-INSERT INTO public.users (id, household_id, username, email, password_hash, pin_hash) VALUES ('8dc97906-324a-4c31-84bd-c2a9dbb0772b', '886faed1-fb08-429f-b6c4-d922065eb5ef', 'viewer1', 'viewer1@example.com', '$argon2id$v=19$m=19456,t=2,p=1$IM9XRPIH0SmwKalr3xI6IA$ML/dGuGYruez5LvueG6SeicIoP6GQfamd+N0Kl7cLUw', '$argon2id$v=19$m=19456,t=2,p=1$IIvldxqjkWORQvkML9kV7A$fJG9uTwN1P+MQJWYlLG42F1+wHhGarUGoEB0SafbU4o');
+INSERT INTO public.users (id, household_id, username, email, password_hash, pin_hash) VALUES ('01af470f-b712-4979-b10a-370120f78c27', 'ee7590c5-cec8-4009-8578-b20a1097cb1e', 'viewer1', 'viewer1@example.com', '$argon2id$v=19$m=19456,t=2,p=1$FrZrNpuCKP3AK48EcOZa+w$x5u1/lwROibgu9S5gFK5c2XK/WNI6odFGoRBcXlHJLE', '$argon2id$v=19$m=19456,t=2,p=1$eTh1rFiga7yjpo4oF3uOMQ$4+f52FlodmlFNvD0TA+zWa5Vx1CV8vS990FVOa4m2zU');
 
 INSERT INTO public.videos (id, duration_sec, downloads, unused_since) VALUES ('6fc0afe23b1c3ec570c3aa1952aa8915', 30, '{"high": {"sha256": "5d5ff3d2821a3a52ba633625f227fd974616075b234eb4ea075ca2119442c12e", "bytesTotal": 16465}, "standard": {"sha256": "786c4dba6c425a2b55e4728f3d5dac4f1c93df20284a1dc458128c44a9d16925", "bytesTotal": 16099}}', NULL);
 
