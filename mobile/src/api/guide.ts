@@ -10,6 +10,7 @@ import { HOUR, MINUTE, toIso } from '@afterglow/core/time';
 import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../app/services';
+import { refusalCodeOf } from './ApiError';
 import type { Api } from './client';
 
 /** Everyone asks for the same UTC-aligned blocks of time, so the backend can cache its answers. */
@@ -36,10 +37,26 @@ export const guideQuery = (api: Api, first: number, last: number, channelIds?: s
   });
 };
 
+const isListedAs = (listed: Program, { title, start, end }: Program) =>
+  listed.title === title && listed.start === start && listed.end === end;
+
+/** A program that has moved or gone shows that the listings at hand are out of date. */
 export const programQuery = (api: Api, id: string) =>
   queryOptions({
     queryKey: ['public', 'program', id],
-    queryFn: () => api.call(getProgram, { params: { id } }),
+    async queryFn({ client, queryKey }) {
+      const listed = client.getQueryData<Program>(queryKey);
+      const refreshListings = () =>
+        void client.invalidateQueries({ queryKey: ['public', 'guide'] });
+      try {
+        const program = await api.call(getProgram, { params: { id } });
+        if (listed && !isListedAs(listed, program)) refreshListings();
+        return program;
+      } catch (error) {
+        if (listed && refusalCodeOf(error) === 'not_found') refreshListings();
+        throw error;
+      }
+    },
   });
 
 export const useProgram = (id: string) => useQuery(programQuery(useServices().api, id));
