@@ -58,7 +58,7 @@ export const reminders = {
   },
   missedBecause: {
     alert: 'The phone could not show it in time.',
-    autoSwitch: 'The decoder could not be reached.',
+    autoSwitch: 'The switch did not reach the decoder in time.',
   },
   signInForSwitches: 'Sign in to see your auto-switches away from home.',
   empty: {

@@ -60,7 +60,7 @@ export const reminders: typeof english = {
   },
   missedBecause: {
     alert: 'Telefonen fikk ikke vist det i tide.',
-    autoSwitch: 'Fikk ikke kontakt med dekoderen.',
+    autoSwitch: 'Byttet nådde ikke dekoderen i tide.',
   },
   signInForSwitches: 'Logg inn for å se autobyttene dine utenfor hjemmet.',
   empty: {
