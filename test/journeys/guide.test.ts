@@ -1,15 +1,22 @@
+import { importGuide } from '@afterglow/backend/guide/import/import-guide';
+import { findChannel as storedChannel } from '@afterglow/backend/channels/change-channel';
+import { endOf, startOf } from '@afterglow/core/guide/listings';
 import { MINUTE, toIso } from '@afterglow/core/time';
-import { addDays, format, set } from 'date-fns';
-import { beforeEach, expect, test } from 'vitest';
-import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import { addDays, format } from 'date-fns';
+import { expect, test } from 'vitest';
+import { programme, xmltv } from '../support/guide-files';
+import {
+  button,
+  expectGone,
+  expectVisible,
+  NOON,
+  openTab,
+  useWorldAtNoon,
+} from '../support/journey';
 import { expectPlaying } from '../support/live';
 import { completeSignIn } from '../support/session';
 
-const world = useWorld();
-
-// The same hour of the day on every run, so that midnight never falls inside a test.
-const NOON = set(Date.now(), { hours: 12, minutes: 5, seconds: 0 }).getTime();
-beforeEach(() => world.backend.changeState({ clockOffsetSec: (NOON - Date.now()) / 1000 }));
+const world = useWorldAtNoon();
 
 async function openGuide(device) {
   const phone = await world.openPhone(device);
@@ -134,6 +141,23 @@ test('search ignores case and accents', async () => {
   await phone.getByRole('searchbox').fill(title.toUpperCase().replace(/[AEIOU]/, '$&\u0301'));
   await phone.getByRole('button', { name: title }).first().click();
   await expectVisible(phone.getByRole('dialog', { name: title }));
+});
+
+test('a program that has left the guide says so, and the grid catches up', async () => {
+  const channel = await findChannel(({ number }) => number === 5);
+  const program = await onAir(channel);
+  const phone = await openGuide();
+  await expectVisible(cell(phone, channel, program));
+
+  const { platform } = world.backend;
+  const { guideId } = await storedChannel(platform.db, channel.id);
+  const minutes = (endOf(program) - startOf(program)) / MINUTE;
+  await importGuide(platform, xmltv(programme(guideId, program.start, minutes, 'Newsflash')));
+
+  await cell(phone, channel, program).click();
+  await expectVisible(phone.getByText('no longer in the guide'));
+  await button(phone, 'Close').click();
+  await expectVisible(cell(phone, channel, { ...program, title: 'Newsflash' }));
 });
 
 test('a guide that fails offers Retry, and an empty one says so', async () => {

@@ -1,13 +1,21 @@
 import { changeDecoder } from '@afterglow/backend/decoders/registry';
 import { endOf, programAt, startOf } from '@afterglow/core/guide/listings';
 import { isActive } from '@afterglow/core/recordings/booking';
-import { DAY, HOUR, MINUTE, SECOND, toIso } from '@afterglow/core/time';
+import { DAY, HOUR, MINUTE, toIso } from '@afterglow/core/time';
 import { format } from 'date-fns';
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import {
+  button,
+  expectGone,
+  expectVisible,
+  NOON,
+  openTab,
+  setDevClock,
+  useWorldAtNoon,
+} from '../support/journey';
 import { completeSignIn, openFromMenu } from '../support/session';
 
-const world = useWorld();
+const world = useWorldAtNoon();
 let channels, livingRoom, bedroom;
 
 const get = async (path) => (await world.api().get(path)).body;
@@ -28,11 +36,8 @@ afterEach(async () => {
 const recordOn = (decoder, program) =>
   world.api().post('/recordings', { decoderId: decoder.id, programId: program.id, kind: 'single' });
 
-const setClock = (moment) =>
-  world.backend.changeState({ clockOffsetSec: (moment - Date.now()) / SECOND });
-
 const weekOn = ({ id }) =>
-  get(`/guide?channels=${id}&from=${toIso(Date.now() + HOUR)}&to=${toIso(Date.now() + 6 * DAY)}`);
+  get(`/guide?channels=${id}&from=${toIso(NOON + HOUR)}&to=${toIso(NOON + 6 * DAY)}`);
 
 /** Sets the clock to shortly before an episode of a series that has more to come. */
 async function nextEpisodeOn(channel, andIs = () => true) {
@@ -46,7 +51,7 @@ async function nextEpisodeOn(channel, andIs = () => true) {
         new Set(episodesOf(one).map(({ episode }) => episode)).size > 1 &&
         andIs(one, episodesOf(one)),
     );
-  await setClock(startOf(program) - 20 * MINUTE);
+  await setDevClock(world, startOf(program) - 20 * MINUTE);
   return program;
 }
 
@@ -215,10 +220,10 @@ test('the Recordings screen and the simulated box follow a recording until it is
   await openFromMenu(phone, 'Recordings');
   await expectVisible(rowWith(phone, program.title, 'Scheduled'));
 
-  await setClock(startOf(program));
+  await setDevClock(world, startOf(program));
   await expectVisible(rowWith(phone, program.title, 'Recording'));
   await expectVisible(light);
-  await setClock(endOf(program) + 5 * MINUTE);
+  await setDevClock(world, endOf(program) + 5 * MINUTE);
   await expectVisible(rowWith(phone, program.title, 'Recorded'));
   await expectGone(light);
 });

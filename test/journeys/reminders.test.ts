@@ -1,17 +1,16 @@
 import { MINUTE } from '@afterglow/core/time';
 import { expect, test } from 'vitest';
-import { button, expectGone, expectVisible, useWorld } from '../support/journey';
+import { button, expectGone, expectVisible, setDevClock, useWorldAtNoon } from '../support/journey';
 import {
   comingPrograms,
   decoderNamed,
   openOnPhone,
   rivalPrograms,
-  setDevClock,
   withNotifications,
 } from '../support/reminders';
 import { openFromMenu } from '../support/session';
 
-const world = useWorld();
+const world = useWorldAtNoon();
 
 const toggle = (phone, name, checked) => phone.getByRole('switch', { name, checked });
 const playing = (phone, channel) => phone.getByLabel(`Watching ${channel.name}`, { exact: true });

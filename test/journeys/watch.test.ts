@@ -1,19 +1,18 @@
 import { SECOND } from '@afterglow/core/time';
 import { afterEach, expect, test } from 'vitest';
-import { button, expectVisible, useWorld } from '../support/journey';
+import { button, expectVisible, setDevClock, useWorldAtNoon } from '../support/journey';
 import {
   comingPrograms,
   decoderNamed,
   openOnWatch,
   openWatch,
   rivalPrograms,
-  setDevClock,
   tapOnWatch,
   watchRow,
 } from '../support/reminders';
 import { openFromMenu, signIn } from '../support/session';
 
-const world = useWorld();
+const world = useWorldAtNoon();
 
 const listed = async (path) => (await world.api().get(path)).body;
 const scheduled = async () =>

@@ -90,7 +90,7 @@ test(`saves what version ${manifest.version} stores on the server and on a phone
   const { api, login, pin } = household;
   await Promise.all([addChannel(backend, api), addFilms(backend)]);
 
-  const [program] = await comingPrograms(backend);
+  const [program] = await comingPrograms(backend, Date.now());
   const decoder = await connectDecoder(backend, household.id);
   const order = { decoderId: decoder.id, programId: program.id, kind: 'series', pin };
   for (const route of [

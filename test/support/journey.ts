@@ -1,4 +1,6 @@
-import { afterEach, expect } from 'vitest';
+import { SECOND } from '@afterglow/core/time';
+import { set } from 'date-fns';
+import { afterEach, beforeEach, expect } from 'vitest';
 import { forThisFile } from './backend';
 import { startWorld } from './world';
 
@@ -15,6 +17,18 @@ export function useWorld() {
     });
     expect(world.pageErrors.splice(0)).toEqual([]);
   });
+  return world;
+}
+
+export const setDevClock = (world, moment) =>
+  world.backend.changeState({ clockOffsetSec: (moment - Date.now()) / SECOND });
+
+export const NOON = set(Date.now(), { hours: 12, minutes: 5, seconds: 0 }).getTime();
+
+/** Each test starts at the same hour on every run, so that neither night nor midnight gets in. */
+export function useWorldAtNoon() {
+  const world = useWorld();
+  beforeEach(() => setDevClock(world, NOON));
   return world;
 }
 

@@ -1,11 +1,11 @@
-import { DAY, MINUTE, SECOND, toIso } from '@afterglow/core/time';
-import { button, openTab } from './journey';
+import { DAY, MINUTE, toIso } from '@afterglow/core/time';
+import { button, NOON, openTab } from './journey';
 
 const clockTime = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone: 'Europe/Oslo' });
 
 /** The next day's programs that are at least 20 minutes off, soonest first. */
-export async function comingPrograms(world) {
-  const from = Date.now() + 20 * MINUTE;
+export async function comingPrograms(world, now = NOON) {
+  const from = now + 20 * MINUTE;
   const { body: channels } = await world.api().get('/guide/channels');
   const { body: programs } = await world
     .api()
@@ -32,9 +32,6 @@ export async function rivalPrograms(world) {
 
 export const decoderNamed = async (world, name) =>
   (await world.api().get('/dev/decoders')).body.find((decoder) => decoder.name === name);
-
-export const setDevClock = (world, moment) =>
-  world.backend.changeState({ clockOffsetSec: (moment - Date.now()) / SECOND });
 
 /** For `openPhone`: what the phone's system allows before the app starts. */
 export const withNotifications = (state) => (page) =>
