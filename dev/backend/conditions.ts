@@ -14,8 +14,14 @@ export const DevState = z.strictObject({
 export type DevState = z.infer<typeof DevState>;
 
 /** The network, clock and faults that the control panel and the tests can change. */
-export function createConditions() {
-  const state: DevState = { network: 'home', clockOffsetSec: 0, delayMs: 0, cutChannel: null };
+export function createConditions(startState?: DevState) {
+  const state: DevState = {
+    network: 'home',
+    clockOffsetSec: 0,
+    delayMs: 0,
+    cutChannel: null,
+    ...startState,
+  };
   const clock: Clock = { now: () => Math.round(Date.now() + state.clockOffsetSec * SECOND) };
   return { state, clock, sourceAddress: () => ADDRESSES[state.network] };
 }

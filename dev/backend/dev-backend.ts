@@ -22,6 +22,8 @@ interface Options {
   mediaDir: string;
   secret: string;
   port: number;
+  /** Holds from the first moment, so that a restart does not pass through the real time. */
+  startState?: DevState;
 }
 
 // The browser stand-in for the phone is served from another port; a real phone needs none of this.
@@ -32,8 +34,14 @@ const allowBrowser = cors({
 });
 
 /** The real backend on loopback, with every stand-in handed in and the sample data loaded. */
-export async function startDevBackend({ databaseUrl, mediaDir, secret, port }: Options) {
-  const { state, clock, sourceAddress } = createConditions();
+export async function startDevBackend({
+  databaseUrl,
+  mediaDir,
+  secret,
+  port,
+  startState,
+}: Options) {
+  const { state, clock, sourceAddress } = createConditions(startState);
   const mailbox: Mail[] = [];
 
   const outside: Outside = {

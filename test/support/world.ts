@@ -7,7 +7,8 @@ import { createScratch } from './scratch';
 export async function startWorld() {
   const scratch = await createScratch();
   const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
-  const startOn = (port) => startDevBackend({ databaseUrl, mediaDir, secret, port });
+  const startOn = (port, startState) =>
+    startDevBackend({ databaseUrl, mediaDir, secret, port, startState });
   const launching = launchChromium();
   let backend = await startOn(0);
   const browser = await launching;
@@ -38,8 +39,7 @@ export async function startWorld() {
       const { body: state } = await apiClient(backend.url).get('/dev/state');
       await backend.stop();
       await whileDown?.();
-      backend = await startOn(Number(new URL(backend.url).port));
-      await backend.changeState(state);
+      backend = await startOn(Number(new URL(backend.url).port), state);
     },
     async stop() {
       await browser.close();
