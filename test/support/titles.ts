@@ -10,7 +10,7 @@ import {
 let lastNumber = 0;
 
 /** A video of 90 minutes whose files hold a few words each. */
-async function addVideo(platform, id) {
+export async function addVideo(platform, id) {
   await platform.media.put(`${streamFolder(id)}/${MASTER_PLAYLIST}`, Buffer.from('#EXTM3U\n'));
   for (const quality of ['standard', 'high']) {
     const key = `${downloadFolder(id)}/${downloadFile(quality)}`;
