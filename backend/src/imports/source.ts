@@ -12,6 +12,8 @@ export type Source = string | Buffer | Readable;
 
 export const MEGABYTE = 1_000_000;
 
+/** Few chunks are read fastest, but V8 is slow to free texts of over 128 kB. */
+const CHUNK_BYTES = 120_000;
 const DOWNLOAD_TIMEOUT_MS = 15 * MINUTE;
 
 export const isWebAddress = (location: string) => /^https?:\/\//i.test(location);
@@ -46,7 +48,9 @@ async function download(address: string, timeoutMs: number) {
 
 export async function openBytes(source: Source, timeoutMs: number): Promise<Readable> {
   if (typeof source !== 'string') return Readable.from(source, { objectMode: false });
-  return isWebAddress(source) ? download(source, timeoutMs) : createReadStream(source);
+  return isWebAddress(source)
+    ? download(source, timeoutMs)
+    : createReadStream(source, { highWaterMark: CHUNK_BYTES });
 }
 
 export async function* upTo<Chunk extends string | Buffer>(

@@ -6,7 +6,8 @@ import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import { memoize } from '../../imports/memoize';
 
-const BATCH_ROWS = 1000;
+/** PostgreSQL idles between batches, until we next look at the connection. */
+const BATCH_ROWS = 5000;
 
 /** A guide's texts have no control characters, which leaves only the backslash to escape. */
 const cell = (value: string | number | null) =>
@@ -63,7 +64,7 @@ export function createProgramWriter(transaction: pg.PoolClient) {
 
   async function write(ids: string[], rows: Buffer[]) {
     if (ids.length > 0) await transaction.query('delete from programs where id = any($1)', [ids]);
-    if (rows.length > 0) await pipeline(rows, transaction.query(copyFrom(COPY)));
+    if (rows.length > 0) await pipeline([Buffer.concat(rows)], transaction.query(copyFrom(COPY)));
   }
 
   async function startBatch() {
