@@ -13,6 +13,9 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['./test/native/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED.join('|')})/)`,
+    '/lib/commonjs/.*\\.js$',
+  ],
   testTimeout: 600_000,
 };

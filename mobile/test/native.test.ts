@@ -14,11 +14,15 @@ test.for(['ios', 'android'])(
     const backend = await startDevBackend({ databaseUrl, mediaDir, secret, port: 0 });
     onTestFinished(() => backend.stop().then(scratch.remove));
 
-    const failures = await promisify(execFile)('npx', ['--no', '--', 'jest', '--runInBand'], {
-      cwd: `${import.meta.dirname}/..`,
-      env: { ...process.env, PHONE: phone, BACKEND_URL: backend.url },
-      maxBuffer: Infinity,
-    }).then(
+    const failures = await promisify(execFile)(
+      'node',
+      ['../node_modules/jest/bin/jest.js', '--runInBand'],
+      {
+        cwd: `${import.meta.dirname}/..`,
+        env: { ...process.env, PHONE: phone, BACKEND_URL: backend.url },
+        maxBuffer: Infinity,
+      },
+    ).then(
       () => '',
       (error) => error.message,
     );

@@ -25,7 +25,10 @@ for (const level of ['warn', 'error']) {
 }
 afterEach(() => expect(complaints.splice(0)).toEqual([]));
 
-const sees = (text) => screen.findAllByText(text, { exact: false });
+// Searching a whole screen is slow, so doing it more often would only hold the app up.
+const until = (check) => waitFor(check, { interval: 250 });
+const sees = (text) =>
+  until(() => expect(screen.queryAllByText(text, { exact: false }).length).not.toBe(0));
 const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
 const routeName = () => navigator.getCurrentRoute().name;
 
@@ -68,13 +71,13 @@ describe('on the screen', () => {
   afterAll(() => screen.unmount());
 
   test('the app opens on a playing channel, which stops in the background and returns', async () => {
-    await waitFor(() =>
+    await until(() =>
       expect(players[0].props.src.uri).toContain(`${process.env.BACKEND_URL}/play/`),
     );
     act(() => moveAppTo('background'));
-    await waitFor(() => expect(players.length).toBe(0));
+    await until(() => expect(players.length).toBe(0));
     act(() => moveAppTo('active'));
-    await waitFor(() => expect(players.length).toBe(1));
+    await until(() => expect(players.length).toBe(1));
   });
 
   test("full screen is left with its button, or with Android's back button", async () => {
@@ -97,7 +100,7 @@ describe('on the screen', () => {
       );
     }
     await press(t('signIn'));
-    await waitFor(() =>
+    await until(() =>
       expect([routeName(), useSession.getState().signedIn]).toEqual(['Live', true]),
     );
   });
@@ -154,9 +157,9 @@ describe('on the screen', () => {
     act(() => navigator.navigate('Sale', { title, type: 'buy', price: title.buyPrice }));
     await sees(t('catalogue:sale.enterPin'));
     for (const digit of accounts[0].pin) await press(digit);
-    await waitFor(() => expect(routeName()).not.toBe('Sale'));
+    await until(() => expect(routeName()).not.toBe('Sale'));
     act(() => navigator.navigate('TitlePlayer', { titleId: title.id }));
-    await waitFor(() => expect(players[0].props.muted).toBe(false));
+    await until(() => expect(players[0].props.muted).toBe(false));
   });
 
   test.each([
