@@ -17,8 +17,8 @@ const STILL_MS = 2 * SECOND;
 /** Waiting this long is a fault. Each new try waits longer, so a slow link gets there in the end. */
 const PATIENCE_MS = 6 * SECOND;
 const LONGEST_BACKOFF_MS = 5 * SECOND;
-/** This long after a seek its first segment has been asked for, and the rest can be sharp. */
-const FIRST_REQUEST_MS = 60;
+/** A player at live may take a tenth of a second to ask for a seek's first segment. */
+const FIRST_REQUEST_MS = 110;
 
 export type Fault = VideoFailure | 'stalled';
 

@@ -2,6 +2,7 @@ import { signOut, type Tokens } from '@afterglow/core/accounts/contract';
 import { SECOND } from '@afterglow/core/time';
 import { focusManager } from '@tanstack/react-query';
 import { allowedChannelsQuery } from '../api/channels';
+import { streamsQuery } from '../api/streams';
 import type { Basics } from '../app/services';
 import { useSession } from '../store/session';
 import { authorizeCalls } from './authorizeCalls';
@@ -63,6 +64,7 @@ export function startSession(
     const [connection] = await Promise.all([device.network.current(), tokens.current()]);
     followSession(queries);
     if (connection !== 'none') {
+      void queries.prefetchQuery(streamsQuery(api));
       await Promise.all([recheck(), queries.prefetchQuery(allowedChannelsQuery(api))]);
     }
     useSession.setState({ launching: false });

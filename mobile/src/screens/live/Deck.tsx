@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/layout';
 import { space } from '../../theme';
+import { AfterPicture } from './AfterPicture';
 import { Timeline } from './Timeline';
 import { LiveButton, LiveTransport, RestartButton } from './timeshiftButtons';
 import type { Viewing } from './tuning/viewing';
@@ -12,15 +13,17 @@ export function Deck({ viewing }: { viewing: Viewing }) {
   return (
     <Column gap={space.sm}>
       <Timeline viewing={viewing} picture={picture} />
-      <Row gap={0} style={styles.buttons}>
-        <Row grow>
-          <RestartButton viewing={viewing} picture={picture} />
+      <AfterPicture>
+        <Row gap={0} style={styles.buttons}>
+          <Row grow>
+            <RestartButton viewing={viewing} picture={picture} />
+          </Row>
+          <LiveTransport viewing={viewing} picture={picture} />
+          <Row grow style={styles.end}>
+            <LiveButton viewing={viewing} picture={picture} />
+          </Row>
         </Row>
-        <LiveTransport viewing={viewing} picture={picture} />
-        <Row grow style={styles.end}>
-          <LiveButton viewing={viewing} picture={picture} />
-        </Row>
-      </Row>
+      </AfterPicture>
     </Column>
   );
 }

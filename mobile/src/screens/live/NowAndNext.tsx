@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatTime, formatTimeLeft, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors, space, TOUCH_TARGET } from '../../theme';
+import { AfterPicture } from './AfterPicture';
 import { FavouriteButton } from './FavouriteButton';
 import { useViewing } from './tuning/TunerContext';
 import { usePicture, type Picture } from './usePicture';
@@ -75,36 +76,38 @@ export function NowAndNext() {
   const picture = usePicture(useViewing());
   const { next } = picture;
   return (
-    <Panel gap={0} style={styles.panel}>
-      <Row gap={0} style={styles.now}>
-        <NowLink picture={picture} />
-        <FavouriteButton look="bare" channelId={picture.channel.id} />
-      </Row>
-      {next ? (
-        <ProgramLink
-          program={next}
-          aria-label={t('nextIs', { title: next.title, time: formatTime(next.start) })}
-          style={styles.next}
-        >
-          <Text variant="overline" color={colors.muted} centered style={styles.underLogo}>
-            {t('next')}
-          </Text>
-          <Text variant="label" numberOfLines={1} style={styles.growing}>
-            {next.title}
-          </Text>
-          <Text variant="detail" color={colors.dim}>
-            {formatTime(next.start)}
-          </Text>
-          <ChevronRight size={16} color={colors.muted} />
-        </ProgramLink>
-      ) : (
-        <View style={styles.next}>
-          <Text variant="detail" color={colors.muted}>
-            {t('noListings')}
-          </Text>
-        </View>
-      )}
-    </Panel>
+    <AfterPicture>
+      <Panel gap={0} style={styles.panel}>
+        <Row gap={0} style={styles.now}>
+          <NowLink picture={picture} />
+          <FavouriteButton look="bare" channelId={picture.channel.id} />
+        </Row>
+        {next ? (
+          <ProgramLink
+            program={next}
+            aria-label={t('nextIs', { title: next.title, time: formatTime(next.start) })}
+            style={styles.next}
+          >
+            <Text variant="overline" color={colors.muted} centered style={styles.underLogo}>
+              {t('next')}
+            </Text>
+            <Text variant="label" numberOfLines={1} style={styles.growing}>
+              {next.title}
+            </Text>
+            <Text variant="detail" color={colors.dim}>
+              {formatTime(next.start)}
+            </Text>
+            <ChevronRight size={16} color={colors.muted} />
+          </ProgramLink>
+        ) : (
+          <View style={styles.next}>
+            <Text variant="detail" color={colors.muted}>
+              {t('noListings')}
+            </Text>
+          </View>
+        )}
+      </Panel>
+    </AfterPicture>
   );
 }
 

@@ -7,6 +7,7 @@ import { Column } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
 import { useSession, verdictOn } from '../../store/session';
 import { colors, space } from '../../theme';
+import { AfterPicture } from './AfterPicture';
 import { ChannelGrid } from './ChannelGrid';
 import { ChannelStrip } from './ChannelStrip';
 import { Deck } from './Deck';
@@ -63,7 +64,11 @@ export function Television({ viewing, channels }: { viewing: Viewing; channels: 
         {verdict === 'allowed' ? (
           <>
             <Player {...{ viewing, channels, zapper, fullScreen }} onToggleFullScreen={toggle} />
-            {!fullScreen && <Deck viewing={viewing} />}
+            {!fullScreen && (
+              <AfterPicture>
+                <Deck viewing={viewing} />
+              </AfterPicture>
+            )}
           </>
         ) : (
           <View style={[styles.refusal, { height: Math.max(216, (videoWidth * 9) / 16) }]}>
