@@ -17,6 +17,7 @@ export const MAX_CELL_TEXT_SCALE = 1.5;
 
 const GAP = 2;
 const NARROWEST_LABEL = 28;
+const NARROWEST_STUCK_LABEL = 52;
 const NARROWEST_GAP_LABEL = 110;
 
 interface CellProps extends Span {
@@ -32,9 +33,11 @@ const placeOf = ({ from, to, scroll }: CellProps) => ({
 function StickyLabel({ children, ...cell }: CellProps & { children: ReactNode }) {
   const { left, width } = placeOf(cell);
   const { offset } = cell.scroll;
-  const stuck = useAnimatedStyle(() => ({
-    transform: [{ translateX: clamp(offset.get() - left, 0, width) }],
-  }));
+  const stuck = useAnimatedStyle(() => {
+    const translateX = clamp(offset.get() - left, 0, width);
+    const isSliver = translateX > 0 && width - translateX < NARROWEST_STUCK_LABEL;
+    return { opacity: isSliver ? 0 : 1, transform: [{ translateX }] };
+  });
   return <Animated.View style={[styles.label, stuck]}>{children}</Animated.View>;
 }
 
