@@ -1,5 +1,15 @@
-import axe from 'axe-core';
+import { createRequire } from 'node:module';
 import { TOUCH_TARGET } from '../../mobile/src/theme/metrics';
+
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+
+// The region rule is slow, and can find nothing serious.
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  preload: false,
+  selectors: false,
+  rules: { region: { enabled: false } },
+};
 
 const ROLES = ['button', 'link', 'tab', 'radio', 'switch', 'checkbox', 'slider'];
 const CONTROLS = ['button', 'input', ...ROLES.map((role) => `[role=${role}]`)].join();
@@ -8,10 +18,8 @@ const CONTROLS = ['button', 'input', ...ROLES.map((role) => `[role=${role}]`)].j
 const KNOWN = /^label-content-name-mismatch: <button aria-label="[^"]*, \d\d:\d\d–\d\d:\d\d/;
 
 async function seriousViolations(phone) {
-  if (!(await phone.evaluate("'axe' in window"))) await phone.evaluate(axe.source);
-  const { violations } = await phone.evaluate(
-    "axe.run({ resultTypes: ['violations'], preload: false })",
-  );
+  if (!(await phone.evaluate("'axe' in window"))) await phone.addScriptTag({ path: AXE });
+  const { violations } = await phone.evaluate(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))

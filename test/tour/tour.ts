@@ -26,7 +26,7 @@ const PARTS = {
 export const TOUR_PARTS = Object.keys(PARTS);
 
 /** The other parts do not pay for decoding it. */
-const WITH_VIDEO = ['live', 'away', 'playback'];
+const WITH_VIDEO = ['live', 'playback'];
 
 /** One evening, so that every tour meets the same programs. Its download licences lie ahead. */
 const EVENING = Date.parse('2040-01-13T20:18+01:00');

@@ -7,6 +7,14 @@ export const [VIEWER, , OTHER_EQUIPMENT_VIEWER] = logins;
 /** A call that the tour holds back must stay pending for as long as a stop takes. */
 const NO_TIMEOUTS = "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })";
 
+/** Playwright's own routing would also turn off the cache, which makes every start slower. */
+const NO_VIDEO = `XMLHttpRequest = class extends XMLHttpRequest {
+  open(method, url) {
+    if (url.includes('/play/')) this.send = () => {};
+    super.open(method, url);
+  }
+}`;
+
 /** Matches one of the app's strings from its start. A value that is left out matches anything. */
 const wordsIn =
   (language) =>
@@ -29,7 +37,7 @@ export async function startVisitor(world, { locale = 'en-GB', playsVideo, ...dev
     reducedMotion: 'reduce',
     async prepare(page) {
       await page.addInitScript(NO_TIMEOUTS);
-      if (!playsVideo) await page.route('**/play/**', () => {});
+      if (!playsVideo) await page.addInitScript(NO_VIDEO);
     },
   });
   const words = wordsIn(locale === 'nb-NO' ? nb : en);

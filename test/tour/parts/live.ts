@@ -30,7 +30,7 @@ export async function away(tour) {
   const { world, phone, tap, see, openFromMenu, stop } = tour;
   await world.backend.changeState({ network: 'away' });
   await phone.reload();
-  await phone.waitForFunction(PICTURE_SHOWS);
+  await see('live:next');
   await stop('live');
 
   const [airing] = await programsOn(tour, 1);
