@@ -91,7 +91,7 @@ test('a download resumes behind a backend that never answers, and behind a hotel
   const phone = await openTitle(bought);
   await button(phone, 'Download').click();
   await button(phone, 'Downloaded').click();
-  const card = button(phone, `Play ${bought.name}`);
+  const card = downloadCard(phone);
   await card.click();
   const { duration } = await watch(phone);
 
