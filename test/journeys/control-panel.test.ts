@@ -13,14 +13,14 @@ test('the control panel changes the world, and the framed phone notices at once'
   });
   await expectVisible(desk.frameLocator('iframe[title=Phone]').getByRole('tab', { name: 'Guide' }));
 
-  async function contextAfter(name) {
-    const answer = desk.waitForResponse('**/context');
-    await button(desk, name).click();
-    return (await answer).json();
-  }
-  expect(await contextAfter('Away')).toMatchObject({ context: 'away' });
-  const { serverTime } = await contextAfter('+48 h');
-  expect(Date.parse(serverTime)).toBeGreaterThan(Date.now() + 47 * HOUR);
+  let learnt = {};
+  desk.on('response', async (response) => {
+    if (response.url().endsWith('/context')) learnt = await response.json().catch(() => learnt);
+  });
+  await button(desk, '+48 h').click();
+  await expect.poll(() => Date.parse(learnt.serverTime)).toBeGreaterThan(Date.now() + 47 * HOUR);
+  await button(desk, 'Away').click();
+  await expect.poll(() => learnt.context).toBe('away');
 
   await desk.getByLabel('Cut feed').selectOption('3');
   await button(desk, 'Slow').click();

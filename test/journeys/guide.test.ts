@@ -9,6 +9,7 @@ import {
   button,
   expectGone,
   expectVisible,
+  guideCellName,
   NOON,
   openTab,
   useWorldAtNoon,
@@ -34,7 +35,7 @@ const findChannel = async (test) => (await world.api().get('/guide/channels')).b
 
 const cell = (phone, channel, program) =>
   phone.getByRole('button', {
-    name: `${program.title}, ${channel.name}, ${format(program.start, 'HH:mm')}`,
+    name: guideCellName(program, channel),
   });
 
 const ruler = (phone) => phone.getByTestId('guide-ruler');
@@ -68,12 +69,12 @@ test('the guide scrolls to both ends of its 15 days, and a program opens its cha
   await days.first().click();
   await dragUntil(phone, 280, '00:00', 72);
   await expectVisible(ruler(phone).getByText(labelOf(-7), { exact: true }));
-  await expectVisible(button(phone, /, Norda 1, 00:00–/));
+  await expectVisible(button(phone, /, 00:00–.*, Norda 1$/));
 
   await days.last().click();
   await dragUntil(phone, -280, '23:30', 390 - 120);
   await expectVisible(ruler(phone).getByText(labelOf(7), { exact: true }));
-  await expectVisible(button(phone, /, Norda 1, .*–00:00$/));
+  await expectVisible(button(phone, /–00:00, Norda 1$/));
   expect(await phone.getByRole('dialog').count()).toBe(0);
 
   await button(phone, 'Now').click();

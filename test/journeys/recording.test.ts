@@ -2,12 +2,12 @@ import { changeDecoder } from '@afterglow/backend/decoders/registry';
 import { endOf, programAt, startOf } from '@afterglow/core/guide/listings';
 import { isActive } from '@afterglow/core/recordings/booking';
 import { DAY, HOUR, MINUTE, toIso } from '@afterglow/core/time';
-import { format } from 'date-fns';
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
   button,
   expectGone,
   expectVisible,
+  guideCellName,
   NOON,
   openTab,
   setDevClock,
@@ -55,9 +55,9 @@ async function nextEpisodeOn(channel, andIs = () => true) {
   return program;
 }
 
-function cellOf(phone, { title, channelId, start }) {
-  const { name } = channels.find(({ id }) => id === channelId);
-  return phone.getByRole('button', { name: `${title}, ${name}, ${format(start, 'HH:mm')}` });
+function cellOf(phone, program) {
+  const channel = channels.find(({ id }) => id === program.channelId);
+  return phone.getByRole('button', { name: guideCellName(program, channel) });
 }
 
 async function tapRecord(program) {

@@ -1,5 +1,5 @@
 import { SECOND } from '@afterglow/core/time';
-import { set } from 'date-fns';
+import { format, set } from 'date-fns';
 import { afterEach, beforeEach, expect } from 'vitest';
 import { forThisFile } from './backend';
 import { startWorld } from './world';
@@ -34,6 +34,9 @@ export function useWorldAtNoon() {
 
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const guideCellName = ({ title, start, end }, channel) =>
+  `${title}, ${format(start, 'HH:mm')}–${format(end, 'HH:mm')}, ${channel.name}`;
 
 export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).click();
 

@@ -14,16 +14,12 @@ const AXE_OPTIONS = {
 const ROLES = ['button', 'link', 'tab', 'radio', 'switch', 'checkbox', 'slider'];
 const CONTROLS = ['button', 'input', ...ROLES.map((role) => `[role=${role}]`)].join();
 
-/** A guide cell's name has the channel between the title and the time that the cell shows. */
-const KNOWN = /^label-content-name-mismatch: <button aria-label="[^"]*, \d\d:\d\d–\d\d:\d\d/;
-
 async function seriousViolations(phone) {
   if (!(await phone.evaluate("'axe' in window"))) await phone.addScriptTag({ path: AXE });
   const { violations } = await phone.evaluate(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
-    .filter((finding) => !KNOWN.test(finding));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
 async function poorControls(phone) {

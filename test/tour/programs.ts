@@ -13,9 +13,9 @@ export async function programsOn({ world, get }, number) {
 }
 
 /** Opens a program's sheet from the guide, where its cell may lie past the screen's edge. */
-export async function openProgram({ phone, locale, openTab, see }, { channel, start }) {
+export async function openProgram({ phone, locale, openTab, see }, { channel, end }) {
   await openTab('Guide');
-  const name = `, ${channel.name}, ${clockTime(locale).format(new Date(start))}`;
+  const name = `–${clockTime(locale).format(new Date(end))}, ${channel.name}`;
   await phone.getByRole('button', { name }).dispatchEvent('click');
   await see('guide:goToChannel');
 }

@@ -1,11 +1,12 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { List } from '../../components/List';
 import { useNow } from '../../hooks/useNow';
 import { colors } from '../../theme';
 import { useMarks } from '../program/marks';
@@ -53,12 +54,11 @@ export function Grid({ channels }: { channels: Channel[] }) {
             <Lane aria-hidden scroll={scroll} style={styles.behindRows}>
               <View style={[styles.nowLine, { left: (now - axis.from) * POINTS_PER_MS - 1 }]} />
             </Lane>
-            <FlashList
+            <List
               ref={list}
               data={channels}
               renderItem={renderRow}
               drawDistance={2 * height}
-              maintainVisibleContentPosition={{ disabled: true }}
               onScroll={({ nativeEvent }) => scrollY.set(nativeEvent.contentOffset.y)}
             />
           </GridWindow>

@@ -67,7 +67,7 @@ export const ProgramCell = memo(function ProgramCell({
 
   return (
     <Touchable
-      aria-label={[program.title, channelName, times, ...describeMarks(marks)].join(', ')}
+      aria-label={[program.title, times, channelName, ...describeMarks(marks)].join(', ')}
       onPress={open}
       style={[styles.cell, styles[phase], place]}
     >
