@@ -17,6 +17,8 @@ const LOGO_SIZE = 56;
 const RING = 2;
 const CELL_SIZE = LOGO_SIZE + 4 * RING;
 const EDGE = space.gutter - 2 * RING;
+/** The new picture comes first, and the logos hold still for a quick second tap. */
+const CENTRE_AFTER_MS = 450;
 
 const StripLogo = memo(function StripLogo({ channel }: { channel: Channel }) {
   const favourite = useIsFavourite(channel.id);
@@ -53,9 +55,16 @@ export const ChannelStrip = memo(function ChannelStrip({ channels }: { channels:
       list.current.scrollToOffset({ offset: Math.max(0, offset), animated });
     }
     centreWatched(false);
-    return store.subscribe(
-      (now, before) => now.current !== before.current && centreWatched(!stillness),
-    );
+    let waiting: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe((now, before) => {
+      if (now.current === before.current) return;
+      clearTimeout(waiting);
+      waiting = setTimeout(() => centreWatched(!stillness), CENTRE_AFTER_MS);
+    });
+    return () => {
+      clearTimeout(waiting);
+      unsubscribe();
+    };
   }, [laidOut, ordered, stillness, store]);
 
   return (

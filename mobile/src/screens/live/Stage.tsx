@@ -67,10 +67,18 @@ export function Stage({ viewing, zapper, onTap }: Props) {
   const { gesture, sliding, width } = useChannelSwipe({
     page,
     enabled: zapper.hasNeighbours,
+    onTouch(side) {
+      zapper.approach(side);
+      // It is only a guess, so it lapses unless a drag follows.
+      tuner.release();
+    },
     onApproach: zapper.approach,
     onSwipe: zapper.step,
     onAbandon: tuner.release,
-    onTap,
+    onTap() {
+      tuner.release(0);
+      onTap();
+    },
   });
   // In a fixed order, because a player that is moved among its siblings starts again.
   const slots = [current, spare]

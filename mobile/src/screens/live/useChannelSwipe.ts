@@ -3,7 +3,6 @@ import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** Little enough that the neighbour starts with the drag, and enough that a tap starts none. */
 const DRAG_STARTS = 6;
 const SWIPE_DISTANCE = 60;
 /** A flick counts for as far as it would travel in this many seconds. */
@@ -14,6 +13,8 @@ interface Options {
   /** The current picture's place in the row. */
   page: number;
   enabled: boolean;
+  /** A finger has landed, where a swipe towards this side would start. */
+  onTouch(side: -1 | 1): void;
   onApproach(side: -1 | 1): void;
   onSwipe(side: -1 | 1): void;
   onAbandon(): void;
@@ -21,7 +22,8 @@ interface Options {
 }
 
 /** Slides the row of pictures under the finger, on the UI thread. */
-export function useChannelSwipe({ page, enabled, onApproach, onSwipe, onAbandon, onTap }: Options) {
+export function useChannelSwipe({ page, enabled, ...events }: Options) {
+  const { onTouch, onApproach, onSwipe, onAbandon, onTap } = events;
   const width = useSharedValue(1);
   const shownPage = useSharedValue(page);
   const dragged = useSharedValue(0);
@@ -41,10 +43,11 @@ export function useChannelSwipe({ page, enabled, onApproach, onSwipe, onAbandon,
   const pan = usePanGesture({
     enabled,
     activeOffsetX: [-DRAG_STARTS, DRAG_STARTS],
-    onBegin: ({ absoluteX }) => {
+    onBegin: ({ absoluteX, x }) => {
       'worklet';
       touchedAt.set(absoluteX);
       approached.set(0);
+      scheduleOnRN(onTouch, x < width.get() / 2 ? -1 : 1);
     },
     onActivate: follow,
     onUpdate: follow,
