@@ -75,7 +75,9 @@ export function useProgramSearch(q: string | null) {
     queryKey: ['public', 'guide', 'search', q],
     queryFn:
       q === null ? skipToken : ({ signal }) => api.call(searchPrograms, { query: { q }, signal }),
-    placeholderData: q === null ? undefined : keepPreviousData,
+    // While more is typed the last results stay, but a different search does not show them.
+    placeholderData: (results, last) =>
+      q?.startsWith(String(last?.queryKey.at(-1))) ? results : undefined,
   });
 }
 
