@@ -3,6 +3,7 @@ import { SECOND } from '@afterglow/core/time';
 import { CHANNELS } from '../../dev/schedule/channels';
 import { startWorld } from '../support/world';
 import { account, obstacles } from './parts/account';
+import { failures } from './parts/failures';
 import { guide } from './parts/guide';
 import { away, live } from './parts/live';
 import { recordings, reminders } from './parts/plans';
@@ -21,6 +22,7 @@ const PARTS = {
   account,
   obstacles,
   states,
+  failures,
 };
 
 export const TOUR_PARTS = Object.keys(PARTS);

@@ -59,6 +59,9 @@ export async function startVisitor(world, { locale = 'en-GB', playsVideo, ...dev
         .waitFor(),
     search: (typed) => phone.getByRole('searchbox').fill(typed),
 
+    /** A screen that refreshes by itself may have taken the button away already. */
+    retry: () => control('button', 'retry').evaluateAll((buttons) => buttons.at(-1)?.click()),
+
     async openFromMenu(name) {
       await visitor.openTab('Menu');
       await visitor.tap(`menu:rows.${name}.label`);

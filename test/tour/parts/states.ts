@@ -12,7 +12,7 @@ const SCREENS = {
   reminders: { row: 'Reminders', path: '/reminders', empty: 'reminders:empty.title' },
 };
 
-const FAILURE = { status: 500, json: { code: 'internal', message: 'Out of order' } };
+export const FAILURE = { status: 500, json: { code: 'internal', message: 'Out of order' } };
 
 export async function states(tour) {
   const { phone, control, tap, see, openTab, openFromMenu, answer, stop } = tour;
@@ -32,8 +32,7 @@ export async function states(tour) {
     await stop(`${name}-error`);
 
     await answer([path], { json: nothing });
-    // A screen that refreshes by itself may have taken the button away already.
-    await control('button', 'retry').evaluateAll((buttons) => buttons.at(-1)?.click());
+    await tour.retry();
     await see(empty);
     await stop(`${name}-empty`);
     if (row) await tap('back');
