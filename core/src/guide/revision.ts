@@ -92,8 +92,9 @@ export function reviseChannel(
     else revision.removed.push(old);
   }
 
+  const kept = [...atOtherHours, ...revision.changed];
   const places = new Map<ListedAiring, { seriesId: string; episodeKey?: string }>();
-  for (const [seriesId, members] of findSeries(airings, matches, atOtherHours, identities)) {
+  for (const [seriesId, members] of findSeries(airings, matches, kept, identities)) {
     const keys = findEpisodeKeys(members);
     for (const member of members) places.set(member, { seriesId, episodeKey: keys.get(member) });
   }
