@@ -16,7 +16,7 @@ import {
   switchNetwork,
 } from '../support/session';
 
-const world = useWorld();
+const world = useWorld({ livePicture: false });
 
 // No journey here looks at the picture, so none pays for decoding it.
 const openPhone = () => world.openPhone({ prepare: (page) => page.route('**/play/**', () => {}) });

@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
 import { HOME_LOGIN, openFromMenu, signIn, switchNetwork } from '../support/session';
 
-const world = useWorld();
+const world = useWorld({ livePicture: false });
 let bought, rented, series;
 
 beforeAll(async () => {

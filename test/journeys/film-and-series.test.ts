@@ -10,7 +10,7 @@ import {
   switchNetwork,
 } from '../support/session';
 
-const world = useWorld();
+const world = useWorld({ livePicture: false });
 
 const HOUR_SEC = 3600;
 

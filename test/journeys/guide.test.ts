@@ -9,7 +9,7 @@ import {
   button,
   expectGone,
   expectVisible,
-  guideCellName,
+  guideCell,
   NOON,
   openTab,
   useWorldAtNoon,
@@ -32,11 +32,6 @@ async function onAir(channel) {
 }
 
 const findChannel = async (test) => (await world.api().get('/guide/channels')).body.find(test);
-
-const cell = (phone, channel, program) =>
-  phone.getByRole('button', {
-    name: guideCellName(program, channel),
-  });
 
 const ruler = (phone) => phone.getByTestId('guide-ruler');
 
@@ -82,9 +77,9 @@ test('the guide scrolls to both ends of its 15 days, and a program opens its cha
   await phone.mouse.move(230, 400);
   await phone.mouse.wheel(0, 5000);
   const program = await onAir(last);
-  await expectVisible(cell(phone, last, program));
+  await expectVisible(guideCell(phone, last, program));
   await expectGone(button(phone, 'Norda 1 schedule'));
-  await cell(phone, last, program).click();
+  await guideCell(phone, last, program).click();
   await expectVisible(phone.getByRole('dialog').getByText(program.synopsis));
   await button(phone, 'Go to channel').click();
   await expectPlaying(phone, last.name);
@@ -94,7 +89,7 @@ test('away from home, Go to channel explains itself, and carries on after sign-i
   await world.backend.changeState({ network: 'away' });
   const channel = await findChannel(({ allowedAway, homeOnly }) => !allowedAway && !homeOnly);
   const phone = await openGuide();
-  await cell(phone, channel, await onAir(channel)).click();
+  await guideCell(phone, channel, await onAir(channel)).click();
   await button(phone, 'Go to channel').click();
   const sheet = phone.getByRole('dialog');
   await expectVisible(sheet.getByText('Not available outside your home'));
@@ -111,7 +106,7 @@ test("a program's details offer Restart only if its start has been stored", asyn
     prepare: (page) => page.route(`**/${channel.id}/signal`, (route) => asked.push(route)),
   });
   const restart = button(phone.getByRole('dialog'), 'Restart');
-  await cell(phone, channel, program).click();
+  await guideCell(phone, channel, program).click();
   await expectVisible(restart);
 
   const held = { from: toIso(Date.parse(program.start) + 1), to: toIso(NOON) };
@@ -130,7 +125,7 @@ test('a channel starred in its schedule is the only one under Favourites', async
   await button(phone, 'Back').click();
   await phone.getByRole('switch', { name: 'Favourites only' }).click();
   await expect.poll(() => button(phone, / schedule$/).count()).toBe(1);
-  await expectVisible(cell(phone, channel, await onAir(channel)));
+  await expectVisible(guideCell(phone, channel, await onAir(channel)));
 });
 
 test('search ignores case and accents', async () => {
@@ -148,17 +143,17 @@ test('a program that has left the guide says so, and the grid catches up', async
   const channel = await findChannel(({ number }) => number === 5);
   const program = await onAir(channel);
   const phone = await openGuide();
-  await expectVisible(cell(phone, channel, program));
+  await expectVisible(guideCell(phone, channel, program));
 
   const { platform } = world.backend;
   const { guideId } = await storedChannel(platform.db, channel.id);
   const minutes = (endOf(program) - startOf(program)) / MINUTE;
   await importGuide(platform, xmltv(programme(guideId, program.start, minutes, 'Newsflash')));
 
-  await cell(phone, channel, program).click();
+  await guideCell(phone, channel, program).click();
   await expectVisible(phone.getByText('no longer in the guide'));
   await button(phone, 'Close').click();
-  await expectVisible(cell(phone, channel, { ...program, title: 'Newsflash' }));
+  await expectVisible(guideCell(phone, channel, { ...program, title: 'Newsflash' }));
 });
 
 test('a guide that fails offers Retry, and an empty one says so', async () => {

@@ -7,7 +7,7 @@ import {
   button,
   expectGone,
   expectVisible,
-  guideCellName,
+  guideCell,
   NOON,
   openTab,
   setDevClock,
@@ -15,7 +15,7 @@ import {
 } from '../support/journey';
 import { completeSignIn, openFromMenu } from '../support/session';
 
-const world = useWorldAtNoon();
+const world = useWorldAtNoon({ livePicture: false });
 let channels, livingRoom, bedroom;
 
 const get = async (path) => (await world.api().get(path)).body;
@@ -57,7 +57,7 @@ async function nextEpisodeOn(channel, andIs = () => true) {
 
 function cellOf(phone, program) {
   const channel = channels.find(({ id }) => id === program.channelId);
-  return phone.getByRole('button', { name: guideCellName(program, channel) });
+  return guideCell(phone, channel, program);
 }
 
 async function tapRecord(program) {

@@ -10,7 +10,7 @@ import {
 } from '../support/reminders';
 import { openFromMenu } from '../support/session';
 
-const world = useWorldAtNoon();
+const world = useWorldAtNoon({ livePicture: false });
 
 const toggle = (phone, name, checked) => phone.getByRole('switch', { name, checked });
 const playing = (phone, channel) => phone.getByLabel(`Watching ${channel.name}`, { exact: true });

@@ -12,7 +12,7 @@ import {
 } from '../support/reminders';
 import { openFromMenu, signIn } from '../support/session';
 
-const world = useWorldAtNoon();
+const world = useWorldAtNoon({ livePicture: false });
 
 const listed = async (path) => (await world.api().get(path)).body;
 const scheduled = async () =>

@@ -5,8 +5,8 @@ import { forThisFile } from './backend';
 import { startWorld } from './world';
 
 /** One world for the file. Each test starts at home, on time, with no phone open. */
-export function useWorld() {
-  const world = forThisFile(startWorld);
+export function useWorld(everyPhone) {
+  const world = forThisFile(() => startWorld(everyPhone));
   afterEach(async () => {
     await world.closePhones();
     await world.backend.changeState({
@@ -26,8 +26,8 @@ export const setDevClock = (world, moment) =>
 export const NOON = set(Date.now(), { hours: 12, minutes: 5, seconds: 0 }).getTime();
 
 /** Each test starts at the same hour on every run, so that neither night nor midnight gets in. */
-export function useWorldAtNoon() {
-  const world = useWorld();
+export function useWorldAtNoon(everyPhone) {
+  const world = useWorld(everyPhone);
   beforeEach(() => setDevClock(world, NOON));
   return world;
 }
@@ -35,8 +35,11 @@ export function useWorldAtNoon() {
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });
 
-export const guideCellName = ({ title, start, end }, channel) =>
-  `${title}, ${format(start, 'HH:mm')}–${format(end, 'HH:mm')}, ${channel.name}`;
+/** With or without marks after the channel's name, which may be the start of another's. */
+export function guideCell(phone, channel, { title, start, end }) {
+  const name = `${title}, ${format(start, 'HH:mm')}–${format(end, 'HH:mm')}, ${channel.name}`;
+  return button(phone, name).or(phone.getByRole('button', { name: `${name}, ` }));
+}
 
 export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).click();
 

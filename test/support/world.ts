@@ -3,8 +3,16 @@ import { launchChromium, PHONE, servePages } from './browser';
 import { apiClient } from './http';
 import { createScratch } from './scratch';
 
+/** Playwright's own routing would also turn off the cache, which makes every start slower. */
+const NO_LIVE_PICTURE = `XMLHttpRequest = class extends XMLHttpRequest {
+  open(method, url) {
+    if (url.match('/play/[^/]+/[^/]+/master')) this.send = () => {};
+    super.open(method, url);
+  }
+}`;
+
 /** What `npm run dev` runs, on a database and ports of its own, with a browser to drive it. */
-export async function startWorld() {
+export async function startWorld(everyPhone = {}) {
   const scratch = await createScratch();
   const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
   const startOn = (port, startState) =>
@@ -24,11 +32,21 @@ export async function startWorld() {
     },
     api: (as) => apiClient(backend.url, as),
 
-    /** A newly installed phone. `prepare` sees the page before the app starts. */
-    async openPhone({ path = '/phone.html', prepare, ...device } = {}) {
+    /**
+     * A newly installed phone. `prepare` sees the page before the app starts.
+     * Journeys that are not about live TV spare the decoding with `livePicture: false`.
+     */
+    async openPhone(options) {
+      const {
+        path = '/phone.html',
+        prepare,
+        livePicture = true,
+        ...device
+      } = { ...everyPhone, ...options };
       const context = await browser.newContext({ ...PHONE, ...device });
       context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
       const page = await context.newPage();
+      if (!livePicture) await page.addInitScript(NO_LIVE_PICTURE);
       await prepare?.(page);
       await page.goto(pages.url + path);
       return page;

@@ -13,9 +13,10 @@ export async function programsOn({ world, get }, number) {
 }
 
 /** Opens a program's sheet from the guide, where its cell may lie past the screen's edge. */
-export async function openProgram({ phone, locale, openTab, see }, { channel, end }) {
+export async function openProgram({ phone, locale, openTab, see }, { channel, start, end }) {
   await openTab('Guide');
-  const name = `–${clockTime(locale).format(new Date(end))}, ${channel.name}`;
+  const timeOf = (moment) => clockTime(locale).format(new Date(moment));
+  const name = `${timeOf(start)}–${timeOf(end)}, ${channel.name}`;
   await phone.getByRole('button', { name }).dispatchEvent('click');
   await see('guide:goToChannel');
 }

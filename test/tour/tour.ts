@@ -27,9 +27,6 @@ const PARTS = {
 
 export const TOUR_PARTS = Object.keys(PARTS);
 
-/** The other parts do not pay for decoding it. */
-const WITH_VIDEO = ['live', 'playback'];
-
 /** One evening, so that every tour meets the same programs. Its download licences lie ahead. */
 const EVENING = Date.parse('2040-01-13T20:18+01:00');
 
@@ -52,7 +49,7 @@ export async function startTourWorld() {
 /** Walks one part on a new phone, and calls `atStop(name, phone)` on each of its screens. */
 export async function walk(world, part, atStop, device = {}) {
   await beginEvening(world);
-  const visitor = await startVisitor(world, { ...device, playsVideo: WITH_VIDEO.includes(part) });
+  const visitor = await startVisitor(world, { ...device, livePicture: part === 'live' });
   await PARTS[part]({
     ...visitor,
     world,

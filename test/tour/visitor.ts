@@ -7,14 +7,6 @@ export const [VIEWER, , OTHER_EQUIPMENT_VIEWER] = logins;
 /** A call that the tour holds back must stay pending for as long as a stop takes. */
 const NO_TIMEOUTS = "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })";
 
-/** Playwright's own routing would also turn off the cache, which makes every start slower. */
-const NO_VIDEO = `XMLHttpRequest = class extends XMLHttpRequest {
-  open(method, url) {
-    if (url.includes('/play/')) this.send = () => {};
-    super.open(method, url);
-  }
-}`;
-
 /** Matches one of the app's strings from its start. A value that is left out matches anything. */
 const wordsIn =
   (language) =>
@@ -28,17 +20,14 @@ const wordsIn =
   };
 
 /** Someone with a new phone, who finds things by the keys of their words and so in any language. */
-export async function startVisitor(world, { locale = 'en-GB', playsVideo, ...device }) {
+export async function startVisitor(world, { locale = 'en-GB', ...device }) {
   const answers = new Map();
   const held = [];
   const phone = await world.openPhone({
     ...device,
     locale,
     reducedMotion: 'reduce',
-    async prepare(page) {
-      await page.addInitScript(NO_TIMEOUTS);
-      if (!playsVideo) await page.addInitScript(NO_VIDEO);
-    },
+    prepare: (page) => page.addInitScript(NO_TIMEOUTS),
   });
   const words = wordsIn(locale === 'nb-NO' ? nb : en);
   const shown = (locator) => locator.filter({ visible: true });

@@ -66,13 +66,13 @@ async function signedInPhone() {
   return { household, phone };
 }
 
-test("launch makes two calls, and learns the place and the server's time", async () => {
+test("launch makes three calls, and learns the place and the server's time", async () => {
   backend.clock.advance(30 * HOUR);
   const { id, address } = await addHousehold(backend);
   const phone = await startPhone({ from: address });
   expect(phone.state()).toMatchObject({ context: 'home', householdId: id, launching: false });
   expect(await phone.channels()).toHaveLength(1);
-  expect(phone.calls.sort()).toEqual(['/channels', '/context']);
+  expect(phone.calls.sort()).toEqual(['/channels', '/context', '/streams']);
   expect(Math.abs(phone.clock.now() - backend.clock.now())).toBeLessThan(HOUR);
 });
 
