@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
-import { colors, space } from '../../theme';
+import { PageScroll } from '../../components/Screen';
+import { colors } from '../../theme';
 import { slotsIn, type Slot } from './slots';
 import { LOGO_COLUMN_WIDTH } from './timeAxis';
 import { useDrawnSpan } from './useDrawnSpan';
@@ -53,13 +54,13 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
     <View style={styles.window}>
       <DrawnSlots value={drawnSlots}>{children}</DrawnSlots>
       {(failed || empty) && (
-        <View collapsable={false} style={styles.cover}>
+        <PageScroll style={styles.cover}>
           {failed ? (
             <LoadFailure query={failure} />
           ) : (
             <EmptyState icon={CalendarOff} title={t('noData')} message={t('noDataHint')} />
           )}
-        </View>
+        </PageScroll>
       )}
     </View>
   );
@@ -70,7 +71,6 @@ const styles = StyleSheet.create({
   cover: {
     ...StyleSheet.absoluteFill,
     left: LOGO_COLUMN_WIDTH,
-    padding: space.gutter,
     backgroundColor: colors.page,
   },
 });
