@@ -137,6 +137,8 @@ test('the channel, the favourites and the choice of tracks are remembered', asyn
   const strip = phone.getByRole('radiogroup', { name: 'Channels' });
   const logo = ({ name }) => strip.getByRole('radio', { name, exact: true });
   await logo(second).click();
+  // The panel with the star follows the picture, a moment later.
+  await expectVisible(phone.getByText(`${second.name} · `));
   await button(phone, 'Add to favourites').click();
 
   await phone.reload();
