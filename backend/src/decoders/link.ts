@@ -14,7 +14,7 @@ import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
 import { openConnection, type Connection } from './connection';
 import { createHandshake, refuseUpgrade } from './handshake';
-import { findDismissed, leaseNode, markDisconnected, type Presence } from './presence';
+import { findDismissed, markDisconnected, type Presence } from './presence';
 import { CREDENTIALS_CHANGED } from './registry';
 
 const SOCKET_LIMITS = { maxPayload: LINK_LIMITS.messageBytes, closeTimeout: 2 * SECOND };
@@ -31,10 +31,9 @@ export interface DecoderLink {
   stop(): Promise<void>;
 }
 
-export async function startDecoderLink(platform: Platform): Promise<DecoderLink> {
+export function startDecoderLink(platform: Platform, nodeId: string): DecoderLink {
   const { db, log } = platform;
-  const node = await leaseNode(platform);
-  const shakeHands = createHandshake(platform, node.id);
+  const shakeHands = createHandshake(platform, nodeId);
   const server = new WebSocketServer({ noServer: true, ...SOCKET_LIMITS });
   const messages = new EventEmitter<Messages>();
   const connections = new Map<string, Connection>();
@@ -79,7 +78,7 @@ export async function startDecoderLink(platform: Platform): Promise<DecoderLink>
   }
 
   return {
-    nodeId: node.id,
+    nodeId,
     messages,
     connections,
     onUpgrade(request, socket, head) {
@@ -92,7 +91,7 @@ export async function startDecoderLink(platform: Platform): Promise<DecoderLink>
     async stop() {
       server.close();
       for (const connection of connections.values()) connection.close('goingAway', 'Restarting');
-      await Promise.all([departures.stop(), dismissals.stop(), node.release()]);
+      await Promise.all([departures.stop(), dismissals.stop()]);
     },
   };
 }

@@ -15,7 +15,6 @@ import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
 import type { Viewer } from '../platform/http/viewer';
 import { onJob } from '../platform/jobs';
-import { startIngest } from './copy/ingest';
 import { pruneArchive, pruning } from './copy/pruning';
 import { FeedFault } from './feed/client';
 import { LEAD_TRACK } from './feed/layout';
@@ -36,7 +35,6 @@ export function originFeature(platform: Platform, lineup: Lineup, admission: Adm
   const { clock, settings } = platform;
   const grants = createGrants(settings.TOKEN_SECRET);
   const broadcasts = startBroadcasts(platform, lineup);
-  const ingest = startIngest(platform, lineup);
 
   function streamOf({ id }: ChannelRow, viewer: Viewer, request: Request): ChannelStream {
     const expiresAt = clock.now() + GRANT_LIFETIME_MS;
@@ -78,8 +76,6 @@ export function originFeature(platform: Platform, lineup: Lineup, admission: Adm
     ],
     jobs: [onJob(pruning, () => pruneArchive(platform))],
     play: createPlayListener(platform, lineup, admission, grants, broadcasts),
-    async stop() {
-      await Promise.all([ingest.stop(), broadcasts.stop()]);
-    },
+    stop: broadcasts.stop,
   };
 }

@@ -1,15 +1,10 @@
 import { bigint, boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { channels } from '../channels/tables';
-import { id, instant } from '../platform/columns';
+import { id } from '../platform/columns';
+import { nodes } from '../platform/tables';
 import type { Cursor } from './copy/placement';
 
 const wholeNumber = () => bigint({ mode: 'number' }).notNull();
-
-/** The backends that are running, and so may copy feeds. */
-export const originNodes = pgTable('origin_nodes', {
-  id: id().primaryKey(),
-  seenAt: instant().notNull(),
-});
 
 /** What the nodes must agree on about a channel's feed. */
 export const feeds = pgTable('feeds', {
@@ -17,7 +12,7 @@ export const feeds = pgTable('feeds', {
     .primaryKey()
     .references(() => channels.id, { onDelete: 'cascade' }),
   /** The one node that copies it. */
-  nodeId: id().references(() => originNodes.id, { onDelete: 'set null' }),
+  nodeId: id().references(() => nodes.id, { onDelete: 'set null' }),
   /** Rises with each change of node. A write under an older term is void. */
   term: integer().notNull().default(0),
   /** Our master playlist for the copy, and the tracks that it names. */
