@@ -19,6 +19,7 @@ import { createApi } from './platform/http/api';
 import { imageRoute } from './platform/images';
 import { startJobs } from './platform/jobs';
 import { joinNodes } from './platform/nodes';
+import { startRateCounts } from './platform/rate-counts';
 import { openStorage } from './platform/storage';
 import { recordingsFeature } from './recordings/feature';
 import { remindersFeature } from './reminders/feature';
@@ -39,7 +40,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
   const { settings, clock, log } = outside;
   const storage = await openStorage(settings, clock, log);
   const announcements = await listenForAnnouncements(settings.DATABASE_URL, log);
-  const platform: Platform = { ...outside, ...storage, announcements };
+  const rates = startRateCounts(storage, announcements);
+  const platform: Platform = { ...outside, ...storage, announcements, rates };
 
   const lineup = await startLineup(platform);
   const admission = await startAdmission(platform);
@@ -81,7 +83,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     async stop() {
       await jobs.stop();
       await Promise.all(features.map(async (feature) => feature.stop?.()));
-      await Promise.all([ingest.stop(), link.stop()]);
+      await Promise.all([ingest.stop(), link.stop(), rates.stop()]);
       await Promise.all([node.leave(), lineup.stop(), admission.stop(), announcements.stop()]);
       await platform.pool.end();
     },

@@ -1,7 +1,11 @@
+import { once } from 'node:events';
+import { newCredential } from '@afterglow/backend/decoders/credentials';
+import { LINK_PATH } from '@afterglow/core/decoders/protocol';
 import { expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 import { connectDecoder } from '../support/decoders';
 import { readPictureTime, startEncoder, watchPixels } from '../support/encoder';
-import { addHousehold } from '../support/households';
+import { addHousehold, AWAY } from '../support/households';
 import { expectPlaying } from '../support/live';
 import { preparePhoneAt } from '../support/phone';
 import { S3_ENV } from '../support/s3';
@@ -10,6 +14,7 @@ import { addLiveChannel, importChannels } from './support/live-feed';
 import { startNginx } from './support/nginx';
 import { switchSoon } from './support/programs';
 import { installService, lacksS3 } from './support/service';
+import { startBreakableLine } from './support/tcp';
 
 test.skipIf(lacksS3)(
   'behind nginx on S3, the app keeps playing and an auto-switch fires while the ingesting node is killed',
@@ -89,4 +94,31 @@ test('tunes, attempt limits and revocations hold across nodes', async () => {
   expect((await there.get('/account')).status).toBe(401);
   await service.operator('decoders', 'revoke', decoder.id);
   await expect.poll(() => decoder.view().connected).toBe(false);
+});
+
+test('the request rate and wrong decoder credentials are limited across nodes, and by each without the database', async () => {
+  const service = await installService({ REQUESTS_PER_MINUTE: '100' });
+  const line = await startBreakableLine(service.scratch.env.DATABASE_URL, 5432);
+  const [here, there] = await Promise.all([
+    service.startNode(),
+    service.startNode({ DATABASE_URL: line.url }),
+  ]);
+  const call = async (node, from = AWAY) => (await node.api({ from }).get('/context')).status;
+  async function guess(node) {
+    const headers = { authorization: `Bearer ${newCredential()}`, 'x-forwarded-for': AWAY };
+    const [error] = await once(new WebSocket(node.url + LINK_PATH, { headers }), 'error');
+    return Number(/\d+$/.exec(error.message));
+  }
+  const times = (count, ask) => Promise.all(Array.from({ length: count }, ask));
+  // Too seldom for the second node to reach a limit by its own count.
+  const SELDOM = { interval: 2500 };
+
+  expect(new Set(await times(100, () => call(here)))).toEqual(new Set([200]));
+  await expect.poll(() => call(there), SELDOM).toBe(429);
+  expect(new Set(await times(30, () => guess(here)))).toEqual(new Set([401]));
+  await expect.poll(() => guess(there), SELDOM).toBe(429);
+
+  line.freeze();
+  const statuses = await times(110, () => call(there, '192.0.2.44'));
+  expect(statuses.sort()).toEqual([...Array(100).fill(200), ...Array(10).fill(429)]);
 });

@@ -1,8 +1,6 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { LINK_PATH } from '@afterglow/core/decoders/protocol';
-import { MINUTE } from '@afterglow/core/time';
-import { LRUCache } from 'lru-cache';
 import { createBatcher } from '../platform/batching';
 import type { Platform } from '../platform/feature';
 import { limitedAddress } from '../platform/http/rate-limit';
@@ -15,11 +13,7 @@ const MAX_WRONG_CREDENTIALS_PER_MINUTE = 30;
 /** Gives a function that answers an upgrade request with the decoder behind it, or a status. */
 export function createHandshake(platform: Platform, nodeId: string) {
   const addressOf = limitedAddress(platform);
-  const wrongByAddress = new LRUCache<string, number>({
-    max: 10_000,
-    ttl: MINUTE,
-    noUpdateTTL: true,
-  });
+  const guesses = platform.rates.perMinute('credentials', MAX_WRONG_CREDENTIALS_PER_MINUTE);
 
   // After a restart every decoder calls at once. Those that arrive during a query share the next.
   const admissions = createBatcher(async (credentials: string[]) => {
@@ -33,13 +27,12 @@ export function createHandshake(platform: Platform, nodeId: string) {
     if (!credential) return 401;
 
     const address = addressOf(request);
-    const wrongSoFar = () => wrongByAddress.get(address) ?? 0;
-    if (wrongSoFar() >= MAX_WRONG_CREDENTIALS_PER_MINUTE) return 429;
+    if (guesses.usageOf(address).hits >= MAX_WRONG_CREDENTIALS_PER_MINUTE) return 429;
     const waiting = admissions.waiting();
     if (waiting.length >= MAX_WAITING || waiting.includes(credential)) return 503;
 
     const presence = await admissions.ask(credential);
-    if (!presence) wrongByAddress.set(address, wrongSoFar() + 1);
+    if (!presence) guesses.count(address);
     return presence ?? 401;
   };
 }

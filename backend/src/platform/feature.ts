@@ -5,6 +5,7 @@ import type { RouteHandler } from './http/handler';
 import type { JobHandler } from './jobs';
 import type { Logger } from './logger';
 import type { Mailer } from './mailer';
+import type { RateCounts } from './rate-counts';
 import type { Settings } from './settings';
 import type { Storage } from './storage';
 
@@ -21,6 +22,7 @@ export interface Outside {
 
 export interface Platform extends Outside, Storage {
   announcements: Announcements;
+  rates: RateCounts;
 }
 
 /** What one feature folder adds to the running backend. */

@@ -8,14 +8,26 @@ import { Refusal } from '../refusal';
 export const limitedAddress = (platform: Platform) => (request: IncomingMessage) =>
   ipKeyGenerator(platform.sourceAddress(request));
 
-/** Counted by each node for itself, so that a flood costs the database nothing. */
-export const limitRequestRate = (platform: Platform) =>
-  rateLimit({
+export function limitRequestRate(platform: Platform) {
+  const limit = platform.settings.REQUESTS_PER_MINUTE;
+  const requests = platform.rates.perMinute('requests', limit);
+  return rateLimit({
     windowMs: MINUTE,
-    limit: platform.settings.REQUESTS_PER_MINUTE,
+    limit,
     keyGenerator: limitedAddress(platform),
+    store: {
+      increment(address) {
+        requests.count(address);
+        const { hits, msLeft } = requests.usageOf(address);
+        return { totalHits: hits, resetTime: new Date(Date.now() + msLeft) };
+      },
+      // The library demands these, but calls them only under options that we leave off.
+      decrement() {},
+      resetKey() {},
+    },
     standardHeaders: 'draft-7',
     legacyHeaders: false,
     handler: (_request, _response, next) =>
       next(new Refusal('too_many_requests', 'Too many requests from this address')),
   });
+}
