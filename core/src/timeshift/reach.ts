@@ -15,11 +15,13 @@ export interface Reach {
   earliest: number;
   live: number;
   gaps: Gap[];
+  /** The channel has rewind, but none of it is at hand, as when a relayed feed cannot be read. */
+  rewindAway: boolean;
 }
 
 /** What is known about a channel's stream. Without it, the channel's full hours are assumed. */
 export interface Holding {
-  /** The start of the stretch of broadcast that the platform holds. */
+  /** The start of the stretch of broadcast that the platform holds; `Infinity` for none. */
   heldFrom?: number;
   /** Oldest first. */
   gaps?: Gap[];
@@ -43,7 +45,8 @@ export function reachOf(
 ): Reach {
   const live = now - delayMs;
   const windowStart = Math.max(now - timeshiftHours * HOUR, heldFrom);
-  return { earliest: timeshiftHours === 0 ? live : Math.min(live, windowStart), live, gaps };
+  const earliest = timeshiftHours === 0 ? live : Math.min(live, windowStart);
+  return { earliest, live, gaps, rewindAway: timeshiftHours > 0 && heldFrom === Infinity };
 }
 
 export const isLive = (moment: number, reach: Reach) => moment > reach.live - LIVE_TOLERANCE_MS;
@@ -80,6 +83,8 @@ export function resumptionOf(
   stoppedAt: number,
   reach: Reach,
 ): { at: Position; moved?: Displacement } {
+  // It comes back with the feed, and until then there is no live picture to go to either.
+  if (reach.rewindAway) return { at: stoppedAt };
   if (!canRewind(reach)) return { at: 'live', moved: 'no-timeshift' };
   const inside = pastGaps(Math.max(stoppedAt, justInside(reach)), reach);
   const at = inside > reach.live + LIVE_TOLERANCE_MS ? 'live' : inside;

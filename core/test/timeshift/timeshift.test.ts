@@ -111,6 +111,17 @@ describe('resuming', () => {
       expect(at === 'live' || at > reach.earliest).toBe(true);
     }));
 
+  test('a rewound viewer keeps the position while the platform can reach nothing', () => {
+    const unreadable = { heldFrom: Infinity };
+    const stoppedAt = NOW - HOUR;
+    expect(resumptionOf(stoppedAt, reachOf(THREE_HOURS, NOW, unreadable))).toEqual({
+      at: stoppedAt,
+    });
+    expect(resumptionOf(stoppedAt, reachOf({ timeshiftHours: 0 }, NOW, unreadable)).at).toBe(
+      'live',
+    );
+  });
+
   test('a pause that outlasts the window resumes just inside it, and says so', () => {
     const stoppedAt = NOW - 2 * HOUR - 55 * MINUTE;
     const reach = reachOf(THREE_HOURS, NOW + 10 * MINUTE);
