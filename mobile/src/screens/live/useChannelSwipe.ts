@@ -27,6 +27,7 @@ export function useChannelSwipe({ page, enabled, ...events }: Options) {
   const width = useSharedValue(1);
   const shownPage = useSharedValue(page);
   const dragged = useSharedValue(0);
+  const furthest = useSharedValue(0);
   const touchedAt = useSharedValue(0);
   const approached = useSharedValue(0);
 
@@ -35,6 +36,7 @@ export function useChannelSwipe({ page, enabled, ...events }: Options) {
   const follow = ({ absoluteX }: { absoluteX: number }) => {
     'worklet';
     dragged.set(absoluteX - touchedAt.get());
+    furthest.set(Math.max(furthest.get(), Math.abs(dragged.get())));
     const side = dragged.get() < 0 ? 1 : -1;
     if (side !== approached.get()) scheduleOnRN(onApproach, side);
     approached.set(side);
@@ -46,6 +48,7 @@ export function useChannelSwipe({ page, enabled, ...events }: Options) {
     onBegin: ({ absoluteX, x }) => {
       'worklet';
       touchedAt.set(absoluteX);
+      furthest.set(0);
       approached.set(0);
       scheduleOnRN(onTouch, x < width.get() / 2 ? -1 : 1);
     },
@@ -54,7 +57,11 @@ export function useChannelSwipe({ page, enabled, ...events }: Options) {
     onDeactivate: ({ velocityX, canceled }) => {
       'worklet';
       const side = approached.get() > 0 ? 1 : -1;
-      const carried = -side * (dragged.get() + velocityX * FLICK_CARRY_SEC);
+      const distance = Math.abs(dragged.get());
+      const flick = -side * velocityX * FLICK_CARRY_SEC;
+      // Speed is estimated, and unevenly timed touches can turn it round, so a flick back counts
+      // only if the finger has come back.
+      const carried = distance + (distance < furthest.get() ? flick : Math.max(0, flick));
       dragged.set(withTiming(0, SLIDE));
       if (canceled || carried < SWIPE_DISTANCE) return scheduleOnRN(onAbandon);
       // Waiting for the next render would let the picture spring back first.
