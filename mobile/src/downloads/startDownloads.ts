@@ -3,7 +3,7 @@ import { hasRoomFor } from '@afterglow/core/downloads/queue';
 import { focusManager } from '@tanstack/react-query';
 import type { Basics } from '../app/services';
 import { findDownload, useDownloads, type StoredDownload } from '../store/downloads';
-import { signedInHousehold, useSession, type Session } from '../store/session';
+import { isInContact, signedInHousehold, useSession, type Session } from '../store/session';
 import { useSettings } from '../store/settings';
 import type { TitleCard } from '../store/titleCard';
 import { ARTWORK_KINDS, artworkFile, keepArtwork } from './artwork';
@@ -20,7 +20,7 @@ export interface DownloadService {
 }
 
 const householdInContact = (session: Session) =>
-  session.context === 'offline' || session.outage ? null : signedInHousehold(session);
+  isInContact(session) ? signedInHousehold(session) : null;
 
 export function startDownloads(basics: Basics): DownloadService {
   const { files } = basics.device;

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { useSession } from '../store/session';
+import { isInContact, useSession } from '../store/session';
 
 /** Keeps cached answers true to who and where the viewer is; see queryKeys.d.ts. */
 export function followSession(queries: QueryClient) {
@@ -18,13 +18,12 @@ export function followSession(queries: QueryClient) {
   return useSession.subscribe((now, before) => {
     const someoneElse = now.userId !== before.userId || now.householdId !== before.householdId;
     const moved = now.context !== before.context || now.suspended !== before.suspended;
-    const answering = now.context !== 'offline' && !now.outage;
-    const recovered = answering && (before.context === 'offline' || before.outage !== null);
+    const recovered = isInContact(now) && !isInContact(before);
 
     // Launch only learns who and where the viewer is; its calls were made as that viewer.
     if (now.launching && now.userId === before.userId) return;
     if (someoneElse) void queries.resetQueries({ queryKey: ['household'] });
-    if (someoneElse || (moved && answering)) void refetchViewerData();
+    if (someoneElse || (moved && isInContact(now))) void refetchViewerData();
     if (recovered) void refetchFailures();
   });
 }

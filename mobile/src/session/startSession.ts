@@ -1,13 +1,14 @@
-import { signOut, type Tokens } from '@afterglow/core/accounts/contract';
+import type { Tokens } from '@afterglow/core/accounts/contract';
 import { SECOND } from '@afterglow/core/time';
 import { focusManager } from '@tanstack/react-query';
 import { allowedChannelsQuery } from '../api/channels';
 import { streamsQuery } from '../api/streams';
 import type { Basics } from '../app/services';
-import { useSession } from '../store/session';
+import { isInContact, useSession } from '../store/session';
 import { authorizeCalls } from './authorizeCalls';
 import { createContextCheck } from './contextCheck';
 import { followSession } from './followSession';
+import { createSignOutQueue } from './signOutQueue';
 import { createTokenKeeper } from './tokenKeeper';
 import { watchFailures } from './watchFailures';
 
@@ -23,6 +24,7 @@ export interface SessionService {
   /** Asks where the viewer is, and resolves once `useSession` has the answer. Never rejects. */
   recheck(): Promise<void>;
   signIn(tokens: Tokens): Promise<void>;
+  /** Needs no network. The backend is told as soon as it answers. */
   signOut(): Promise<void>;
 }
 
@@ -48,7 +50,13 @@ export function startSession(
     onChange: showAccount,
     onEnded: () => void Promise.all([recheck(), askToSignInAgain()]),
   });
-  const recheck = createContextCheck(basics, tokens);
+  const checkContext = createContextCheck(basics, tokens);
+  const signOuts = createSignOutQueue(device.secrets, api);
+
+  async function recheck() {
+    await checkContext();
+    if (isInContact(useSession.getState())) signOuts.deliver();
+  }
 
   authorizeCalls(api.http, tokens, askToSignInAgain);
   watchFailures(api.http, recheck);
@@ -80,9 +88,8 @@ export function startSession(
     async signOut() {
       const ended = await tokens.current();
       if (!ended) return;
+      await signOuts.add(ended.refreshToken);
       await tokens.replace(null);
-      // Offline, the backend is not told; the phone held the only copy of the tokens.
-      api.call(signOut, { body: { refreshToken: ended.refreshToken } }).catch(() => undefined);
       void recheck();
     },
   };

@@ -38,6 +38,9 @@ export function obstacleOf({ suspended, equipment }: Session) {
 export const hasNoNetwork = ({ context, launching, outage }: Session) =>
   context === 'offline' && !launching && !outage;
 
+/** The backend answered when it was last asked. */
+export const isInContact = ({ context, outage }: Session) => context !== 'offline' && !outage;
+
 export const signedInHousehold = ({ signedIn, householdId }: Session) =>
   signedIn ? householdId : null;
 

@@ -160,8 +160,44 @@ test('signing out during a refresh stays signed out, with nothing left behind', 
   phone.beforeReply = (url) => url === '/auth/refresh' && phone.session.signOut();
   await expect(phone.api.call(getAccount, {})).rejects.toThrow('sign_in_required');
   expect(phone.state()).toMatchObject({ signedIn: false, householdId: null });
-  expect(phone.keychain.size).toBe(0);
+  await expect.poll(() => phone.keychain.size).toBe(0);
   expect(phone.queries.getQueryData(['household', 'library'])).toBeUndefined();
+});
+
+test('sign-outs made offline end their sign-ins at the next contact, and no other', async () => {
+  const { phone, household } = await signedInPhone();
+  const held = () => JSON.parse(phone.keychain.get('tokens'));
+  const statusesOf = (signIns) =>
+    Promise.all(signIns.map(async (as) => (await backend.api(as).get('/account')).status));
+  phone.connection = 'none';
+  const ended = [];
+  while (ended.length < 2) {
+    ended.push(held());
+    await phone.session.signOut();
+    expect(phone.state().signedIn).toBe(false);
+    await phone.signIn(household);
+  }
+  expect(await statusesOf(ended)).toEqual([200, 200]);
+
+  const restarted = await startPhone({ keychain: phone.keychain });
+  await expect.poll(() => [...restarted.keychain.keys()]).toEqual(['tokens']);
+  expect(await statusesOf([...ended, held()])).toEqual([401, 401, 200]);
+  expect((await backend.api().post('/auth/refresh', ended[0])).body.code).toBe('sign_in_ended');
+});
+
+test("a sign-out that a hotel's page answers is sent again", async () => {
+  const { phone } = await signedInPhone();
+  const ended = JSON.parse(phone.keychain.get('tokens'));
+  const { defaults } = phone.api.http;
+  const reachBackend = getAdapter(defaults.adapter);
+  const hotel = vi.fn(async (config) => ({ config, status: 200, data: '<h1>Welcome</h1>' }));
+  defaults.adapter = (request) => (request.url === '/auth/logout' ? hotel : reachBackend)(request);
+  await phone.session.signOut();
+  await expect.poll(() => hotel).toHaveBeenCalled();
+
+  defaults.adapter = reachBackend;
+  await expect.poll(() => phone.session.recheck().then(() => phone.keychain.size)).toBe(0);
+  expect((await backend.api(ended).get('/account')).status).toBe(401);
 });
 
 test('a keychain that cannot be read at launch is read again later', async () => {
