@@ -9,13 +9,12 @@ import { z } from 'zod';
 import type { Lineup } from '../channels/lineup';
 import { commandableDecoder } from '../decoders/queries';
 import { switchesFollowGuide } from '../guide/follow-ups';
-import { isAnyOf } from '../platform/bulk';
 import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
 import { defineJob, onJob } from '../platform/jobs';
 import { orNotFound } from '../platform/refusal';
 import { startFiring } from './firing';
-import { alignWithGuide } from './follow-guide';
+import { followNewGuide } from './follow-guide';
 import { switchesOf } from './listing';
 import { cancelSwitch, scheduleSwitch, switchNow } from './requests';
 import { autoSwitches } from './tables';
@@ -45,9 +44,7 @@ export function remindersFeature(platform: Platform, lineup: Lineup): Feature {
       ),
     ],
     jobs: [
-      onJob(switchesFollowGuide, ({ channelIds }) =>
-        alignWithGuide(db, isAnyOf(autoSwitches.channelId, channelIds)),
-      ),
+      onJob(switchesFollowGuide, ({ channelIds }) => followNewGuide(platform, channelIds)),
       onJob(pruneSwitches, () =>
         db
           .delete(autoSwitches)

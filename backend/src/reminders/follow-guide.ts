@@ -1,11 +1,53 @@
-import { and, eq, exists, lt, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { tunes } from '../decoders/tables';
 import { programs } from '../guide/tables';
 import { isAnyOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
+import type { Storage } from '../platform/storage';
 import { autoSwitches, isWaiting } from './tables';
 
 const itsProgram = eq(programs.id, autoSwitches.programId);
+
+/** Brings the channels' switches in line with a new guide, up to the moment that each is due. */
+export const followNewGuide = ({ db, clock }: Storage, channelIds: string[]) =>
+  db.transaction(async (tx) => {
+    const onChannels = isAnyOf(autoSwitches.channelId, channelIds);
+    // This waits for switches that are becoming commands just now, so the recall sees them.
+    await alignWithGuide(tx, onChannels);
+    if (await recallOutdated(tx, onChannels, clock.now())) await alignWithGuide(tx, onChannels);
+  });
+
+/** Takes back commands that are held for a start that is no longer in the guide, and counts them. */
+async function recallOutdated(db: Database, which: SQL, now: number) {
+  const unmoved = and(itsProgram, eq(programs.start, autoSwitches.start));
+  const isOutdated = notExists(db.select().from(programs).where(unmoved));
+  const held = db
+    .select({ id: tunes.id })
+    .from(tunes)
+    .where(and(isNull(tunes.outcome), gt(tunes.dueAt, new Date(now))));
+  const recalled = await db
+    .update(autoSwitches)
+    .set({ stage: 'waiting' })
+    .where(and(which, inArray(autoSwitches.id, held), isOutdated))
+    .returning({ id: autoSwitches.id });
+  const ids = recalled.map(({ id }) => id);
+  await db.delete(tunes).where(isAnyOf(tunes.id, ids));
+  return ids.length;
+}
 
 /** Brings the chosen waiting switches in line with the guide. */
 export const alignWithGuide = (db: Database, which: SQL) =>
@@ -37,7 +79,7 @@ export const alignWithGuide = (db: Database, which: SQL) =>
 async function dropClashes(db: Database, decoderIds: string[]) {
   const older = alias(autoSwitches, 'older');
   const inTheWay = and(
-    eq(older.stage, 'waiting'),
+    ne(older.stage, 'dropped'),
     eq(older.decoderId, autoSwitches.decoderId),
     eq(older.fireAt, autoSwitches.fireAt),
     lt(older.position, autoSwitches.position),

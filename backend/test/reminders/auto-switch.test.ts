@@ -1,10 +1,11 @@
 import { MINUTE, SECOND, toIso } from '@afterglow/core/time';
 import { eq } from 'drizzle-orm';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { useBackend } from '../../../test/support/backend';
 import { connectDecoder } from '../../../test/support/decoders';
 import { addHousehold, AWAY } from '../../../test/support/households';
 import { addChannels, addPrograms } from '../../../test/support/listings';
+import { tunes } from '../../src/decoders/tables';
 import { enqueueGuideFollowUps } from '../../src/guide/follow-ups';
 import { programs } from '../../src/guide/tables';
 import { startFiring } from '../../src/reminders/firing';
@@ -98,6 +99,47 @@ test('the old time never fires, even if it comes before the new guide has been f
 
   await expectListed([{ state: 'pending', fireAt: toIso(start) }]);
   expect(channelsShown()).toEqual([]);
+});
+
+describe('a guide change in the last second', () => {
+  /** Stops the clock once the switch's command is written, until the test sets it going. */
+  async function atLastSecond() {
+    const room = await livingRoom();
+    const { body } = await room.tune({ programId: room.quiz.id });
+    const stopped = vi.spyOn(backend.clock, 'now').mockReturnValue(room.quiz.start - SECOND);
+    onTestFinished(() => stopped.mockRestore());
+    await expect.poll(async () => backend.platform.db.$count(tunes, eq(tunes.id, body.id))).toBe(1);
+    return { ...room, runFrom: (moment) => (backend.clock.set(moment), stopped.mockRestore()) };
+  }
+
+  test('moves the switch', async () => {
+    const { quiz, decoder, expectListed, runFrom } = await atLastSecond();
+    const start = +quiz.start + 20 * MINUTE;
+    await moveProgram(quiz, start);
+    await expectListed([{ state: 'pending', fireAt: toIso(start) }]);
+
+    runFrom(start);
+    await expectListed([{ state: 'fired' }]);
+    expect(decoder.box.switches).toMatchObject([{ channelId: 'one' }]);
+  });
+
+  test('does not let a newer switch take its moment', async () => {
+    const { quiz, tune, expectListed } = await atLastSecond();
+    const match = await addProgram('Match', 'two', inMinutes(30));
+    await tune({ programId: match.id });
+    await moveProgram(match, quiz.start);
+    await expectListed([{ state: 'pending' }, { title: 'Match', reason: 'clash' }]);
+  });
+
+  test('drops it if the program has gone', async () => {
+    const { quiz, tune, expectListed, channelsShown, runFrom } = await atLastSecond();
+    await moveProgram(quiz, null);
+    await expectListed([{ state: 'cancelled', reason: 'left_guide' }]);
+
+    runFrom(quiz.start);
+    await tune({ channelId: 'two' });
+    expect(channelsShown()).toEqual(['two']);
+  });
 });
 
 test('a switch is dropped with a reason when its program leaves the guide', async () => {
