@@ -10,19 +10,22 @@ import { signIns, users } from './tables';
 
 export const MAX_FOUND = 50;
 
+/** The spelling that an import gives references and usernames. */
+const asStored = (typed: string) => typed.trim().normalize('NFKC');
+
 /** By the operator's own reference, or by the id that the API and the logs use. */
 export async function householdCalled(db: Database, name: string) {
   const [household] = await db
     .select()
     .from(households)
-    .where(or(eq(households.reference, name.trim().normalize()), eq(households.id, name)));
+    .where(or(eq(households.reference, asStored(name)), eq(households.id, name)));
   if (household) return household;
   throw new Refusal('not_found', `There is no household "${name}". Try: households list TEXT`);
 }
 
 /** The first households whose reference, or an account's username or email, contains the text. */
 export async function searchHouseholds(db: Database, text: string) {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  const pattern = `%${asStored(text).replace(/[\\%_]/g, '\\$&')}%`;
   const byAccount = db
     .select({ id: users.householdId })
     .from(users)

@@ -138,6 +138,14 @@ test("an import that would take another household's account changes nothing", as
   ]);
 });
 
+test('a household is found by its reference as the file spelled it', async () => {
+  await importRows('№ ４２,,,');
+  expect((await describeHousehold(backend.platform, '№ ４２')).reference).toBe('No 42');
+  expect(await searchHouseholds(backend.platform.db, '№ ４')).toMatchObject([
+    { reference: 'No 42' },
+  ]);
+});
+
 test('a suspended household is told so, and has its sign-ins back when resumed', async () => {
   const household = await addHousehold(backend);
   await setSuspended(backend.platform, household.reference, true);
