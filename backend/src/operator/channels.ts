@@ -1,7 +1,7 @@
+import { MAX_TIMESHIFT_HOURS } from '@afterglow/core/channels/contract';
 import { Option, type Command } from 'commander';
 import {
   AWAY_RULES,
-  awayRuleOf,
   changeChannel,
   withdrawChannel,
   type ChannelChanges,
@@ -10,6 +10,7 @@ import { importLineup } from '../channels/import-lineup';
 import { readLineup } from '../channels/m3u';
 import { channels, type ChannelRow } from '../channels/tables';
 import { collectWarnings } from '../imports/warnings';
+import { summarise, wordChannels, wordLineupImport } from './channel-wording';
 import { report, table, withStorage } from './command';
 import { describeWarnings } from './warnings';
 
@@ -22,36 +23,7 @@ interface SetOptions extends Pick<ChannelChanges, 'away' | 'number' | 'name' | '
 
 const FILE = ['<file>', 'an M3U file or its HTTP(S) address'] as const;
 
-/** Leaves out the feed's address and headers, which may hold credentials. */
-const summarise = (row: ChannelRow) => ({
-  id: row.id,
-  number: row.number,
-  name: row.name,
-  guideId: row.guideId,
-  allowedHome: row.allowedHome,
-  away: awayRuleOf(row),
-  timeshiftHours: row.timeshiftHours,
-  restartAllowed: row.restartAllowed,
-  feedMode: row.feedMode,
-});
-
-const onOff = (flag: boolean) => (flag ? 'on' : 'off');
-
-const channelTable = (rows: ReturnType<typeof summarise>[]) =>
-  table(
-    ['No.', 'Id', 'Name', 'Guide id', 'Home', 'Away', 'Timeshift', 'Restart', 'Feed'],
-    rows.map((row) => [
-      row.number,
-      row.id,
-      row.name,
-      row.guideId,
-      onOff(row.allowedHome),
-      row.away,
-      `${row.timeshiftHours} h`,
-      onOff(row.restartAllowed),
-      row.feedMode,
-    ]),
-  );
+const TIMESHIFT_HOURS = Array.from({ length: MAX_TIMESHIFT_HOURS + 1 }, (_, hours) => `${hours}`);
 
 const choice = (flags: string, description: string, choices: readonly string[]) =>
   new Option(flags, description).choices(choices);
@@ -64,16 +36,7 @@ export function addCommands(topic: Command) {
     .option('--no-logos', 'fetch nothing that the file names')
     .action(async (file: string, options: { logos: boolean }, command: Command) => {
       const result = await withStorage((storage) => importLineup(storage, file, options));
-      report(command, result, ({ added, changed, unchanged, missing, logos }) => [
-        `Channels: ${added.length} added, ${changed.length} changed, ${unchanged.length} unchanged. Logos stored: ${logos}.`,
-        ...(added.length > 0
-          ? ['New channels play only at home until "channels set ID --away" opens them.']
-          : []),
-        ...(missing.length > 0
-          ? [`Not in this line-up, and kept until you withdraw them: ${missing.join(', ')}`]
-          : []),
-        ...describeWarnings(result),
-      ]);
+      report(command, result, wordLineupImport);
     });
 
   topic
@@ -105,7 +68,7 @@ export function addCommands(topic: Command) {
       const rows = await withStorage(({ db }) =>
         db.select().from(channels).orderBy(channels.number),
       );
-      report(command, rows.map(summarise), channelTable);
+      report(command, rows.map(summarise), wordChannels);
     });
 
   topic
@@ -114,7 +77,7 @@ export function addCommands(topic: Command) {
     .argument('<id>', 'as "channels list" shows it')
     .addOption(choice('--away <rule>', 'who may watch away from home', AWAY_RULES))
     .addOption(choice('--home <state>', 'whether it plays at home', ['on', 'off']))
-    .addOption(choice('--timeshift <hours>', 'how far viewers may rewind', ['0', '1', '2', '3']))
+    .addOption(choice('--timeshift <hours>', 'how far viewers may rewind', TIMESHIFT_HOURS))
     .addOption(choice('--restart <state>', 'whether programs may be restarted', ['on', 'off']))
     .addOption(
       choice(
@@ -145,7 +108,7 @@ export function addCommands(topic: Command) {
           feedMode: feed,
         };
         const row = await withStorage((storage) => changeChannel(storage, id, changes));
-        report(command, summarise(row), (channel) => channelTable([channel]));
+        report(command, summarise(row), (channel) => wordChannels([channel]));
       },
     );
 
