@@ -1,10 +1,10 @@
 import {
   downloadFile,
   downloadFolder,
-  MASTER_PLAYLIST,
   registerVideo,
   streamFolder,
 } from '@afterglow/backend/catalogue/videos';
+import { MASTER_PLAYLIST } from '@afterglow/backend/origin/grants';
 import type { Storage } from '@afterglow/backend/platform/storage';
 import { loopClip, SEGMENT_SECONDS, type ClipName } from '../clips/clips';
 

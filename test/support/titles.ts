@@ -2,10 +2,10 @@ import { BLANK_DRAFT, saveTitles } from '@afterglow/backend/catalogue/editing';
 import {
   downloadFile,
   downloadFolder,
-  MASTER_PLAYLIST,
   registerVideo,
   streamFolder,
 } from '@afterglow/backend/catalogue/videos';
+import { MASTER_PLAYLIST } from '@afterglow/backend/origin/grants';
 
 let lastNumber = 0;
 

@@ -7,7 +7,7 @@ import {
 } from '@afterglow/core/catalogue/playback-contract';
 import type { Entitlement } from '@afterglow/core/catalogue/sales-contract';
 import { SECOND, toIso } from '@afterglow/core/time';
-import { createGrants, GRANT_LIFETIME_MS, type Grant } from '../origin/grants';
+import { createGrants, GRANT_LIFETIME_MS, type Grant, MASTER_PLAYLIST } from '../origin/grants';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/feature';
 import { handle, type RouteHandler } from '../platform/http/handler';
@@ -17,7 +17,7 @@ import { secretDigest } from '../platform/secret';
 import { findEntitlement, historyOf } from './entitlements';
 import type { TitleRow } from './tables';
 import { episodesOf, findTitle } from './titles';
-import { downloadFile, downloadFolder, findVideo, MASTER_PLAYLIST, streamFolder } from './videos';
+import { downloadFile, downloadFolder, findVideo, streamFolder } from './videos';
 
 const folderGrant = (viewer: Viewer, subject: string, expiresAt: number): Grant => ({
   kind: 'stored',

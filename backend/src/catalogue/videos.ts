@@ -14,7 +14,6 @@ const videoFolder = (videoId: string) => `videos/${videoId}`;
 export const streamFolder = (videoId: string) => `${videoFolder(videoId)}/stream`;
 export const downloadFolder = (videoId: string) => `${videoFolder(videoId)}/download`;
 
-export const MASTER_PLAYLIST = 'master.m3u8';
 export const downloadFile = (quality: DownloadQuality) => `${quality}.mp4`;
 
 /** Longer than any grant, so that no running stream loses its files. */

@@ -7,6 +7,9 @@ import { secretDigest } from '../platform/secret';
 
 export const GRANT_LIFETIME_MS = 12 * HOUR;
 
+/** What a player opens first, for a channel or a film. Stored films have a file of this name. */
+export const MASTER_PLAYLIST = 'master.m3u8';
+
 /** Permission to fetch one channel's or one title's media until `expiresAt`. */
 export interface Grant extends GrantHolder {
   kind: 'channel' | 'stored';

@@ -3,15 +3,10 @@ import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
+import { MASTER_PLAYLIST } from '../../origin/grants';
 import { Refusal } from '../../platform/refusal';
 import type { Storage } from '../../platform/storage';
-import {
-  downloadFile,
-  downloadFolder,
-  MASTER_PLAYLIST,
-  registerVideo,
-  streamFolder,
-} from '../videos';
+import { downloadFile, downloadFolder, registerVideo, streamFolder } from '../videos';
 import { input, probe, run } from './ffmpeg';
 
 const SEGMENT_SEC = 4;

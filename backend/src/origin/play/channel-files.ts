@@ -4,13 +4,12 @@ import { LRUCache } from 'lru-cache';
 import type { ChannelRow } from '../../channels/tables';
 import { orNotFound, Refusal } from '../../platform/refusal';
 import type { MediaFile, Track } from '../broadcast';
+import { MASTER_PLAYLIST } from '../grants';
 import { writePlaylist } from '../timeline/playlist';
 import { runHolding } from '../timeline/runs';
 import { firstServed, listedRange } from '../timeline/window';
 import type { Broadcasts } from './broadcasts';
 import { fileHeaders, pack, sendPlaylist, writeFileHead, type PackedPlaylist } from './send';
-
-export const MASTER_PLAYLIST = 'master.m3u8';
 
 const MEDIA_CACHE_BYTES = 128 * 2 ** 20;
 
