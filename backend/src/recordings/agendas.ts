@@ -1,7 +1,8 @@
 import { groupBy } from '@afterglow/core/collections';
 import type { Booking, Rule, Showing } from '@afterglow/core/recordings/booking';
 import type { Agenda } from '@afterglow/core/recordings/planner';
-import { and, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { DAY } from '@afterglow/core/time';
+import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { DecoderRow } from '../decoders/tables';
 import { programs } from '../guide/tables';
 import { isAnyOf } from '../platform/bulk';
@@ -36,6 +37,8 @@ function loadBookings(db: Database, decoderIds: string[], now: number, alsoIds: 
   const matters = or(
     gt(recordings.end, now),
     isOnSchedule,
+    // Its rival may still be on air, and prove needless.
+    and(eq(recordings.reason, 'conflict'), gt(recordings.end, now - DAY)),
     isAnyOf(recordings.id, alsoIds),
     // "offset 0" keeps these as index look-ups; otherwise each may read the whole guide.
     sql`exists (${coming} and ${programs.id} = ${recordings.programId} offset 0)`,

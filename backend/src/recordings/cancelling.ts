@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { cancelled, isActive, isOpen } from '@afterglow/core/recordings/booking';
 import type { RecordingReason } from '@afterglow/core/recordings/contract';
+import { planRecordings } from '@afterglow/core/recordings/planner';
 import { and, eq, inArray } from 'drizzle-orm';
 import { decoders } from '../decoders/tables';
 import type { Database } from '../platform/database';
@@ -28,10 +30,12 @@ const isCancellable = (row: RecordingRow, now: number) =>
 
 const cancellation = (recordingIds: string[], reason?: RecordingReason): Amendment => ({
   recordingIds,
-  apply: (bookings) =>
-    bookings.map((booking) =>
+  plan(agenda, now) {
+    const bookings = agenda.bookings.map((booking) =>
       recordingIds.includes(booking.id) ? { ...booking, ...cancelled(reason) } : booking,
-    ),
+    );
+    return planRecordings({ ...agenda, bookings }, now, randomUUID);
+  },
 });
 
 export const cancelRecording = ({ db, clock }: Storage, householdId: string, id: string) =>

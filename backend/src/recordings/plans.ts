@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isActive, type Booking } from '@afterglow/core/recordings/booking';
-import { planRecordings, type Plan } from '@afterglow/core/recordings/planner';
+import { planRecordings, type Agenda, type Plan } from '@afterglow/core/recordings/planner';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { decoders, type DecoderRow } from '../decoders/tables';
@@ -86,7 +86,7 @@ export async function savePlans(tx: Database, replanned: Replanned[]) {
 /** A change to some recordings, which need not be among the coming ones. */
 export interface Amendment {
   recordingIds: string[];
-  apply(bookings: Booking[], decoderId: string): Booking[];
+  plan(agenda: Agenda, now: number, decoderId: string): Plan;
 }
 
 export async function replan(
@@ -100,8 +100,7 @@ export async function replan(
   const agendaOf = await loadAgendas(tx, decoderIds, now, amendment?.recordingIds);
   const replanned = locked.map((decoder) => {
     const agenda = agendaOf(decoder);
-    const bookings = amendment?.apply(agenda.bookings, decoder.id) ?? agenda.bookings;
-    const plan = planRecordings({ ...agenda, bookings }, now, randomUUID);
+    const plan = amendment?.plan(agenda, now, decoder.id) ?? planRecordings(agenda, now, randomUUID);
     return { decoder, stored: agenda.bookings, plan };
   });
   await savePlans(tx, replanned);

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { groupBy } from '@afterglow/core/collections';
 import type { DecoderStatus, RecordingReport } from '@afterglow/core/decoders/protocol';
-import { applyReports } from '@afterglow/core/recordings/reports';
+import { planWithReports } from '@afterglow/core/recordings/reports';
 import { toIso } from '@afterglow/core/time';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { lockedInOrder } from '../decoders/presence';
@@ -86,7 +87,8 @@ export async function storeStatuses({ db, clock }: Storage, statuses: StatusChan
     const withNews = locked.filter((decoder) => reports.has(decoder.id));
     await replan(tx, withNews, clock.now(), {
       recordingIds: [...reports.values()].flat().map((report) => report.id),
-      apply: (bookings, decoderId) => applyReports(bookings, reports.get(decoderId) ?? []),
+      plan: (agenda, now, decoderId) =>
+        planWithReports(agenda, reports.get(decoderId) ?? [], now, randomUUID),
     });
   });
 }

@@ -1,7 +1,9 @@
 import type { RecordingReport } from '../decoders/protocol';
 import { SECOND } from '../time';
-import { failed, isActive, SCHEDULED, type Booking } from './booking';
-import { overlap } from './tuners';
+import { failed, hasLost, isActive, SCHEDULED, type Booking } from './booking';
+import { planRecordings, type Agenda, type Plan } from './planner';
+import { hasResult } from './requests';
+import { fits, overlap } from './tuners';
 
 /** A tuner takes a moment to change channel, and that does not make a recording partial. */
 const SLACK_MS = 15 * SECOND;
@@ -17,7 +19,7 @@ function applyReport(booking: Booking, report: RecordingReport): Booking {
   const awaited = isActive(booking) || booking.reason === 'decoder_unreachable';
   switch (report.state) {
     case 'recording':
-      return isActive(booking) ? { ...booking, state: 'recording' } : booking;
+      return awaited ? { ...booking, state: 'recording', reason: null } : booking;
     case 'failed':
       return awaited ? { ...booking, ...failed(report.reason) } : booking;
     case 'done': {
@@ -30,11 +32,39 @@ function applyReport(booking: Booking, report: RecordingReport): Booking {
   }
 }
 
-/** Takes in a decoder's whole account of what it is recording and has recorded. Bears repeating. */
-export function applyReports(bookings: Booking[], reports: RecordingReport[]): Booking[] {
+function applyReports(bookings: Booking[], reports: RecordingReport[]): Booking[] {
   return bookings.map((booking) =>
     reports
       .filter((report) => report.id === booking.id)
       .reduce(applyReport, booking.state === 'recording' ? { ...booking, ...SCHEDULED } : booking),
   );
+}
+
+const tookTuner = (booking: Booking) =>
+  isActive(booking) || (hasResult(booking) && booking.reason !== 'decoder_unreachable');
+
+/** Takes in a decoder's whole account of what it is recording and has recorded. Bears repeating. */
+export function planWithReports(
+  agenda: Agenda,
+  reports: RecordingReport[],
+  now: number,
+  newId: () => string,
+): Plan {
+  const planFor = (bookings: Booking[]) =>
+    planRecordings({ ...agenda, bookings: applyReports(bookings, reports) }, now, newId);
+  const plan = planFor(agenda.bookings);
+
+  // While a decoder is away, a tuner may go to the repeat of an episode that it has in fact
+  // recorded. The loser's fate is then the decoder's to tell, and no conflict.
+  const hasRoom = (booking: Booking, among: Booking[]) =>
+    fits(among.filter(tookTuner), booking, agenda.tuners);
+  const lostForNothing = plan.bookings.filter(
+    (booking) =>
+      hasLost(booking) &&
+      hasRoom(booking, plan.bookings) &&
+      (reports.some(({ id }) => id === booking.id) || !hasRoom(booking, agenda.bookings)),
+  );
+  if (lostForNothing.length === 0) return plan;
+  for (const booking of lostForNothing) Object.assign(booking, failed('decoder_unreachable'));
+  return planFor(plan.bookings);
 }

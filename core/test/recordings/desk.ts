@@ -1,6 +1,6 @@
 import { cancelled, newBooking } from '../../src/recordings/booking';
 import { planRecordings } from '../../src/recordings/planner';
-import { applyReports } from '../../src/recordings/reports';
+import { planWithReports } from '../../src/recordings/reports';
 import { withRequest } from '../../src/recordings/requests';
 import { DAY, MINUTE, toIso } from '../../src/time';
 
@@ -62,15 +62,14 @@ export function createDesk(tuners, showings, now = at('06:00')) {
     },
     unlist: (id) =>
       desk.plan({ showings: desk.showings.filter(({ programId }) => programId !== id) }),
-    report(programId, result, { start, end } = desk.booking(programId)) {
-      const report = {
-        id: desk.booking(programId).id,
-        from: toIso(start),
-        until: toIso(end),
-        ...result,
-      };
-      return desk.plan({ bookings: applyReports(desk.bookings, [report]) });
-    },
+    reportOf: (programId, result, { start, end } = desk.booking(programId)) => ({
+      id: desk.booking(programId).id,
+      from: toIso(start),
+      until: toIso(end),
+      ...result,
+    }),
+    hear: (...reports) => Object.assign(desk, planWithReports(desk, reports, desk.now, newId)),
+    report: (...told) => desk.hear(desk.reportOf(...told)),
   };
   return desk;
 }

@@ -254,3 +254,31 @@ describe('results', () => {
     expect(desk.booking('Mon')).toMatchObject({ state: 'done', reason: 'partial' });
   });
 });
+
+describe('a recording that lost to a repeat while the decoder was away', () => {
+  function outageUntil(time) {
+    const quiz = showing('Quiz', 'two', at('19:45', 3), 30, { seriesId: 'quiz' });
+    const desk = createDesk(1, [drama('Mon', '2', 0), drama('Thu', '2', 3), quiz]);
+    desk.request('Mon', 'series').request('Quiz', 'series');
+    desk.plan({ now: desk.replanAt }).plan({ now: at(time, 3) });
+    expect(desk.verdicts()).toMatchObject({ Quiz: 'conflict', Thu: 'scheduled' });
+    return desk;
+  }
+
+  test.each([
+    ['recording', '20:05', [{ state: 'recording' }]],
+    ['no_signal', '20:20', [NO_SIGNAL]],
+    ['decoder_unreachable', '20:05', []],
+    ['decoder_unreachable', '20:20', []],
+  ])('is "%s" when the repeat proves needless at %s', (verdict, time, results) => {
+    const desk = outageUntil(time);
+    desk.hear(desk.reportOf('Mon', DONE), ...results.map((told) => desk.reportOf('Quiz', told)));
+    expect(desk.verdicts()).toEqual({ Mon: 'done', Quiz: verdict, Thu: 'other_showing' });
+  });
+
+  test('gives way to a repeat that is still needed', () => {
+    const desk = outageUntil('19:55');
+    desk.hear(desk.reportOf('Mon', NO_SIGNAL), desk.reportOf('Quiz', { state: 'recording' }));
+    expect(desk.verdicts()).toEqual({ Mon: 'no_signal', Quiz: 'conflict', Thu: 'scheduled' });
+  });
+});
