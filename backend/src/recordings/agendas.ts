@@ -2,11 +2,13 @@ import { groupBy } from '@afterglow/core/collections';
 import type { Booking, Rule, Showing } from '@afterglow/core/recordings/booking';
 import type { Agenda } from '@afterglow/core/recordings/planner';
 import { DAY } from '@afterglow/core/time';
-import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { DecoderRow } from '../decoders/tables';
 import { programs } from '../guide/tables';
 import { isAnyOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
+import { selectRows } from '../platform/json-rows';
+import { preferIndexes } from '../platform/look-ups';
 import { recordings, seriesRules, type RecordingRow } from './tables';
 
 const showingFields = {
@@ -18,12 +20,12 @@ const showingFields = {
   episodeTitle: programs.episodeTitle,
   season: programs.season,
   episode: programs.episode,
-  start: sql`${programs.start}`.mapWith(recordings.start),
-  end: sql`${programs.end}`.mapWith(recordings.end),
+  start: programs.start,
+  end: programs.end,
 };
 
-export const showingsWhere = (db: Database, condition: SQL | undefined): Promise<Showing[]> =>
-  db.select(showingFields).from(programs).where(condition);
+export const showingsWhere = (db: Database, condition: SQL | undefined) =>
+  selectRows<Showing>(db, programs, showingFields, condition);
 
 export const isOnSchedule = inArray(recordings.state, ['scheduled', 'recording']);
 
@@ -45,16 +47,25 @@ function loadBookings(db: Database, decoderIds: string[], now: number, alsoIds: 
     sql`exists (${coming} and ${programs.seriesId} = ${recordings.seriesId}
       and ${programs.episodeKey} = ${recordings.episodeKey} offset 0)`,
   );
-  return db
-    .select()
-    .from(recordings)
-    .where(and(isAnyOf(recordings.decoderId, decoderIds), matters));
+  const theirs = and(isAnyOf(recordings.decoderId, decoderIds), matters);
+  return selectRows<RecordingRow>(db, recordings, getTableColumns(recordings), theirs);
 }
 
-function loadShowings(db: Database, bookings: Booking[], rules: Rule[], now: number) {
-  const booked = isAnyOf(programs.id, [...new Set(bookings.map(({ programId }) => programId))]);
-  const followed = isAnyOf(programs.seriesId, [...new Set(rules.map(({ seriesId }) => seriesId))]);
-  return showingsWhere(db, or(booked, and(followed, gt(programs.end, new Date(now)))));
+const loadRules = (db: Database, decoderIds: string[]) =>
+  selectRows<typeof seriesRules.$inferSelect>(
+    db,
+    seriesRules,
+    getTableColumns(seriesRules),
+    isAnyOf(seriesRules.decoderId, decoderIds),
+  );
+
+async function loadShowings(db: Database, bookings: Booking[], rules: Rule[], now: number) {
+  const inSeries = isAnyOf(programs.seriesId, [...new Set(rules.map(({ seriesId }) => seriesId))]);
+  const followed = await showingsWhere(db, and(inSeries, gt(programs.end, new Date(now))));
+  const otherIds = new Set(bookings.map(({ programId }) => programId));
+  for (const { programId } of followed) otherIds.delete(programId);
+  if (otherIds.size === 0) return followed;
+  return [...followed, ...(await showingsWhere(db, isAnyOf(programs.id, [...otherIds])))];
 }
 
 /** Among these, the planner may find a vanished program again. */
@@ -67,24 +78,22 @@ async function loadNamesakes(db: Database, vanished: Booking[], now: number) {
 
 /** Reads what the planner needs for many decoders in a few queries. */
 export async function loadAgendas(
-  db: Database,
+  tx: Database,
   decoderIds: string[],
   now: number,
   alsoRecordingIds: string[] = [],
 ) {
-  const bookings = await loadBookings(db, decoderIds, now, alsoRecordingIds);
-  const rules = await db
-    .select()
-    .from(seriesRules)
-    .where(isAnyOf(seriesRules.decoderId, decoderIds));
-  const showings = await loadShowings(db, bookings, rules, now);
+  await preferIndexes(tx);
+  const bookings = await loadBookings(tx, decoderIds, now, alsoRecordingIds);
+  const rules = await loadRules(tx, decoderIds);
+  const showings = await loadShowings(tx, bookings, rules, now);
 
   const bookingsOn = groupBy(bookings, (booking) => booking.decoderId);
   const rulesOn = groupBy(rules, (rule) => rule.decoderId);
-  const ofProgram = groupBy(showings, (showing) => showing.programId);
+  const ofProgram = new Map(showings.map((showing) => [showing.programId, showing]));
   const ofSeries = groupBy(showings, (showing) => showing.seriesId);
   const hasVanished = ({ programId, end }: Booking) => end > now && !ofProgram.has(programId);
-  const namesakes = await loadNamesakes(db, bookings.filter(hasVanished), now);
+  const namesakes = await loadNamesakes(tx, bookings.filter(hasVanished), now);
   const ofTitle = groupBy(namesakes, (showing) => showing.title);
 
   return ({ id, tuners }: Pick<DecoderRow, 'id' | 'tuners'>): StoredAgenda => {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { isActive, type Booking } from '@afterglow/core/recordings/booking';
 import { planRecordings, type Agenda, type Plan } from '@afterglow/core/recordings/planner';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { decoders, type DecoderRow } from '../decoders/tables';
 import { announce } from '../platform/announcements';
 import { rowsOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
+import { upsertRows } from '../platform/json-rows';
 import { loadAgendas } from './agendas';
 import { recordings, type RecordingRow } from './tables';
 
@@ -44,7 +44,7 @@ function findChanges({ decoder, stored, plan }: Replanned) {
     const old = storedById.get(booking.id);
     if (old && PLANNED.every((field) => old[field] === booking[field])) return [];
     const sinceVersion = changesSchedule(old, booking) ? nextVersion : (old?.sinceVersion ?? null);
-    return { ...booking, decoderId: decoder.id, sinceVersion };
+    return { decoderId: decoder.id, ...booking, sinceVersion };
   });
 
   const resend = rows.some((row) => row.sinceVersion === nextVersion);
@@ -63,15 +63,7 @@ export async function savePlans(tx: Database, replanned: Replanned[]) {
   const rows = changes.flatMap((change) => change.rows);
   const heads = changes.flatMap((change) => change.heads);
 
-  if (rows.length > 0) {
-    const fromNewRow = FIELDS.map(
-      (field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`] as const,
-    );
-    await tx
-      .insert(recordings)
-      .select(sql`select * from ${rowsOf('planned', COLUMNS, rows)}`)
-      .onConflictDoUpdate({ target: recordings.id, set: Object.fromEntries(fromNewRow) });
-  }
+  if (rows.length > 0) await upsertRows(tx, recordings, COLUMNS, rows);
   if (heads.length > 0) {
     const { id, scheduleVersion, replanAt } = decoders;
     await tx
@@ -100,7 +92,8 @@ export async function replan(
   const agendaOf = await loadAgendas(tx, decoderIds, now, amendment?.recordingIds);
   const replanned = locked.map((decoder) => {
     const agenda = agendaOf(decoder);
-    const plan = amendment?.plan(agenda, now, decoder.id) ?? planRecordings(agenda, now, randomUUID);
+    const plan =
+      amendment?.plan(agenda, now, decoder.id) ?? planRecordings(agenda, now, randomUUID);
     return { decoder, stored: agenda.bookings, plan };
   });
   await savePlans(tx, replanned);

@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '@afterglow/core/time';
+import { DAY, MINUTE, SECOND } from '@afterglow/core/time';
 import { and, gt, inArray, lte } from 'drizzle-orm';
 import { lockedInOrder } from '../decoders/presence';
 import { AT_ONCE, decoders } from '../decoders/tables';
@@ -9,25 +9,37 @@ import { replan } from './plans';
 import { recordings, seriesRules } from './tables';
 
 /** Small enough that a viewer's request never waits long for its decoder's lock. */
-export const DECODERS_PER_BATCH = 250;
+export const DECODERS_PER_BATCH = 100;
+
+/** Gives how many decoders it took. */
+const replanBatch = ({ db, clock }: Storage) =>
+  db.transaction(async (tx) => {
+    const now = clock.now();
+    const due = await tx
+      .select()
+      .from(decoders)
+      .where(lte(decoders.replanAt, new Date(now)))
+      .orderBy(decoders.replanAt)
+      .limit(DECODERS_PER_BATCH)
+      .for('no key update', { skipLocked: true });
+    await replan(tx, due, now);
+    return due.length;
+  });
 
 /** Replans every decoder whose time has come. Any number of nodes share the work. */
-export function startReplanning({ db, clock, log }: Storage): Loop {
-  const loop = startLoop(log, 'replanning', SECOND, () =>
-    db.transaction(async (tx) => {
-      const now = clock.now();
-      const due = await tx
-        .select()
-        .from(decoders)
-        .where(lte(decoders.replanAt, new Date(now)))
-        .orderBy(decoders.replanAt)
-        .limit(DECODERS_PER_BATCH)
-        .for('no key update', { skipLocked: true });
-      await replan(tx, due, now);
-      if (due.length === DECODERS_PER_BATCH) loop.wake();
-    }),
-  );
-  return loop;
+export function startReplanning(storage: Storage): Loop {
+  async function work() {
+    if ((await replanBatch(storage)) < DECODERS_PER_BATCH) return;
+    main.wake();
+    relief.wake();
+  }
+  const main = startLoop(storage.log, 'replanning', SECOND, work);
+  // In a backlog, one batch is planned while PostgreSQL works on another.
+  const relief = startLoop(storage.log, 'replanning', MINUTE, work);
+  return {
+    wake: main.wake,
+    stop: async () => void (await Promise.all([main.stop(), relief.stop()])),
+  };
 }
 
 /** Makes due every decoder that a change to these channels' programs may concern. */

@@ -70,7 +70,8 @@ export function startScheduleSync(platform: Platform, link: DecoderLink): Loop {
 
   const loop = startLoop(log, 'decoder schedules', 5 * SECOND, async () => {
     await readStatuses();
-    await noteChangedSchedules();
+    // A backlog is listed once, and not again for each of its batches.
+    if (owedSchedule.size <= DECODERS_PER_BATCH) await noteChangedSchedules();
     await sendSchedules();
     if (unread.size > 0 || owedSchedule.size > 0) loop.wake();
   });

@@ -102,7 +102,7 @@ export function planRecordings(agenda: Agenda, now: number, newId: () => string)
     const fresh = unbooked
       .filter((showing) => inSameSeries(showing, rule))
       .filter((showing) => showing.start >= Math.min(now, rule.requestedAt))
-      .map((showing) => ({ ...newBooking(newId(), showing, rule, rule.id), ...cancelled() }));
+      .map((showing) => Object.assign(newBooking(newId(), showing, rule, rule.id), cancelled()));
 
     for (const [episode, showings] of episodesOf(rule, [...known, ...fresh], now)) {
       const usable = showings.filter((one) => showings.length === 1 || !isTooLateToJoin(one, now));
