@@ -1,8 +1,9 @@
 import { foldText } from '@afterglow/core/text';
 import { eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { announce } from '../platform/announcements';
 import type { Database } from '../platform/database';
+import { upsertRows } from '../platform/json-rows';
+import { preferIndexes } from '../platform/look-ups';
 import { Refusal } from '../platform/refusal';
 import { titles, type TitleRow } from './tables';
 import { findTitle, TITLES_CHANGED, toTitle } from './titles';
@@ -35,23 +36,6 @@ export const BLANK_DRAFT: Omit<TitleDraft, 'id' | 'kind' | 'name' | 'currency'> 
 export const allDrafts = (db: Database): Promise<TitleDraft[]> =>
   db.select(draftColumns).from(titles);
 
-const SAVED_FIELDS = Object.keys({ ...draftColumns, searchName, categoryKeys }).map(
-  (field) => [toSnakeCase(field), field] as const,
-);
-
-/** The rows travel as one JSON parameter, which is several times quicker than one for each cell. */
-function upsert(rows: Record<string, unknown>[]) {
-  const columns = (prefix = '') =>
-    sql.raw(SAVED_FIELDS.map(([column]) => `${prefix}"${column}"`).join(', '));
-  const records = rows.map((row) =>
-    Object.fromEntries(SAVED_FIELDS.map(([column, field]) => [column, row[field]])),
-  );
-  return sql`
-    insert into titles (${columns()})
-    select ${columns()} from json_populate_recordset(null::titles, ${JSON.stringify(records)})
-    on conflict (id) do update set (${columns()}) = (${columns('excluded.')})`;
-}
-
 const overEpisodes = (total: string) =>
   sql.raw(`(select ${total} from titles episode where episode.series_id = titles.id)`);
 
@@ -59,22 +43,23 @@ const overEpisodes = (total: string) =>
 export async function saveTitles(db: Database, drafts: TitleDraft[]) {
   if (drafts.length === 0) return;
   const rows = drafts.map((draft) => ({
-    ...draft,
     searchName: ` ${foldText(draft.name)}`,
     categoryKeys: draft.categories.map(foldText),
+    ...draft,
   }));
   const series = drafts.flatMap(({ kind, id, seriesId }) =>
     kind === 'series' ? id : (seriesId ?? []),
   );
   await db.transaction(async (tx) => {
-    await tx.execute(upsert(rows));
+    await preferIndexes(tx);
+    await upsertRows(tx, titles, { ...draftColumns, searchName, categoryKeys }, rows);
     await tx
       .update(titles)
       .set({
         seasonCount: overEpisodes('count(distinct episode.season)'),
         durationMin: overEpisodes('coalesce(sum(episode.duration_min), 0)'),
       })
-      .where(inArray(titles.id, series));
+      .where(inArray(titles.id, [...new Set(series)]));
     await announce(tx, TITLES_CHANGED);
   });
 }

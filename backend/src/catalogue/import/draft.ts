@@ -53,8 +53,8 @@ export function draftFrom(entry: Entry, known: Map<string, TitleDraft>): TitleDr
   if (kind === 'series') demand(!video, 'A series has no video: its episodes do');
   else demand(video ?? current, 'A film or episode needs a video');
 
-  const draft = { ...BLANK_DRAFT, ...current, ...facts, kind, name };
-  if (kind === 'episode') return { ...draft, ...placeInSeries(entry, known) };
+  const draft = { kind, name, ...BLANK_DRAFT, ...current, ...facts };
+  if (kind === 'episode') return Object.assign(draft, placeInSeries(entry, known));
   demand(!series && !season && !episode, 'Only an episode has a series, a season and a number');
-  return { ...draft, ...prices(entry, current) };
+  return Object.assign(draft, prices(entry, current));
 }
