@@ -6,11 +6,9 @@ import { currentEdition } from './edition';
 const MAX_BYTES = 64 * 2 ** 20;
 const MAX_ANSWERS = 4000;
 
-type Load = () => Promise<unknown>;
-
 /** Loads each answer once for an edition of the guide, however many ask for it at once. */
 export function createAnswerCache(db: Database) {
-  const answers = new LRUCache<string, PreparedJson, Load>({
+  const answers = new LRUCache<string, PreparedJson, () => Promise<unknown>>({
     max: MAX_ANSWERS,
     maxSize: MAX_BYTES,
     sizeCalculation: ({ gzipped }, key) => gzipped.buffer.byteLength + key.length,
@@ -19,6 +17,10 @@ export function createAnswerCache(db: Database) {
     fetchMethod: async (_key, _stale, { context: load }) => PreparedJson.of(await load()),
   });
 
-  return async (question: unknown[], load: Load) =>
-    answers.forceFetch(JSON.stringify([await currentEdition(db), question]), { context: load });
+  return async (question: unknown[], load: (edition: string) => Promise<unknown>) => {
+    const edition = await currentEdition(db);
+    return answers.forceFetch(JSON.stringify([edition, question]), {
+      context: () => load(edition),
+    });
+  };
 }

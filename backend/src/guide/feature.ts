@@ -13,8 +13,9 @@ import { handle } from '../platform/http/handler';
 import { onJob } from '../platform/jobs';
 import { orNotFound, Refusal } from '../platform/refusal';
 import { createAnswerCache } from './answer-cache';
-import { findProgram, otherShowings, programsOverlapping, programsTitled } from './queries';
+import { findProgram, otherShowings, programsOverlapping } from './queries';
 import { refreshGuide, refreshGuideIfDue } from './refresh';
+import { createSearch } from './search';
 
 function demandSensibleRange(days: number, channelCount: number) {
   if (days < 0) throw new Refusal('invalid_request', 'to: Must not be before from');
@@ -29,6 +30,7 @@ function demandSensibleRange(days: number, channelCount: number) {
 export function guideFeature(platform: Platform, lineup: Lineup): Feature {
   const { db, clock } = platform;
   const cached = createAnswerCache(db);
+  const search = createSearch(db);
   const thisMinute = () => Math.floor(clock.now() / MINUTE);
   const programById = async (id: string) => orNotFound(await findProgram(db, id), 'program');
 
@@ -44,8 +46,8 @@ export function guideFeature(platform: Platform, lineup: Lineup): Feature {
       handle(searchPrograms, ({ query }) => {
         const term = foldText(query.q);
         if (!term) return [];
-        return cached(['search', term, thisMinute()], () =>
-          programsTitled(db, term.split(' '), clock.now()),
+        return cached(['search', term, thisMinute()], (edition) =>
+          search(edition, term.split(' '), clock.now()),
         );
       }),
       handle(getProgram, ({ params }) => programById(params.id)),

@@ -1,16 +1,22 @@
 import { MAX_TIMESHIFT_HOURS } from '@afterglow/core/channels/contract';
 import type { Program } from '@afterglow/core/guide/contract';
+import { foldText } from '@afterglow/core/text';
 import { HOUR, toIso } from '@afterglow/core/time';
 import { and, desc, eq, gt, inArray, like, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { channels } from '../channels/tables';
 import type { Database } from '../platform/database';
-import { programs } from './tables';
+import { programs, titleKey } from './tables';
 
 const MAX_FOUND = 100;
 const MAX_SHOWINGS = 20;
 
 const asIso = (column: PgColumn) => sql`round(date_part('epoch', ${column}) * 1000)`.mapWith(toIso);
+
+/** Narrows a query to the programs that may have one of these titles. */
+const mayBeTitled = (foldedTitles: string[]) =>
+  sql`${titleKey(programs.foldedTitle)} = any(array(
+    select ${titleKey(sql`wanted`)} from unnest(${sql.param(foldedTitles)}::text[]) wanted))`;
 
 const selectPrograms = (db: Database, ...conditions: (SQL | undefined)[]) =>
   db
@@ -55,11 +61,13 @@ export function programsTitled(
   db: Database,
   foldedWords: string[],
   now: number,
+  amongTitles?: string[],
 ): Promise<Program[]> {
   const ended = lte(programs.end, new Date(now));
   return selectPrograms(
     db,
     gt(programs.end, new Date(now - MAX_TIMESHIFT_HOURS * HOUR)),
+    amongTitles && mayBeTitled(amongTitles),
     ...foldedWords.map((word) => like(programs.foldedTitle, `%${word}%`)),
   )
     .orderBy(
@@ -80,6 +88,7 @@ export function otherShowings(db: Database, program: Program, now: number): Prom
     db,
     gt(programs.end, new Date(now)),
     ne(programs.id, program.id),
+    mayBeTitled([foldText(program.title)]),
     eq(programs.title, program.title),
     ne(programs.title, ''),
     program.seriesId ? eq(programs.episodeKey, itsKey) : eq(programs.synopsis, program.synopsis),

@@ -1,5 +1,9 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { id, instant } from '../platform/columns';
+
+/** What the index holds of a folded title, which may be too long for an entry. */
+export const titleKey = (folded: SQLWrapper) => sql`(left(${folded}, 100) collate "C")`;
 
 /**
  * A program keeps its id when a new guide moves it, and loses its row when it leaves the guide.
@@ -31,7 +35,8 @@ export const programs = pgTable(
   },
   (table) => [
     index().on(table.channelId, table.end, table.start),
-    index().on(table.seriesId, table.start),
+    index().on(table.seriesId),
+    index('programs_title_index').on(titleKey(table.foldedTitle)),
   ],
 );
 

@@ -87,6 +87,15 @@ test('search ignores case and accents, and lists what just ended last', async ()
   expect(await get('/guide/search?q=%25_')).toEqual([]);
 });
 
+test('search tells long titles apart by their ends', async () => {
+  const opening = 'Long '.repeat(30);
+  const parts = ['first', 'last'].map((word, index) =>
+    programme('two', at('20:00', 27 + index), 30, opening + word),
+  );
+  await importGuide(backend.platform, xmltv(parts));
+  expect(await found('/guide/search?q=last')).toEqual(['two 28T20:00']);
+});
+
 test('a program is found by id, with its own restart flag and its other showings', async () => {
   const [drama] = await get(range(at('20:00'), at('21:00')));
   await setProgramRestart(backend.platform, drama.id, false);
@@ -109,11 +118,13 @@ describe("the operator's commands", () => {
 
   test('an import from another process is served at once', async () => {
     const path = range(at('00:00', 25), at('00:00', 26));
-    expect(await get(path)).toEqual([]);
+    const search = '/guide/search?q=new';
+    expect([await get(path), await get(search)]).toEqual([[], []]);
     const file = await saved('plain.xml.gz', xmltv(programme('one', at('20:00', 25), 30, 'New')));
     const { stdout } = await runOperator(backend.scratch.env, 'guide', 'import', file);
     expect(stdout).toContain('1 added');
     expect(await found(path)).toEqual(['one 25T20:00']);
+    expect(await found(search)).toEqual(['one 25T20:00']);
   });
 
   test('the checks need no database, and a refusal exits with its cause', async () => {
