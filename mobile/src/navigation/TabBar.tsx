@@ -1,10 +1,9 @@
-import { SECOND } from '@afterglow/core/time';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Menu from 'lucide-react-native/icons/menu';
 import Tv from 'lucide-react-native/icons/tv';
-import { useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Text } from '../components/Text';
@@ -14,19 +13,36 @@ import type { TabRoutes } from './routes';
 
 const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
 
-/** By now Live TV has its picture, and the guide can be built unseen so that it opens at once. */
-const PREPARE_GUIDE_MS = 3 * SECOND;
-
 /** A phone on its side sets each label beside its icon, to leave more of the screen. */
 const LOW_SCREEN = 480;
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+const TabFace = memo(function TabFace({
+  name,
+  active,
+}: {
+  name: keyof TabRoutes;
+  active: boolean;
+}) {
   const { t } = useTranslation();
-  useEffect(() => {
-    const timer = setTimeout(() => navigation.preload('Guide'), PREPARE_GUIDE_MS);
-    return () => clearTimeout(timer);
-  }, [navigation]);
+  const Glyph = ICONS[name];
+  return (
+    <>
+      {active && <View style={styles.marker} />}
+      <Glyph size={22} color={active ? colors.ember : colors.muted} />
+      <Text
+        variant="caption"
+        color={active ? colors.text : colors.muted}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </>
+  );
+});
 
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const low = useWindowDimensions().height < LOW_SCREEN;
   const { bottom, left, right } = insets;
   const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? '']?.options ?? {};
@@ -42,7 +58,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const active = index === state.index;
-        const Glyph = ICONS[name];
         function open() {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!active) navigation.navigate(name);
@@ -55,17 +70,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             onPress={open}
             style={[styles.tab, low && styles.lowTab]}
           >
-            {active && <View style={styles.marker} />}
-            <Glyph size={22} color={active ? colors.ember : colors.muted} />
-            <Text
-              variant="caption"
-              color={active ? colors.text : colors.muted}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-              style={styles.label}
-            >
-              {t(`tabs.${name}`)}
-            </Text>
+            <TabFace name={name} active={active} />
           </Touchable>
         );
       })}
