@@ -156,11 +156,39 @@ test('a program that has left the guide says so, and the grid catches up', async
   await expectVisible(guideCell(phone, channel, { ...program, title: 'Newsflash' }));
 });
 
-test('a guide that fails offers Retry, and an empty one says so', async () => {
-  let answer = (route) => route.abort();
+test('the guide opens with the listings that Live TV has, each title inside its cell', async () => {
+  const channel = await findChannel(() => true);
+  const program = await onAir(channel);
+  const phone = await world.openPhone({
+    prepare: (page) => page.route(/\/guide\?.*channels=/, () => {}),
+  });
+  await expectVisible(phone.getByText(program.title).first());
+  await openTab(phone, 'Guide');
+  await expectVisible(guideCell(phone, channel, program));
+
+  const cells = button(phone.getByTestId('guide-grid'), /–/);
+  const overhangs = () =>
+    cells.evaluateAll((all) =>
+      all
+        .filter((cell) => cell.getBoundingClientRect().left < 70)
+        .filter((cell) => cell.firstChild?.checkVisibility({ opacityProperty: true }))
+        .map(
+          (cell) =>
+            cell.firstChild.getBoundingClientRect().right - cell.getBoundingClientRect().right,
+        ),
+    );
+  await expect.poll(async () => [...new Set(await overhangs())]).toEqual([0]);
+});
+
+test('the guide says that it is loading, offers Retry if it fails, and says if it is empty', async () => {
+  let fail;
+  const failing = new Promise((resolve) => (fail = resolve));
+  let answer = (route) => failing.then(() => route.abort());
   const phone = await openGuide({
     prepare: (page) => page.route(/\/guide\?/, (route) => answer(route)),
   });
+  await expectVisible(phone.getByTestId('guide-grid').getByRole('progressbar'));
+  fail();
   await expectVisible(phone.getByText('This could not be loaded'));
   answer = (route) => route.fulfill({ json: [] });
   await button(phone, 'Retry').click();

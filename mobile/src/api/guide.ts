@@ -9,7 +9,7 @@ import { groupByChannel, programAt } from '@afterglow/core/guide/listings';
 import { HOUR, MINUTE, toIso } from '@afterglow/core/time';
 import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useServices } from '../app/services';
+import { useServices, type Services } from '../app/services';
 import { refusalCodeOf } from './ApiError';
 import type { Api } from './client';
 
@@ -36,6 +36,16 @@ export const guideQuery = (api: Api, first: number, last: number, channelIds?: s
     ...FRESH,
   });
 };
+
+/** One block for some channels. Live TV holds the current one for all, and that serves as it is. */
+export function guideTileQuery({ api, queries }: Services, block: number, channelIds: string[]) {
+  const whole = () => queries.getQueryState(guideQuery(api, block, block).queryKey);
+  return queryOptions({
+    ...guideQuery(api, block, block, channelIds),
+    initialData: () => whole()?.data,
+    initialDataUpdatedAt: () => (whole()?.isInvalidated ? 0 : whole()?.dataUpdatedAt),
+  });
+}
 
 const isListedAs = (listed: Program, { title, start, end }: Program) =>
   listed.title === title && listed.start === start && listed.end === end;

@@ -2,7 +2,7 @@ import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -22,6 +22,9 @@ import { useTimeScroll } from './useTimeScroll';
 
 const ROW_HEIGHT = 64;
 
+/** Left alone, the list draws and measures its first rows two at a time. */
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 24 };
+
 export function Grid({ channels }: { channels: Channel[] }) {
   const now = useNow(MINUTE);
   const days = useGuideDays(now);
@@ -36,6 +39,7 @@ export function Grid({ channels }: { channels: Channel[] }) {
   const height = Math.round(
     ROW_HEIGHT * Math.max(1, 0.9 * Math.min(fontScale, MAX_CELL_TEXT_SCALE)),
   );
+  const drawDistance = useDeferredValue(2 * height, 0);
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<Channel>) => (
@@ -58,7 +62,8 @@ export function Grid({ channels }: { channels: Channel[] }) {
               ref={list}
               data={channels}
               renderItem={renderRow}
-              drawDistance={2 * height}
+              drawDistance={drawDistance}
+              overrideProps={A_SCREENFUL_AT_ONCE}
               onScroll={({ nativeEvent }) => scrollY.set(nativeEvent.contentOffset.y)}
             />
           </GridWindow>

@@ -29,14 +29,22 @@ const placeOf = ({ from, to, scroll }: CellProps) => ({
   width: Math.max(1, (to - from) * POINTS_PER_MS - GAP),
 });
 
-/** Stays at the left edge of the view while its cell scrolls out under the logos. */
+/**
+ * Stays at the left edge of the view while its cell scrolls out under the logos. Its words are
+ * fitted to what is left of the cell only at rest, so that scrolling lays out no text.
+ */
 function StickyLabel({ children, ...cell }: CellProps & { children: ReactNode }) {
   const { left, width } = placeOf(cell);
-  const { offset } = cell.scroll;
+  const { offset, restingOffset } = cell.scroll;
   const stuck = useAnimatedStyle(() => {
+    const furthest = Math.max(0, width - NARROWEST_STUCK_LABEL);
     const translateX = clamp(offset.get() - left, 0, width);
-    const isSliver = translateX > 0 && width - translateX < NARROWEST_STUCK_LABEL;
-    return { opacity: isSliver ? 0 : 1, transform: [{ translateX }] };
+    const hiddenAtRest = clamp(restingOffset.get() - left, 0, width);
+    return {
+      opacity: translateX > furthest ? 0 : 1,
+      marginRight: hiddenAtRest > furthest ? 0 : hiddenAtRest,
+      transform: [{ translateX }],
+    };
   });
   return <Animated.View style={[styles.label, stuck]}>{children}</Animated.View>;
 }

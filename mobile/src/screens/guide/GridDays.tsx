@@ -1,15 +1,15 @@
 import { set } from 'date-fns/set';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
 import { colors, space } from '../../theme';
 import { DayChips } from './DayChips';
-import { contains, POINTS_PER_MS, type Span } from './timeAxis';
+import { contains, type Span } from './timeAxis';
 import { useLeftTick } from './useDrawnSpan';
-import type { TimeScroll } from './useTimeScroll';
+import { spanInView, type TimeScroll } from './useTimeScroll';
 
 interface Props {
   days: Span[];
@@ -23,10 +23,12 @@ interface Props {
 export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
   const { t } = useTranslation('guide');
   const leftTick = useLeftTick(scroll);
+  // The programs are painted first.
+  const chipDays = useDeferredValue(days, []);
 
   const showSameTimeOn = useCallback(
     (day: Span) => {
-      const shown = new Date(scroll.axis.from + scroll.offset.get() / POINTS_PER_MS);
+      const shown = new Date(spanInView(scroll).from);
       scrollTo(set(day.from, { hours: shown.getHours(), minutes: shown.getMinutes() }).getTime());
     },
     [scroll, scrollTo],
@@ -35,9 +37,9 @@ export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
   return (
     <Row gap={0}>
       <DayChips
-        days={days}
+        days={chipDays}
         now={now}
-        selected={days.find((day) => contains(day, leftTick))}
+        selected={chipDays.find((day) => contains(day, leftTick))}
         onSelect={showSameTimeOn}
       />
       <View style={styles.divider} />

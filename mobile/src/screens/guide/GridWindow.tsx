@@ -1,6 +1,13 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { createContext, useDeferredValue, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -8,11 +15,11 @@ import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { PageScroll } from '../../components/Screen';
 import { colors } from '../../theme';
 import { slotsIn, type Slot } from './slots';
-import { LOGO_COLUMN_WIDTH } from './timeAxis';
+import { LOGO_COLUMN_WIDTH, type Span } from './timeAxis';
 import { useDrawnSpan } from './useDrawnSpan';
 import { useListings } from './useListings';
 import { useScrollStep } from './useScrollStep';
-import type { TimeScroll } from './useTimeScroll';
+import { spanInView, type TimeScroll } from './useTimeScroll';
 
 const ROWS_PER_STEP = 8;
 
@@ -29,7 +36,7 @@ interface Props {
 
 /** Follows both scroll positions, fetches what lies near them, and says when there is nothing. */
 export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: Props) {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'common']);
   const span = useDrawnSpan(scroll);
   const step = useScrollStep(scrollY, ROWS_PER_STEP * rowHeight);
   const rowsInView = Math.ceil(useWindowDimensions().height / rowHeight);
@@ -37,22 +44,34 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
   const last = Math.min(channels.length - 1, (step + 1) * ROWS_PER_STEP + rowsInView);
   const { slotsOfRow, failure } = useListings(channels, { first, last }, span);
 
-  // Deferred, so that drawing new cells gives way to the scrolling itself.
+  const slotsDuring = useCallback(
+    (drawn: Span) => (channel: Channel) => slotsIn(slotsOfRow(channels.indexOf(channel)), drawn),
+    [channels, slotsOfRow],
+  );
+  const [firstView] = useState(() => spanInView(scroll));
+  // Deferred, so that new cells give way to the scrolling, and those out of view to the first paint.
   const drawnSlots = useDeferredValue(
-    useMemo(
-      () => (channel: Channel) => slotsIn(slotsOfRow(channels.indexOf(channel)), span),
-      [channels, slotsOfRow, span],
-    ),
+    useMemo(() => slotsDuring(span), [slotsDuring, span]),
+    slotsDuring(firstView),
   );
   const anySlot = (test: (slot: Slot) => boolean) =>
     channels.slice(first, last + 1).some((channel) => drawnSlots(channel).some(test));
 
   const failed = failure && anySlot(({ content }) => content === 'loading');
+  const loading = !failed && !anySlot(({ content }) => content !== 'loading');
   const empty = !anySlot(({ content }) => content !== 'gap');
 
   return (
     <View style={styles.window}>
       <DrawnSlots value={drawnSlots}>{children}</DrawnSlots>
+      {loading && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common:loading')}
+          style={styles.spoken}
+        />
+      )}
       {(failed || empty) && (
         <PageScroll style={styles.cover}>
           {failed ? (
@@ -68,6 +87,7 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
+  spoken: { ...StyleSheet.absoluteFill, left: LOGO_COLUMN_WIDTH, zIndex: -1 },
   cover: {
     ...StyleSheet.absoluteFill,
     left: LOGO_COLUMN_WIDTH,

@@ -3,8 +3,7 @@ import type { Program } from '@afterglow/core/guide/contract';
 import { HOUR } from '@afterglow/core/time';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import type { Api } from '../../api/client';
-import { GUIDE_BLOCK_MS, guideBlockAt, guideQuery } from '../../api/guide';
+import { GUIDE_BLOCK_MS, guideBlockAt, guideTileQuery } from '../../api/guide';
 import { useServices } from '../../app/services';
 import { slotsOf, type Slot } from './slots';
 import type { Span } from './timeAxis';
@@ -18,15 +17,8 @@ const range = (first: number, last: number) =>
 
 const bandOf = (row: number) => Math.floor(Math.max(0, row) / ROWS_PER_TILE);
 
-function tileQuery(api: Api, channels: Channel[], band: number, block: number) {
-  const banded = channels.slice(band * ROWS_PER_TILE, (band + 1) * ROWS_PER_TILE);
-  return guideQuery(
-    api,
-    block,
-    block,
-    banded.map(({ id }) => id),
-  );
-}
+const idsInBand = (channels: Channel[], band: number) =>
+  channels.slice(band * ROWS_PER_TILE, (band + 1) * ROWS_PER_TILE).map(({ id }) => id);
 
 /** Fetches the guide for these rows, in and around `span`. */
 export function useListings(
@@ -34,7 +26,7 @@ export function useListings(
   rows: { first: number; last: number },
   span: Span,
 ) {
-  const { api } = useServices();
+  const services = useServices();
   const firstBand = bandOf(rows.first);
   const lastBand = bandOf(Math.min(rows.last, channels.length - 1));
   const firstBlock = guideBlockAt(span.from - FETCH_AHEAD_MS);
@@ -44,9 +36,9 @@ export function useListings(
   const queries = useMemo(
     () =>
       range(firstBand, lastBand).flatMap((band) =>
-        blocks.map((block) => tileQuery(api, channels, band, block)),
+        blocks.map((block) => guideTileQuery(services, block, idsInBand(channels, band))),
       ),
-    [api, blocks, channels, firstBand, lastBand],
+    [services, blocks, channels, firstBand, lastBand],
   );
 
   const combine = useCallback(

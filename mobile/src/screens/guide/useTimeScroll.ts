@@ -5,9 +5,13 @@ import { usePanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   clamp,
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
   useSharedValue,
   withDecay,
   withTiming,
+  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,14 +23,28 @@ const NOW_LEAD_MS = 20 * MINUTE;
 // Gliding further would only flash days of listings past.
 const LONGEST_GLIDE = 1500;
 
+/** Holds the old value to the end, and starts again whenever its target moves. */
+const ONCE_STILL = {
+  duration: 150,
+  easing: Easing.steps(1, false),
+  reduceMotion: ReduceMotion.Never,
+};
+
 /** The one horizontal position that the ruler and every row follow. */
 export interface TimeScroll {
   axis: Span;
   /** Points from the start of the axis to the left edge of the view. */
   offset: SharedValue<number>;
+  /** The offset at which the grid last stood still. */
+  restingOffset: DerivedValue<number>;
   viewMs: number;
   /** The latest touch scrolled the grid or stopped it, so it was not a tap. */
   touchScrolled: SharedValue<boolean>;
+}
+
+export function spanInView({ axis, offset, viewMs }: TimeScroll): Span {
+  const from = axis.from + offset.get() / POINTS_PER_MS;
+  return { from, to: from + viewMs };
 }
 
 export function useTimeScroll(axis: Span, now: number) {
@@ -38,6 +56,7 @@ export function useTimeScroll(axis: Span, now: number) {
   const nowOffset = offsetOf(now - NOW_LEAD_MS);
 
   const offset = useSharedValue(nowOffset);
+  const restingOffset = useDerivedValue(() => withTiming(offset.get(), ONCE_STILL));
   const touchScrolled = useSharedValue(false);
   const coasting = useSharedValue(false);
   /** The axis on which the viewer scrolled away from now. A new day brings the view back. */
@@ -76,8 +95,8 @@ export function useTimeScroll(axis: Span, now: number) {
 
   const viewMs = viewWidth / POINTS_PER_MS;
   const scroll: TimeScroll = useMemo(
-    () => ({ axis, offset, viewMs, touchScrolled }),
-    [axis, offset, viewMs, touchScrolled],
+    () => ({ axis, offset, restingOffset, viewMs, touchScrolled }),
+    [axis, offset, restingOffset, viewMs, touchScrolled],
   );
   return {
     scroll,
