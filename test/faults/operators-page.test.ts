@@ -1,4 +1,4 @@
-import { readFile, symlink } from 'node:fs/promises';
+import { readFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR, toIso } from '@afterglow/core/time';
 import { expect, onTestFinished, test } from 'vitest';
@@ -49,6 +49,16 @@ test('"First start" leads from nothing to a household that watches and records',
   await expect
     .poll(() => readFile(`${dir}/decoder.log`, 'utf8'))
     .toContain('"recording":["Opening Night"]');
+});
+
+test("the built operator reads a file from the caller's folder, and nothing else there", async () => {
+  const { dir, env, remove } = await createScratch();
+  onTestFinished(remove);
+  await writeFile(`${dir}/households.csv`, 'household,networks,username,email\n1001,,,');
+  await writeFile(`${dir}/graphile-worker.config.js`, 'process.exit(9)');
+  const operator = path.resolve(import.meta.dirname, '../../backend/dist/operator.js');
+  const printed = await runInShell(`node '${operator}' households import households.csv`, dir, env);
+  expect(printed).toContain('Households: 1 added');
 });
 
 test('"Backup and restore" gives back the same households, recordings and ledger', async () => {

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { exitWith } from '../platform/fatal';
+import { loadJobQueue } from './job-queue';
 
 interface Topic {
   name: string;
@@ -38,7 +39,9 @@ const operator = new Command('operator')
 for (const { name, summary, load } of TOPICS) {
   const topic = operator.command(name).description(summary);
   // Loading only the topic that was asked for keeps every command quick to start.
-  if (process.argv.includes(name)) (await load()).addCommands(topic);
+  if (!process.argv.includes(name)) continue;
+  await loadJobQueue();
+  (await load()).addCommands(topic);
 }
 
 await operator.parseAsync().catch(exitWith);
