@@ -46,10 +46,16 @@ export function queriesOn(client: pg.Pool | pg.PoolClient): Database {
   return db;
 }
 
+function whyUnopened({ message, code }: NodeJS.ErrnoException) {
+  // The driver's own words for this name only the step of the protocol that failed.
+  if (!message.includes('client password must be')) return message || code;
+  return 'it asks for a password. Give one, as in postgres://user:password@host/name, or use its socket, as in postgres:///name?host=/run/postgresql';
+}
+
 /** Nodes that start together take turns; closing the connection releases the lock. */
 export async function migrateDatabase(pool: pg.Pool, migrateJobs: () => Promise<void>) {
-  const client = await pool.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
-    throw new Error(`Could not open the database at DATABASE_URL: ${message || code}`);
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Could not open the database at DATABASE_URL: ${whyUnopened(error)}`);
   });
   try {
     await client.query("select pg_advisory_lock(hashtext('afterglow migrations'))");
