@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { inNewEdition } from '../guide/edition';
 import { enqueueGuideFollowUps } from '../guide/follow-ups';
 import { programs } from '../guide/tables';
-import type { Source } from '../imports/source';
+import { isWebAddress, type Source } from '../imports/source';
 import { announce } from '../platform/announcements';
 import { onlyRow, type Database } from '../platform/database';
 import { parseOrRefuse, Refusal } from '../platform/refusal';
@@ -68,6 +68,12 @@ export async function changeChannel(
 
   return inNewEdition(db, async (tx) => {
     const channel = await findChannel(tx, id);
+    if (plain.feedMode === 'relay' && !isWebAddress(channel.feedUrl)) {
+      throw new Refusal(
+        'invalid_request',
+        "This channel's feed is not HLS, so it can only be copied",
+      );
+    }
     if (plain.number) {
       await tx
         .update(channels)

@@ -127,6 +127,12 @@ test('taking a number swaps it, and bad changes are refused', async () => {
   await expect(changeChannel(storage, 'nine', { number: 9 })).rejects.toThrow(/No channel/);
 });
 
+test('a UDP feed cannot be relayed, which would end its picture and discard its rewind', async () => {
+  await importLineup(storage, m3u(['tvg-id="cast"', 'Cast', 'udp://127.0.0.1:5000']));
+  await expect(changeChannel(storage, 'cast', { feedMode: 'relay' })).rejects.toThrow(/not HLS/);
+  expect((await findChannel(storage.db, 'cast')).feedMode).toBe('copy');
+});
+
 test('logos are stored once, from the line-up or else the guide, unless turned off', async () => {
   const asked = [];
   const picture =

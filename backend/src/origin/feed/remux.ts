@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { SECOND } from '@afterglow/core/time';
+import { isWebAddress } from '../../imports/source';
 import { asFault, exchange, FeedFault, openFromFeed, type Feed } from './client';
 import { openRemuxShelf, SHELVED_SEGMENTS } from './remux-shelf';
 
@@ -13,7 +14,7 @@ const STALL_MS = 30 * SECOND;
 const PROTOCOLS = 'pipe,udp,rtp,srt,tcp,tls,rtmp,rtmps';
 const FORMATS = 'mpegts,rtp,rtsp,flv,live_flv,matroska,mp3,aac';
 
-const isHttp = ({ feedUrl }: Feed) => /^https?:/i.test(feedUrl);
+const isHttp = ({ feedUrl }: Feed) => isWebAddress(feedUrl);
 
 /** Goes by what the address gives and not by its name: media is binary, and a playlist is text. */
 export async function needsRemux(feed: Feed, stopped: AbortSignal) {
