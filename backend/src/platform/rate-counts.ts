@@ -26,7 +26,7 @@ interface Report {
   counts: [key: string, hits: number, msLeft: number][];
 }
 
-export interface RateLimit {
+interface RateLimit {
   count(address: string): void;
   /** On all nodes, as far as this one has heard. All of it has run out after `msLeft`. */
   usageOf(address: string): { hits: number; msLeft: number };
