@@ -14,7 +14,7 @@ export const DevState = z.strictObject({
 export type DevState = z.infer<typeof DevState>;
 
 /** The network, clock and faults that the control panel and the tests can change. */
-export function createConditions(startState?: DevState) {
+export function createConditions(startState?: Partial<DevState>) {
   const state: DevState = {
     network: 'home',
     clockOffsetSec: 0,

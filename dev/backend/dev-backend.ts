@@ -23,7 +23,7 @@ interface Options {
   secret: string;
   port: number;
   /** Holds from the first moment, so that a restart does not pass through the real time. */
-  startState?: DevState;
+  startState?: Partial<DevState>;
 }
 
 // The browser stand-in for the phone is served from another port; a real phone needs none of this.

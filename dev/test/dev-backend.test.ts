@@ -2,13 +2,12 @@ import { DAY, SECOND, toIso } from '@afterglow/core/time';
 import { expect, test } from 'vitest';
 import { forThisFile } from '../../test/support/backend';
 import { apiClient } from '../../test/support/http';
+import { startSampleBackend } from '../../test/support/sample-backend';
 import { createScratch } from '../../test/support/scratch';
-import { startDevBackend } from '../backend/dev-backend';
 
 const dev = forThisFile(async () => {
   const scratch = await createScratch();
-  const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
-  const backend = await startDevBackend({ databaseUrl, mediaDir, secret, port: 0 });
+  const backend = await startSampleBackend(scratch);
   return { ...backend, stop: () => backend.stop().then(scratch.remove) };
 });
 

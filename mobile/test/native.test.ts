@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { startDevBackend } from '../../dev/backend/dev-backend';
+import { startSampleBackend } from '../../test/support/sample-backend';
 import { createScratch } from '../../test/support/scratch';
 
 // React Native's own code runs only under its Jest preset, so native/ is a Jest suite.
@@ -10,8 +10,7 @@ test.for(['ios', 'android'])(
   { timeout: 1_200_000 },
   async (phone, { onTestFinished }) => {
     const scratch = await createScratch();
-    const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
-    const backend = await startDevBackend({ databaseUrl, mediaDir, secret, port: 0 });
+    const backend = await startSampleBackend(scratch);
     onTestFinished(() => backend.stop().then(scratch.remove));
 
     const failures = await promisify(execFile)(

@@ -18,9 +18,6 @@ import {
 
 const world = useWorld({ livePicture: false });
 
-// No journey here looks at the picture, so none pays for decoding it.
-const openPhone = () => world.openPhone({ prepare: (page) => page.route('**/play/**', () => {}) });
-
 const expectText = (phone, text) => expectVisible(phone.getByText(text, { exact: true }));
 const askForCode = (phone) =>
   codeMailedAfter(world.backend, () => button(phone, 'Email me a code').click());
@@ -31,7 +28,7 @@ async function expectSignedIn(phone, { username } = HOME_LOGIN) {
 }
 
 async function signedInPhone(login) {
-  const phone = await openPhone();
+  const phone = await world.openPhone();
   await signIn(phone, login);
   return phone;
 }
@@ -43,7 +40,7 @@ async function signOut(phone) {
 
 describe('signing in', () => {
   test('a refusal shows inline, a sign-in outlasts 48 h, and sign-out leaves nothing', async () => {
-    const phone = await openPhone();
+    const phone = await world.openPhone();
     await openTab(phone, 'Menu');
     await button(phone, 'Sign in').click();
     await field(phone, 'Username').fill(` ${HOME_LOGIN.username.toUpperCase()} `);
@@ -64,10 +61,13 @@ describe('signing in', () => {
     await signOut(phone);
     await expectGone(phone.getByText(`${HOME_LOGIN.username}@example.com`));
     expect(await phone.evaluate('JSON.stringify(localStorage)')).not.toContain('refreshToken');
+    await expect
+      .poll(() => phone.evaluate('Object.keys(localStorage).join()'))
+      .not.toContain('keychain');
   });
 
   test('a newcomer activates the account with a mailed code', async () => {
-    const phone = await openPhone();
+    const phone = await world.openPhone();
     await openTab(phone, 'Menu');
     await button(phone, 'Sign in').click();
     await field(phone, 'Username').fill(NEWCOMER);

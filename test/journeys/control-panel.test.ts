@@ -2,7 +2,7 @@ import { HOUR } from '@afterglow/core/time';
 import { expect, test } from 'vitest';
 import { button, expectVisible, useWorld } from '../support/journey';
 
-const world = useWorld();
+const world = useWorld({ livePicture: false });
 
 test('the control panel changes the world, and the framed phone notices at once', async () => {
   const desk = await world.openPhone({

@@ -1,7 +1,8 @@
 import { DAY, SECOND } from '@afterglow/core/time';
 import { beforeAll, expect, test } from 'vitest';
 import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
-import { HOME_LOGIN, openFromMenu, signIn, switchNetwork } from '../support/session';
+import { pressOverVideo } from '../support/live';
+import { HOME_LOGIN, openFromMenu, signedInBefore, switchNetwork } from '../support/session';
 
 const world = useWorld({ livePicture: false });
 let bought, rented, series;
@@ -22,8 +23,9 @@ const noteWhereVideosStart = (page) =>
   });
 
 async function openTitle(title) {
-  const phone = await world.openPhone({ prepare: noteWhereVideosStart });
-  await signIn(phone);
+  const phone = await world.openPhone({
+    prepare: (page) => Promise.all([signedInBefore(world, page), noteWhereVideosStart(page)]),
+  });
   await openFromMenu(phone, 'My library');
   await phone.getByRole('button', { name: title.name }).click();
   return phone;
@@ -46,9 +48,7 @@ async function watch(phone) {
 }
 
 async function pauseAt(phone, fraction) {
-  // Focus pins the controls, as it does for a screen reader.
-  await button(phone, 'Show controls').focus();
-  await button(phone, 'Pause').click();
+  await pressOverVideo(phone, 'Pause');
   const scrubber = phone.getByRole('slider', { name: 'Position' });
   const { width } = await scrubber.boundingBox();
   await scrubber.click({ position: { x: 16 + fraction * (width - 32), y: 22 } });

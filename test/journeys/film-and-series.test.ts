@@ -1,5 +1,6 @@
 import { allDrafts, saveTitles } from '@afterglow/backend/catalogue/editing';
 import { expect, test } from 'vitest';
+import { codeMailedAfter } from '../support/households';
 import { button, expectGone, expectVisible, useWorld } from '../support/journey';
 import {
   completeSignIn,
@@ -96,10 +97,8 @@ test('after five wrong PINs, a mailed code sets a new one and the rental goes on
   const phone = await startSale('Tallow', /^Rent/, OTHER_LOGIN);
   for (let attempt = 0; attempt < 5; attempt++) await enterPin(phone, '0000');
   await button(phone, 'Reset PIN').click();
-  await button(phone, /code/).click();
-
-  await expect.poll(() => world.backend.mailbox.length).toBe(1);
-  await field(phone, /^Code/).fill(/\d{4} ?\d{4}/.exec(world.backend.mailbox[0].text)[0]);
+  const code = await codeMailedAfter(world.backend, () => button(phone, /code/).click());
+  await field(phone, /^Code/).fill(code);
   await field(phone, /PIN$/).and(phone.locator('input')).fill('9753');
   await phone.keyboard.press('Enter');
 

@@ -1,6 +1,14 @@
 import { HOUR, MINUTE, SECOND, toIso } from '@afterglow/core/time';
 import { expect, test } from 'vitest';
-import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import {
+  button,
+  expectGone,
+  expectVisible,
+  NOON,
+  openTab,
+  setDevClock,
+  useWorldFrom,
+} from '../support/journey';
 import {
   dragTimeline,
   expectPlaying,
@@ -9,11 +17,13 @@ import {
   pressOverVideo,
   readBroadcastTime,
   swipe,
+  swipeThrough,
   WATCHED_VIDEO,
 } from '../support/live';
 import { completeSignIn, movePhone } from '../support/session';
 
-const world = useWorld();
+// To the backend, a feed whose clock is set back has restarted, so this one only goes forward.
+const world = useWorldFrom(NOON);
 const now = () => world.backend.platform.clock.now();
 const allChannels = async () => (await world.api().get('/guide/channels')).body;
 const namesOf = (channels) => new Set(channels.map(({ name }) => name));
@@ -87,7 +97,7 @@ test('Acceptance 3, Rewind: the far left is within a minute of 3 h back, and no 
   const after = now();
   await expect.poll(() => behind(phone)).toBeGreaterThan(3 * HOUR - MINUTE);
   await expectPlaying(phone);
-  const { earliest } = await readBroadcastTime(phone);
+  const { earliest } = await readBroadcastTime(phone, { now });
   expect(earliest).toBeGreaterThanOrEqual(before - 3 * HOUR);
   expect(earliest).toBeLessThan(after - 3 * HOUR + MINUTE);
 });
@@ -124,6 +134,16 @@ test('a swipe slides the neighbour in under the finger, in number order, wrappin
     await expectVisible(picture(phone, name));
   }
   await expect.poll(() => players(phone)).toBe(1);
+});
+
+test('a swipe is called off by a flick back, but not by unevenly timed touches', async () => {
+  const [first, second] = await allChannels();
+  const phone = await world.openPhone({ livePicture: false });
+  await expectVisible(picture(phone, first.name));
+  await swipeThrough(phone, [95, 0], [295, 200], [255, 216], [215, 232], [175, 248]);
+  // The curve through the last three points ends heading back, although the finger never does.
+  await swipeThrough(phone, [295, 0], [268, 20], [215, 220], [202, 221], [95, 250]);
+  await expectVisible(picture(phone, second.name));
 });
 
 test('the channel, the favourites and the choice of tracks are remembered', async () => {
@@ -227,9 +247,7 @@ test('a dead feed shows No signal, still rewinds, and comes back', async () => {
 
 test("Acceptance 5, Restart: playback begins within one segment of the program's start", async () => {
   // Well into an hour, some program has both begun and a while to go.
-  await world.backend.changeState({
-    clockOffsetSec: (HOUR - (now() % HOUR) + 20 * MINUTE) / SECOND,
-  });
+  await setDevClock(world, now() - (now() % HOUR) + HOUR + 20 * MINUTE);
   const [from, to] = [now() - 2 * MINUTE, now() + 5 * MINUTE].map(toIso);
   const { body: programs } = await world.api().get(`/guide?from=${from}&to=${to}`);
   const program = programs.find(
@@ -248,7 +266,7 @@ test("Acceptance 5, Restart: playback begins within one segment of the program's
 
 test('a viewer who is live stays live when the clock jumps an hour ahead', async () => {
   const phone = await watch();
-  await world.backend.changeState({ clockOffsetSec: HOUR / SECOND });
+  await setDevClock(world, now() + HOUR);
   await movePhone(world, phone, 'home');
   await expect.poll(() => behind(phone), { timeout: 90 * SECOND }).toBeLessThan(MINUTE);
   await expectPlaying(phone);
@@ -258,7 +276,7 @@ test('a pause that outlasts the window resumes just inside it, with a notice', a
   const phone = await watch();
   await rewind(phone, 2 * HOUR + 55 * MINUTE);
   await button(phone, 'Pause').click();
-  await world.backend.changeState({ clockOffsetSec: 600 });
+  await setDevClock(world, now() + 10 * MINUTE);
   await movePhone(world, phone, 'home');
   await expectVisible(phone.getByText(/3 h \d+ min behind/));
 

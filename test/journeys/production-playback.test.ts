@@ -40,8 +40,8 @@ test.skipIf(lacksFfmpeg)(
     const heldFrom = Date.parse((await get('signal')).held.from);
     await expect.poll(shown, { timeout: 120 * SECOND }).toBeGreaterThan(heldFrom + 22 * SECOND);
 
-    await open();
-    await Promise.all([page.waitForResponse('**/signal'), expectPlaying(page, 'Studio')]);
+    await Promise.all([page.waitForResponse('**/signal'), open()]);
+    await expectPlaying(page, 'Studio');
     const oldestInFeed = Date.now() - (FEED_WINDOW + 1) * SEGMENT_MS;
     await dragTimeline(page, 0);
     await expect.poll(landedOn).toBeLessThan(Math.min(oldestInFeed, heldFrom + 12 * SECOND));

@@ -34,6 +34,13 @@ export const launchChromium = (...args) =>
     ],
   });
 
+/** Puts a value in a phone's storage before the app first starts. */
+export const storeBeforeStart = (page, key, value) =>
+  page.addInitScript(
+    ([key, text]) => location.protocol === 'http:' && (localStorage[key] ??= text),
+    [key, JSON.stringify(value)],
+  );
+
 /** Serves the built browser pages, pointed at the given backend. */
 export function servePages(backendUrl) {
   const files = sirv(`${import.meta.dirname}/../../dev/.cache/site`, { dev: true });

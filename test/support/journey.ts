@@ -1,36 +1,37 @@
 import { SECOND } from '@afterglow/core/time';
-import { format, set } from 'date-fns';
+import { format } from 'date-fns';
 import { afterEach, beforeEach, expect } from 'vitest';
 import { forThisFile } from './backend';
 import { startWorld } from './world';
 
-/** One world for the file. Each test starts at home, on time, with no phone open. */
-export function useWorld(everyPhone) {
-  const world = forThisFile(() => startWorld(everyPhone));
+/** A Wednesday. The sample schedule differs from day to day, but a date's is always the same. */
+export const NOON = Date.parse('2040-01-11T12:05+01:00');
+
+const clockAt = (moment) => ({ clockOffsetSec: (moment - Date.now()) / SECOND });
+
+export const setDevClock = (world, moment) => world.backend.changeState(clockAt(moment));
+
+/** One world for the file, whose clock runs on. Each test starts at home, with no phone open. */
+export function useWorldFrom(moment, everyPhone) {
+  const world = forThisFile(() => startWorld(everyPhone, clockAt(moment)));
   afterEach(async () => {
     await world.closePhones();
-    await world.backend.changeState({
-      network: 'home',
-      clockOffsetSec: 0,
-      delayMs: 0,
-      cutChannel: null,
-    });
+    await world.backend.changeState({ network: 'home', delayMs: 0, cutChannel: null });
     expect(world.pageErrors.splice(0)).toEqual([]);
   });
   return world;
 }
 
-export const setDevClock = (world, moment) =>
-  world.backend.changeState({ clockOffsetSec: (moment - Date.now()) / SECOND });
-
-export const NOON = set(Date.now(), { hours: 12, minutes: 5, seconds: 0 }).getTime();
-
-/** Each test starts at the same hour on every run, so that neither night nor midnight gets in. */
-export function useWorldAtNoon(everyPhone) {
-  const world = useWorld(everyPhone);
-  beforeEach(() => setDevClock(world, NOON));
+function useWorldSetTo(timeToStart, everyPhone) {
+  const world = useWorldFrom(timeToStart(), everyPhone);
+  beforeEach(() => setDevClock(world, timeToStart()));
   return world;
 }
+
+/** Each test starts at the real time, which is also the phone's. */
+export const useWorld = (everyPhone) => useWorldSetTo(Date.now, everyPhone);
+
+export const useWorldAtNoon = (everyPhone) => useWorldSetTo(() => NOON, everyPhone);
 
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });

@@ -1,4 +1,5 @@
 import { DAY, MINUTE, toIso } from '@afterglow/core/time';
+import { storeBeforeStart } from './browser';
 import { button, NOON, openTab } from './journey';
 
 const clockTime = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone: 'Europe/Oslo' });
@@ -35,9 +36,7 @@ export const decoderNamed = async (world, name) =>
 
 /** For `openPhone`: what the phone's system allows before the app starts. */
 export const withNotifications = (state) => (page) =>
-  page.addInitScript(
-    `localStorage['phone.notifications'] ??= ${JSON.stringify(JSON.stringify({ state, version: 0 }))}`,
-  );
+  storeBeforeStart(page, 'phone.notifications', { state, version: 0 });
 
 export async function openOnPhone(phone, { title, time, channel }) {
   await openTab(phone, 'Guide');

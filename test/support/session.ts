@@ -1,4 +1,5 @@
 import logins from '../../dev/accounts.json' with { type: 'json' };
+import { storeBeforeStart } from './browser';
 import { button, expectGone, openTab } from './journey';
 
 export const [HOME_LOGIN, OTHER_LOGIN, OTHER_EQUIPMENT_LOGIN] = logins;
@@ -20,6 +21,12 @@ export async function signIn(phone, login = HOME_LOGIN) {
   await button(phone, 'Sign in').click();
   await completeSignIn(phone, login);
 }
+
+/** Prepares a phone that was signed in when it was last used. */
+export const signedInBefore = async (world, page) => {
+  const { body: tokens } = await world.api().post('/auth/login', HOME_LOGIN);
+  await storeBeforeStart(page, 'keychain.tokens', tokens);
+};
 
 /** Opens My library, Downloads, Recordings, Reminders or Settings. */
 export async function openFromMenu(phone, name) {

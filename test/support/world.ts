@@ -1,6 +1,6 @@
-import { startDevBackend } from '../../dev/backend/dev-backend';
 import { launchChromium, PHONE, servePages } from './browser';
 import { apiClient } from './http';
+import { startSampleBackend } from './sample-backend';
 import { createScratch } from './scratch';
 
 /** Playwright's own routing would also turn off the cache, which makes every start slower. */
@@ -12,13 +12,10 @@ const NO_LIVE_PICTURE = `XMLHttpRequest = class extends XMLHttpRequest {
 }`;
 
 /** What `npm run dev` runs, on a database and ports of its own, with a browser to drive it. */
-export async function startWorld(everyPhone = {}) {
+export async function startWorld(everyPhone = {}, startState) {
   const scratch = await createScratch();
-  const { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir, TOKEN_SECRET: secret } = scratch.env;
-  const startOn = (port, startState) =>
-    startDevBackend({ databaseUrl, mediaDir, secret, port, startState });
   const launching = launchChromium();
-  let backend = await startOn(0);
+  let backend = await startSampleBackend(scratch, { startState });
   const browser = await launching;
   const pages = await servePages(backend.url);
   const pageErrors = [];
@@ -57,7 +54,8 @@ export async function startWorld(everyPhone = {}) {
       const { body: state } = await apiClient(backend.url).get('/dev/state');
       await backend.stop();
       await whileDown?.();
-      backend = await startOn(Number(new URL(backend.url).port), state);
+      const port = Number(new URL(backend.url).port);
+      backend = await startSampleBackend(scratch, { port, startState: state });
     },
     async stop() {
       await browser.close();
