@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { ListedAiring, StoredAiring } from '@afterglow/core/guide/airing';
 import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import { reviseChannel } from '@afterglow/core/guide/revision';
 import { DAY, MINUTE, toIso } from '@afterglow/core/time';
@@ -14,7 +15,8 @@ import { programs } from '../tables';
 import { mapChannels } from './channel-mapping';
 import type { GuideFile, ReadOptions } from './guide-file';
 import { loadIdentities } from './identities';
-import { createProgramWriter, storedOn } from './program-store';
+import { createProgramWriter } from './program-writer';
+import { storedOn } from './stored-airings';
 
 /** The guide's first day is shown from its midnight, so one more day is kept than it reaches. */
 const KEPT_MS = (GUIDE_REACH_DAYS + 1) * DAY;
@@ -34,7 +36,12 @@ interface Pair {
 const loadingAhead = <Item, Loaded>(
   items: Item[],
   load: (item: Item) => Promise<Loaded>,
-): AsyncIterable<Loaded> => Readable.from(items).map(load, { concurrency: 2 });
+): AsyncIterable<Loaded> => Readable.from(items).map(load, { concurrency: 3 });
+
+const shifted = (airings: ListedAiring[], by: number) =>
+  by === 0
+    ? airings
+    : airings.map((airing) => ({ ...airing, start: airing.start + by, end: airing.end + by }));
 
 /** Which of our channels each of the guide's fills. Reports those left over on either side. */
 async function pairChannels(tx: Database, { guide, warn }: Import) {
@@ -87,35 +94,37 @@ export async function applyGuide(tx: Database, connection: pg.PoolClient, work: 
       Promise.all(
         targets.map(async (target) => ({
           ...target,
-          stored: await storedOn(storage.pool, target.id),
+          stored: await storedOn(storage.db, target.id),
         })),
       ),
     ]);
 
-  for await (const [listed, targets] of loadingAhead(pairs, load)) {
-    work.onProgress?.(`Stored ${counts.channels} channels`);
-    for (const { id, guideShiftMin, stored } of targets) {
-      const shift = guideShiftMin * MINUTE;
-      const airings = listed
-        .map((airing) =>
-          shift ? { ...airing, start: airing.start + shift, end: airing.end + shift } : airing,
-        )
-        .filter(({ end }) => isHistoric || end > weekAgo);
-      const revision = reviseChannel(stored, airings, identities.on(id));
-      await writer.add(id, revision);
+  async function revise(listed: ListedAiring[], target: ChannelRow & { stored: StoredAiring[] }) {
+    const { id, guideShiftMin, stored } = target;
+    const airings = shifted(listed, guideShiftMin * MINUTE).filter(
+      ({ end }) => isHistoric || end > weekAgo,
+    );
+    const revision = reviseChannel(stored, airings, identities.on(id));
+    await writer.add(id, revision);
 
-      const { added, changed, removed, unchanged } = revision;
-      counts.added += added.length;
-      counts.changed += changed.length;
-      counts.removed += removed.length;
-      counts.unchanged += unchanged;
-      counts.tooOld += listed.length - airings.length;
-      counts.channels++;
-      if (added.length + changed.length + removed.length > 0) changedChannels.push(id);
-    }
+    const { added, changed, removed, unchanged } = revision;
+    counts.added += added.length;
+    counts.changed += changed.length;
+    counts.removed += removed.length;
+    counts.unchanged += unchanged;
+    counts.tooOld += listed.length - airings.length;
+    counts.channels++;
+    if (added.length + changed.length + removed.length > 0) changedChannels.push(id);
   }
 
-  await writer.finish();
+  try {
+    for await (const [listed, targets] of loadingAhead(pairs, load)) {
+      work.onProgress?.(`Stored ${counts.channels} channels`);
+      for (const target of targets) await revise(listed, target);
+    }
+  } finally {
+    await writer.finish();
+  }
   await identities.save();
   if (!isHistoric) await tx.delete(programs).where(lte(programs.end, new Date(weekAgo)));
   if (changedChannels.length > 0) await enqueueGuideFollowUps(tx, changedChannels);

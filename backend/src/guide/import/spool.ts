@@ -24,6 +24,7 @@ export async function createSpool() {
   const piles = new Map<string, Pile>();
   const waitingPiles: Pile[] = [];
   let [waitingLength, fileLength] = [0, 0];
+  let appending = Promise.resolve();
 
   return {
     keys: () => [...piles.keys()],
@@ -47,10 +48,14 @@ export async function createSpool() {
         fileLength += block.length;
         return block;
       });
-      await file.appendFile(Buffer.concat(blocks));
+      await appending;
+      appending = file.appendFile(Buffer.concat(blocks));
+      // Reading goes on meanwhile. A failure is thrown by the next `drain` or `read`.
+      appending.catch(() => {});
     },
 
     async read(key: string): Promise<string[]> {
+      await appending;
       const { written = [], waiting = [] } = piles.get(key) ?? {};
       const blocks = await Promise.all(
         written.map(async ({ position, length }) => {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { StoredAiring } from '@afterglow/core/guide/airing';
 import type { Revision } from '@afterglow/core/guide/revision';
@@ -6,8 +8,8 @@ import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import { memoize } from '../../imports/memoize';
 
-/** PostgreSQL idles between batches, until we next look at the connection. */
-const BATCH_ROWS = 5000;
+const DELETES_PER_BATCH = 2000;
+const BUFFERED_BYTES = 2 ** 21;
 
 /** A guide's texts have no control characters, which leaves only the backslash to escape. */
 const cell = (value: string | number | null) =>
@@ -39,53 +41,50 @@ const copyLine = (channelId: string, program: StoredAiring) =>
     program.restartBlocked,
   ].join('\t');
 
-/** In order of start. One JSON value is read much faster than as many rows and columns. */
-export async function storedOn(pool: pg.Pool, channelId: string): Promise<StoredAiring[]> {
-  const { rows } = await pool.query<{ airings: StoredAiring[] | null }>(
-    `select json_agg(airing) as airings from (
-       select id, title, folded_title as "foldedTitle",
-         (date_part('epoch', start) * 1000)::bigint as start,
-         (date_part('epoch', "end") * 1000)::bigint as "end",
-         synopsis, episode_title as "episodeTitle", season, episode, category,
-         content_id as "contentId", series_id as "seriesId", episode_key as "episodeKey",
-         restart_blocked as "restartBlocked"
-       from programs where channel_id = $1 order by programs."end") airing`,
-    [channelId],
-  );
-  return rows[0]?.airings ?? [];
-}
-
-/** Writes revisions in batches, one of which PostgreSQL works on while the next is made ready. */
+/**
+ * Writes revisions while the next ones are made ready. One COPY runs until rows must be deleted,
+ * so that PostgreSQL never waits for a command. Only `finish` frees the connection.
+ */
 export function createProgramWriter(transaction: pg.PoolClient) {
   const outdatedIds: string[] = [];
-  const blocks: Buffer[] = [];
-  let waitingRows = 0;
-  let writing = Promise.resolve();
+  const waiting: Buffer[] = [];
+  let copy: PassThrough | undefined;
+  let written = Promise.resolve();
 
-  async function write(ids: string[], rows: Buffer[]) {
+  async function replace(ids: string[], blocks: PassThrough) {
     if (ids.length > 0) await transaction.query('delete from programs where id = any($1)', [ids]);
-    if (rows.length > 0) await pipeline([Buffer.concat(rows)], transaction.query(copyFrom(COPY)));
+    await pipeline(blocks, transaction.query(copyFrom(COPY)));
   }
 
-  async function startBatch() {
-    await writing;
-    waitingRows = 0;
-    writing = write(outdatedIds.splice(0), blocks.splice(0));
-    // A failure is thrown when the next batch, or `finish`, waits for this one.
-    writing.catch(() => {});
+  function endCopy() {
+    copy?.end();
+    return written;
+  }
+
+  async function flush() {
+    if (!copy || outdatedIds.length > 0) {
+      await endCopy();
+      copy = new PassThrough({ writableHighWaterMark: BUFFERED_BYTES });
+      written = replace(outdatedIds.splice(0), copy);
+      // A failure is thrown by whatever next waits for the COPY.
+      written.catch(() => {});
+    }
+    for (const block of waiting.splice(0)) copy.write(block);
+    if (copy.writableNeedDrain) await Promise.race([once(copy, 'drain'), written]);
   }
 
   return {
     async add(channelId: string, { added, changed, removed }: Revision) {
       for (const { id } of [...changed, ...removed]) outdatedIds.push(id);
       const lines = [...changed, ...added].map((program) => copyLine(channelId, program));
-      if (lines.length > 0) blocks.push(Buffer.from([...lines, ''].join('\n')));
-      waitingRows += lines.length + removed.length;
-      if (waitingRows >= BATCH_ROWS) await startBatch();
+      if (lines.length > 0) waiting.push(Buffer.from([...lines, ''].join('\n')));
+      const waitingBytes = waiting.reduce((sum, { length }) => sum + length, 0);
+      const mayWait = outdatedIds.length < DELETES_PER_BATCH && waitingBytes < BUFFERED_BYTES / 2;
+      if (outdatedIds.length === 0 || !mayWait) await flush();
     },
     async finish() {
-      await startBatch();
-      await writing;
+      await flush();
+      await endCopy();
     },
   };
 }
