@@ -254,6 +254,15 @@ describe('what an import leaves alone', () => {
     expect(await stored()).toEqual(before);
   });
 
+  test('a failure between two channels ends the COPY, and stores neither', async () => {
+    function onProgress(step) {
+      if (step === 'Stored 1 channels') throw new Error('Interrupted');
+    }
+    const guide = xmltv(evening('one', 15), evening('two', 15));
+    await expect(importGuide(storage, guide, { onProgress })).rejects.toThrow('Interrupted');
+    expect(await stored()).toEqual([]);
+  });
+
   test('a partial guide touches only the channels and hours that it covers', async () => {
     await load(evening('one', 15), evening('one', 16), evening('one', 17), evening('two', 15));
     const report = await load(
