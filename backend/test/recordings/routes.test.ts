@@ -225,6 +225,26 @@ describe('conflicts', () => {
     await viewer.cancel(quiz);
     expect(await viewer.verdicts()).toEqual(['cancelled', 'scheduled', 'scheduled']);
   });
+
+  test('with a repeat end when a decoder returns with the first showing', async () => {
+    const decoder = await install(1);
+    const crime = { title: 'Crime', channelId: 'one', seriesId: 'crime', episodeKey: 's1e1' };
+    const [first, , chat] = await addPrograms(
+      backend,
+      ...[0, 1].map((day) => ({ ...crime, start: at('20:00', day) })),
+      { title: 'Chat', channelId: 'two', seriesId: 'chat', start: at('19:45', 1) },
+    );
+    await viewer.record(decoder, first, SERIES);
+    await eventually(viewer.list).toMatchObject([{ confirmed: true }]);
+    await decoder.control({ network: false });
+    backend.clock.set(at('21:00'));
+    await viewer.record(decoder, chat, SERIES);
+    expect(await viewer.verdicts()).toEqual(['decoder_unreachable', 'conflict', 'scheduled']);
+
+    backend.clock.set(at('20:20', 1));
+    await decoder.control({ network: true });
+    await eventually(viewer.verdicts).toEqual(['done', 'decoder_unreachable', 'other_showing']);
+  });
 });
 
 describe('a new guide', () => {
