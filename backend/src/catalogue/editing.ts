@@ -1,12 +1,11 @@
 import { foldText } from '@afterglow/core/text';
-import { eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { announce } from '../platform/announcements';
 import type { Database } from '../platform/database';
 import { upsertRows } from '../platform/json-rows';
 import { preferIndexes } from '../platform/look-ups';
-import { Refusal } from '../platform/refusal';
 import { titles, type TitleRow } from './tables';
-import { findTitle, TITLES_CHANGED, toTitle } from './titles';
+import { TITLES_CHANGED } from './titles';
 
 const { searchName, categoryKeys, seasonCount, withdrawn, listed, arrival, ...draftColumns } =
   getTableColumns(titles);
@@ -62,28 +61,4 @@ export async function saveTitles(db: Database, drafts: TitleDraft[]) {
       .where(inArray(titles.id, [...new Set(series)]));
     await announce(tx, TITLES_CHANGED);
   });
-}
-
-/** Takes titles off sale, or puts them back. Households keep what they have paid for. */
-export function setWithdrawn(db: Database, ids: string[], isWithdrawn: boolean) {
-  return db.transaction(async (tx) => {
-    const changed = [];
-    for (const id of ids) {
-      const { name, seriesId } = await findTitle(tx, id);
-      if (seriesId) throw new Refusal('invalid_request', `${id} is sold with ${seriesId}`);
-      await tx.update(titles).set({ withdrawn: isWithdrawn }).where(eq(titles.id, id));
-      changed.push({ id, name, withdrawn: isWithdrawn });
-    }
-    await announce(tx, TITLES_CHANGED);
-    return changed;
-  });
-}
-
-/** Every film and series with its prices, on sale or not. */
-export async function listStock(db: Database) {
-  const rows = await db.select().from(titles).where(ne(titles.kind, 'episode')).orderBy(titles.id);
-  return rows.map((row) => ({
-    ...toTitle({ ...row, listed: true }),
-    state: row.listed ? 'listed' : row.withdrawn ? 'withdrawn' : 'no episodes',
-  }));
 }

@@ -1,4 +1,4 @@
-import { libraryAt, rentalEnd } from '@afterglow/core/catalogue/entitlements';
+import { libraryAt, priceOf, rentalEnd } from '@afterglow/core/catalogue/entitlements';
 import { toDecimal, toMinorUnits } from '@afterglow/core/catalogue/money';
 import type { Entitlement, Order, SaleType } from '@afterglow/core/catalogue/sales-contract';
 import { onlyRow, takeTurn } from '../platform/database';
@@ -18,7 +18,7 @@ interface Sale {
 
 /** What to charge, provided that it is what the viewer was shown. */
 function agreedAmount(title: TitleRow, { type, shown }: Sale): number {
-  const amount = type === 'rent' ? title.rentPrice : title.buyPrice;
+  const amount = priceOf(title, type);
   if (title.seriesId) throw new Refusal('not_for_sale', 'An episode is sold with its series');
   if (!title.listed || amount === null) {
     throw new Refusal('not_for_sale', `This title is not available to ${type}`);

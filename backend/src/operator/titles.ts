@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { listStock, setWithdrawn } from '../catalogue/editing';
+import { listStock, setWithdrawn } from '../catalogue/stock';
 import { importTitles } from '../catalogue/import/import-titles';
 import { report, table, withStorage } from './command';
 import { withProgress } from './progress';

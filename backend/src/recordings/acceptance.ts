@@ -1,6 +1,6 @@
 import type { Decoder } from '@afterglow/core/decoders/contract';
 import { phaseOf } from '@afterglow/core/guide/listings';
-import { isActive } from '@afterglow/core/recordings/booking';
+import { hasLost, isActive } from '@afterglow/core/recordings/booking';
 import type { AcceptedRecording, Recording } from '@afterglow/core/recordings/contract';
 import { lacksRoom } from '@afterglow/core/recordings/storage';
 import { onlyRow, type Database } from '../platform/database';
@@ -10,7 +10,7 @@ function describeSeries(ruleId: string, recordings: Recording[], now: number) {
   const coming = recordings.filter(
     (episode) => episode.ruleId === ruleId && phaseOf(episode, now) !== 'ended',
   );
-  const clashing = coming.filter(({ reason }) => reason === 'conflict');
+  const clashing = coming.filter(hasLost);
   return { ruleId, scheduled: coming.filter(isActive).length, clashing: clashing.length };
 }
 

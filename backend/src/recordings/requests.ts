@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  hasResult,
   isActive,
   newBooking,
   type Requested,
@@ -7,7 +8,7 @@ import {
 } from '@afterglow/core/recordings/booking';
 import type { RecordingRequest } from '@afterglow/core/recordings/contract';
 import { planRecordings, type Agenda } from '@afterglow/core/recordings/planner';
-import { hasResult, tunerHolders, withRequest } from '@afterglow/core/recordings/requests';
+import { tunerHolders, withRequest } from '@afterglow/core/recordings/requests';
 import { fits } from '@afterglow/core/recordings/tuners';
 import { and, eq } from 'drizzle-orm';
 import { commandableDecoder } from '../decoders/queries';

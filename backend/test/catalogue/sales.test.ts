@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { monthIn, writeBillingCsv } from '@afterglow/backend/catalogue/billing';
-import { setWithdrawn } from '@afterglow/backend/catalogue/editing';
+import { setWithdrawn } from '@afterglow/backend/catalogue/stock';
 import { charges } from '@afterglow/backend/catalogue/tables';
 import { checkDownloadLicense } from '@afterglow/core/catalogue/license';
 import { DAY, HOUR, MINUTE } from '@afterglow/core/time';

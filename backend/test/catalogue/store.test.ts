@@ -1,4 +1,4 @@
-import { setWithdrawn } from '@afterglow/backend/catalogue/editing';
+import { setWithdrawn } from '@afterglow/backend/catalogue/stock';
 import { beforeAll, expect, test } from 'vitest';
 import { useBackend } from '../../../test/support/backend';
 import { addTitle } from '../../../test/support/titles';

@@ -6,7 +6,7 @@ export const RENTAL_HOURS = 48;
 
 export const rentalEnd = (acquiredAt: number) => acquiredAt + RENTAL_HOURS * HOUR;
 
-export const priceOf = (title: Title, type: SaleType) =>
+export const priceOf = <Price>(title: Record<`${SaleType}Price`, Price>, type: SaleType) =>
   type === 'rent' ? title.rentPrice : title.buyPrice;
 
 /** Episodes are sold as their series. */

@@ -62,6 +62,9 @@ export const hasLost = ({ reason }: Standing) => reason === 'conflict';
 export const isOpen = (booking: Standing) =>
   isActive(booking) || PLANNING_REASONS.some((reason) => reason === booking.reason);
 
+/** The decoder has reported on it, or its time has passed in silence. */
+export const hasResult = (booking: Booking) => !isOpen(booking) && booking.state !== 'cancelled';
+
 /** The viewer cancelled this episode of a series rule, which then skips its other showings too. */
 export const isUnwanted = ({ ruleId, state, reason }: Booking) =>
   ruleId !== null && state === 'cancelled' && reason === null;

@@ -1,8 +1,7 @@
 import type { RecordingReport } from '../decoders/protocol';
 import { SECOND } from '../time';
-import { failed, hasLost, isActive, SCHEDULED, type Booking } from './booking';
+import { failed, hasLost, hasResult, isActive, SCHEDULED, type Booking } from './booking';
 import { planRecordings, type Agenda, type Plan } from './planner';
-import { hasResult } from './requests';
 import { fits, overlap } from './tuners';
 
 /** A tuner takes a moment to change channel, and that does not make a recording partial. */

@@ -1,15 +1,4 @@
-import {
-  cancelled,
-  episodeOf,
-  inSameSeries,
-  isActive,
-  isOpen,
-  isUnwanted,
-  type Booking,
-} from './booking';
-
-/** The decoder has reported on it, or its time has passed in silence. */
-export const hasResult = (booking: Booking) => !isOpen(booking) && booking.state !== 'cancelled';
+import { cancelled, episodeOf, inSameSeries, isActive, isUnwanted, type Booking } from './booking';
 
 /** The bookings that hold a tuner from now on. */
 export const tunerHolders = (bookings: Booking[], now: number) =>
