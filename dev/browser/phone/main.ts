@@ -8,10 +8,12 @@ import { BrowserPicture } from './BrowserPicture';
 import { BrowserVideo } from './BrowserVideo';
 import { browserSecrets } from './browserSecrets';
 import { browserNotifications } from './notifications/browserNotifications';
+import { keepTapsAfterSwipes } from './keepTapsAfterSwipes';
 import { scaleText } from './scaleText';
 
 const textScale = Number(new URLSearchParams(location.search).get('textScale'));
 if (textScale) scaleText(textScale);
+keepTapsAfterSwipes();
 
 // A phone has its fonts with it, offline too.
 document.fonts.forEach((font) => void font.load().catch(console.warn));
