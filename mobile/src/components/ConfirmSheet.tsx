@@ -10,31 +10,29 @@ interface Props {
   confirmLabel: string;
   /** For when "Cancel" would be ambiguous, as in cancelling a recording. */
   keepLabel?: string;
+  look?: 'danger' | 'primary';
   onConfirm(): void;
   onClose(): void;
 }
 
-/** Asks before something is removed or ended. */
+/** A question with two answers. It stays open until its parent unmounts it. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
   keepLabel,
+  look = 'danger',
   onConfirm,
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  function confirm() {
-    onClose();
-    onConfirm();
-  }
   return (
     <Sheet
       title={title}
       onClose={onClose}
       footer={
         <>
-          <Button look="danger" label={confirmLabel} onPress={confirm} />
+          <Button look={look} label={confirmLabel} onPress={onConfirm} />
           <Button look="secondary" label={keepLabel ?? t('cancel')} onPress={onClose} />
         </>
       }

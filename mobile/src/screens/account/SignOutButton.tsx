@@ -11,11 +11,13 @@ export function SignOutButton() {
   const { t } = useTranslation('account');
   const { session } = useServices();
   const [asking, setAsking] = useState(false);
-  const signOut = () =>
+  function signOut() {
+    setAsking(false);
     session.signOut().then(
       () => showNotice('success', t('signOut.done')),
       (error: unknown) => showNotice('error', describeFailure(error)),
     );
+  }
   return (
     <>
       <Button

@@ -51,9 +51,10 @@ export function DownloadsScreen() {
           title={t('confirmDelete.title')}
           message={t('confirmDelete.message', { name: fullNameOf(deleting.title) })}
           confirmLabel={t('confirmDelete.confirm')}
-          onConfirm={() =>
-            remove(deleting).catch(() => showNotice('error', t('confirmDelete.failed')))
-          }
+          onConfirm={() => {
+            setDeleting(null);
+            remove(deleting).catch(() => showNotice('error', t('confirmDelete.failed')));
+          }}
           onClose={() => setDeleting(null)}
         />
       )}

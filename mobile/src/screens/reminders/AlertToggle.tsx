@@ -6,13 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationAccess } from '../../alerts/alerts';
 import { useChannel } from '../../api/channels';
 import { useServices } from '../../app/services';
-import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showNotice } from '../../components/notices';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { describeFailure } from '../../i18n/describeFailure';
 import { formatTime } from '../../i18n/format';
-import { colors } from '../../theme';
 import { ReminderToggle } from './ReminderToggle';
 
 export function AlertToggle({ program, current }: { program: Program; current?: Reminder }) {
@@ -50,21 +47,15 @@ export function AlertToggle({ program, current }: { program: Program; current?: 
         onPress={() => mutate(!current)}
       />
       {refused && (
-        <Sheet
+        <ConfirmSheet
+          look="primary"
           title={t('ask')}
+          message={t('notSaved')}
+          confirmLabel={t('openSettings')}
+          keepLabel={t('notNow')}
+          onConfirm={() => device.notifications.openSettings('allowed')}
           onClose={reset}
-          footer={
-            <>
-              <Button
-                label={t('openSettings')}
-                onPress={() => device.notifications.openSettings('allowed')}
-              />
-              <Button look="secondary" label={t('notNow')} onPress={reset} />
-            </>
-          }
-        >
-          <Text color={colors.dim}>{t('notSaved')}</Text>
-        </Sheet>
+        />
       )}
     </>
   );

@@ -53,6 +53,7 @@ export function AutoSwitchToggle({ program, current }: { program: Program; curre
       {sheet}
       {clash && (
         <ConfirmSheet
+          look="primary"
           title={t('title')}
           message={describeSwitchConflict(clash.other, clash.decoder)}
           confirmLabel={t('replace', { title: program.title })}
