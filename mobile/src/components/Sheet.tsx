@@ -30,6 +30,19 @@ interface Props {
   children?: ReactNode;
 }
 
+export function SheetTitle({ children }: { children: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="title"
+      numberOfLines={3}
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+    >
+      {children}
+    </Text>
+  );
+}
+
 /** A bottom sheet for a route that is presented over the screen before it. */
 export function SheetFrame({ title, header, footer, covered, onClose, children }: Props) {
   const { t } = useTranslation();
@@ -50,18 +63,7 @@ export function SheetFrame({ title, header, footer, covered, onClose, children }
         style={[styles.sheet, covered && styles.covered, rising]}
       >
         <Row gap={space.md} style={styles.header}>
-          <Column grow>
-            {header ?? (
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={3}
-                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-              >
-                {title}
-              </Text>
-            )}
-          </Column>
+          <Column grow>{header ?? <SheetTitle>{title}</SheetTitle>}</Column>
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
         </Row>
         <ScrollView

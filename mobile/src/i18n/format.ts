@@ -48,8 +48,9 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
 }
 
-/** Never "0 min" while anything is left. */
-export const formatTimeLeft = (leftMs: number) => formatDuration(Math.max(MINUTE, leftMs));
+/** "12 min left", and never "0 min left". */
+export const formatTimeLeft = (leftMs: number) =>
+  t('timeLeft', { duration: formatDuration(Math.max(MINUTE, leftMs)) });
 
 /** As a player shows it: 4:05, or 1:04:05. */
 export const formatPlayTime = (ms: number) =>

@@ -13,9 +13,11 @@ export const common = {
   hours: '{{hours}} h',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  timeLeft: '{{duration}} left',
   seasonShort: 'S{{season}}',
   episodeShort: 'E{{episode}}',
   tabs: { Live: 'Live TV', Guide: 'Guide', Catalogue: 'Film and Series', Menu: 'Menu' },
+  openTab: { Guide: 'Open the guide', Catalogue: 'Browse Film and Series' },
   loadFailed: 'This could not be loaded',
   crash: {
     title: 'Something went wrong',

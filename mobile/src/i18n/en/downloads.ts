@@ -4,7 +4,6 @@ export const downloads = {
   empty: {
     title: 'No downloads yet',
     message: 'Download films and episodes that you have bought, and watch them anywhere.',
-    browse: 'Browse Film and Series',
   },
   used: '{{size}} in downloads',
   free: '{{size}} free',

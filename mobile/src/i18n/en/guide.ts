@@ -26,7 +26,6 @@ export const guide = {
   live: 'Live',
   ended: 'Ended',
   series: 'Series',
-  timeLeft: '{{duration}} left',
   goToChannel: 'Go to channel',
   restart: 'Restart',
   'watch-from-start': 'Watch from start',

@@ -23,7 +23,6 @@ export const live = {
   nowIs: 'Now: {{title}}, {{details}}',
   next: 'Next',
   nextIs: 'Next: {{title}}, {{time}}',
-  left: '{{left}} left',
   channelNumber: 'Channel {{number}}',
   noListings: 'Nothing more is listed yet',
   addFavourite: 'Add to favourites',
@@ -41,5 +40,4 @@ export const live = {
   signInForMoreHint: 'Your subscription comes with you when you leave home.',
   noChannels: 'No channels to watch here',
   noChannelsHint: 'The guide still lists every channel and program.',
-  openGuide: 'Open the guide',
 };

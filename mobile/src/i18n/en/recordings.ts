@@ -118,7 +118,6 @@ export const recordings = {
   empty: {
     title: 'Nothing set to record',
     message: 'Pick a program in the guide and tap Record.',
-    openGuide: 'Open the guide',
     signInTitle: 'Sign in to reach your decoders',
     signInMessage: 'Away from home, recordings need your account.',
     noDecoderTitle: 'No decoder found',

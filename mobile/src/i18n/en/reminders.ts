@@ -65,6 +65,5 @@ export const reminders = {
     title: 'No reminders yet',
     message:
       'Pick a program in the guide to get an alert before it starts, or to have your TV switch to it.',
-    action: 'Open the guide',
   },
 };

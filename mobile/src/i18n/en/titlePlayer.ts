@@ -6,7 +6,6 @@ export const titlePlayer = {
   watchAgain: 'Watch again',
   continueWatching: 'Continue watching',
   resume: 'Resume {{episode}}',
-  timeLeft: '{{duration}} left',
   notEntitled: {
     title: 'This is not in your library',
     message: 'If it was a rental, it has ended. Go back to rent or buy it.',

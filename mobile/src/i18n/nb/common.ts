@@ -15,9 +15,11 @@ export const common: typeof english = {
   hours: '{{hours}} t',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} t {{minutes}} min',
+  timeLeft: '{{duration}} igjen',
   seasonShort: 'S{{season}}',
   episodeShort: 'E{{episode}}',
   tabs: { Live: 'Direkte-TV', Guide: 'Guide', Catalogue: 'Film og serier', Menu: 'Meny' },
+  openTab: { Guide: 'Åpne guiden', Catalogue: 'Utforsk Film og serier' },
   loadFailed: 'Dette kunne ikke lastes',
   crash: {
     title: 'Noe gikk galt',

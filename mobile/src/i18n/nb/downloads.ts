@@ -6,7 +6,6 @@ export const downloads: typeof english = {
   empty: {
     title: 'Ingen nedlastinger ennå',
     message: 'Last ned filmer og episoder du har kjøpt, og se dem hvor som helst.',
-    browse: 'Utforsk Film og serier',
   },
   used: '{{size}} lastet ned',
   free: '{{size}} ledig',

@@ -28,7 +28,6 @@ export const guide: typeof english = {
   live: 'Direkte',
   ended: 'Ferdig',
   series: 'Serie',
-  timeLeft: '{{duration}} igjen',
   goToChannel: 'Gå til kanal',
   restart: 'Start på nytt',
   'watch-from-start': 'Se fra start',

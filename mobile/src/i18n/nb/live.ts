@@ -25,7 +25,6 @@ export const live: typeof english = {
   nowIs: 'Nå: {{title}}, {{details}}',
   next: 'Neste',
   nextIs: 'Neste: {{title}}, {{time}}',
-  left: '{{left}} igjen',
   channelNumber: 'Kanal {{number}}',
   noListings: 'Ingen flere programmer er oppført ennå',
   addFavourite: 'Legg til i favoritter',
@@ -43,5 +42,4 @@ export const live: typeof english = {
   signInForMoreHint: 'Abonnementet blir med deg når du går ut.',
   noChannels: 'Ingen kanaler å se her',
   noChannelsHint: 'TV-guiden viser fortsatt alle kanaler og programmer.',
-  openGuide: 'Åpne TV-guiden',
 };

@@ -120,7 +120,6 @@ export const recordings: typeof english = {
   empty: {
     title: 'Ingen planlagte opptak',
     message: 'Velg et program i guiden og trykk på Ta opp.',
-    openGuide: 'Åpne guiden',
     signInTitle: 'Logg inn for å nå dekoderne dine',
     signInMessage: 'Utenfor hjemmet trenger du kontoen din for å styre opptak.',
     noDecoderTitle: 'Fant ingen dekoder',

@@ -67,6 +67,5 @@ export const reminders: typeof english = {
     title: 'Ingen påminnelser ennå',
     message:
       'Velg et program i guiden for å få et varsel før det starter, eller la TV-en bytte til det.',
-    action: 'Åpne guiden',
   },
 };

@@ -8,7 +8,6 @@ export const titlePlayer: typeof english = {
   watchAgain: 'Se igjen',
   continueWatching: 'Fortsett å se',
   resume: 'Fortsett {{episode}}',
-  timeLeft: '{{duration}} igjen',
   notEntitled: {
     title: 'Dette ligger ikke i biblioteket ditt',
     message: 'Hvis det var leid, er leietiden ute. Gå tilbake for å leie eller kjøpe.',

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStorefront } from '../../api/titles';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { TitleResults } from './cards/TitleResults';
-import { ChipRow } from './ChipRow';
 
 const KINDS = [undefined, 'movie', 'series'] as const;
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStorefront } from '../../api/titles';
 import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/layout';
@@ -21,7 +22,6 @@ import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { BrowseChips } from './BrowseChips';
 import { SkeletonCards } from './cards/CardGrid';
 import { PosterRow } from './cards/CardRow';
-import { ChipRow } from './ChipRow';
 import { ContinueWatching } from './ContinueWatching';
 import { Hero, useHeroHeight } from './Hero';
 

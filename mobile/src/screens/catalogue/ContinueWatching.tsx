@@ -21,7 +21,7 @@ import { CardRow } from './cards/CardRow';
 function StillCard({ position }: { position: PlaybackPosition }) {
   const { t } = useTranslation('titlePlayer');
   const { titleId, title, positionSec, durationSec } = position;
-  const duration = formatTimeLeft((durationSec - positionSec) * SECOND);
+  const timeLeft = formatTimeLeft((durationSec - positionSec) * SECOND);
   return (
     <Touchable onPress={() => navigator.navigate('TitlePlayer', { titleId })} style={styles.card}>
       <Artwork url={title.backdropUrl} name="" style={styles.still}>
@@ -32,10 +32,7 @@ function StillCard({ position }: { position: PlaybackPosition }) {
         {title.name}
       </Text>
       <Text variant="caption" color={colors.muted} numberOfLines={1}>
-        {joinDetails(
-          formatEpisode(title),
-          positionSec > 0 ? t('timeLeft', { duration }) : t('upNext'),
-        )}
+        {joinDetails(formatEpisode(title), positionSec > 0 ? timeLeft : t('upNext'))}
       </Text>
     </Touchable>
   );

@@ -7,10 +7,10 @@ import { useLibrary } from '../../api/entitlements';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { Row } from '../../components/layout';
+import { OpenTabButton } from '../../components/OpenTabButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { joinDetails } from '../../i18n/format';
-import { showTab } from '../../navigation/navigator';
 import { requireSignIn } from '../../session/requireSignIn';
 import { space } from '../../theme';
 import { CardGrid, SkeletonCards } from './cards/CardGrid';
@@ -51,11 +51,7 @@ function NoHoldings({ query }: Pick<ReturnType<typeof useLibrary>, 'query'>) {
   if (query.isError) return <LoadFailure query={query} />;
   return (
     <EmptyState icon={LibraryBig} title={t('library.empty')} message={t('library.emptyHint')}>
-      <Button
-        compact
-        label={t('library.browse')}
-        onPress={() => showTab({ screen: 'Catalogue' })}
-      />
+      <OpenTabButton tab="Catalogue" />
     </EmptyState>
   );
 }

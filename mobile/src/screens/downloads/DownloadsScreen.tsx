@@ -2,14 +2,13 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app/services';
-import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
 import { showNotice } from '../../components/notices';
+import { OpenTabButton } from '../../components/OpenTabButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { showTab } from '../../navigation/navigator';
 import { useDownloads, type StoredDownload } from '../../store/downloads';
 import { hasNoNetwork, useSession } from '../../store/session';
 import { space } from '../../theme';
@@ -33,13 +32,7 @@ export function DownloadsScreen() {
           <StorageMeter />
         ) : (
           <EmptyState icon={Download} title={t('empty.title')} message={t('empty.message')}>
-            {!offline && (
-              <Button
-                compact
-                label={t('empty.browse')}
-                onPress={() => showTab({ screen: 'Catalogue' })}
-              />
-            )}
+            {!offline && <OpenTabButton tab="Catalogue" />}
           </EmptyState>
         )}
         {downloads.map((download) => (

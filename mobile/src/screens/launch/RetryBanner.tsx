@@ -11,7 +11,7 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { navigator } from '../../navigation/navigator';
 import { useSession, type Session } from '../../store/session';
-import { colors, space, tones } from '../../theme';
+import { colors, PINNED_TEXT_SCALE, space, tones } from '../../theme';
 
 const onNavigation = (listener: () => void) => navigator.addListener('state', listener);
 const currentScreen = () => (navigator.isReady() ? navigator.getCurrentRoute()?.name : undefined);
@@ -49,10 +49,10 @@ function RetryBanner({ outage, offersDownloads }: Props) {
   return (
     <Row role="alert" aria-live="polite" style={[styles.banner, clearOfEdges]}>
       <Column grow gap={space.xxs}>
-        <Text variant="label" color={tones.warning.ink} maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color={tones.warning.ink} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {t(`outage.${outage}.title`)}
         </Text>
-        <Text variant="caption" color={colors.soft} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color={colors.soft} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {t(`outage.${outage}.hint`)}
         </Text>
       </Column>

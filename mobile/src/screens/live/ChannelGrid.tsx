@@ -2,10 +2,11 @@ import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOnAir } from '../../api/guide';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { Column, Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
@@ -72,18 +73,16 @@ export const ChannelGrid = memo(function ChannelGrid({ channels, width, header }
               <Badge label={t('channelCount', { count: chosen?.channels.length ?? 0 })} />
             </Row>
             {selections.length > 1 && (
-              <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-                <Row role="radiogroup" aria-label={t('groups')} style={styles.gutters}>
-                  {selections.map(({ key, label }) => (
-                    <Chip
-                      key={key}
-                      label={label}
-                      selected={key === chosen?.key}
-                      onPress={() => choose(key)}
-                    />
-                  ))}
-                </Row>
-              </ScrollView>
+              <ChipRow role="radiogroup" aria-label={t('groups')}>
+                {selections.map(({ key, label }) => (
+                  <Chip
+                    key={key}
+                    label={label}
+                    selected={key === chosen?.key}
+                    onPress={() => choose(key)}
+                  />
+                ))}
+              </ChipRow>
             )}
           </Column>
         </Column>

@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../i18n/format';
-import { colors, radius, space } from '../../theme';
+import { colors, PINNED_TEXT_SCALE, radius, space } from '../../theme';
 import { ChannelButton } from './ChannelButton';
 
 export const TILE_MARGIN = space.xs;
@@ -28,7 +28,7 @@ export const ChannelTile = memo(function ChannelTile({ channel, program, now }: 
     >
       <Row style={styles.top}>
         <ChannelLogo channel={channel} size={52} />
-        <Text variant="caption" color={colors.dim} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color={colors.dim} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {channel.number}
         </Text>
       </Row>

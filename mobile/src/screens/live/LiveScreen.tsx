@@ -1,11 +1,10 @@
 import TvMinimal from 'lucide-react-native/icons/tv-minimal';
 import { useTranslation } from 'react-i18next';
 import { useAllowedChannels } from '../../api/channels';
-import { Button } from '../../components/Button';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
+import { OpenTabButton } from '../../components/OpenTabButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
-import { showTab } from '../../navigation/navigator';
 import { SignInCard } from './SignInCard';
 import { Television } from './Television';
 import { TunerContext } from './tuning/TunerContext';
@@ -18,7 +17,7 @@ function NothingToWatch() {
     return (
       <>
         <EmptyState icon={TvMinimal} title={t('noChannels')} message={t('noChannelsHint')}>
-          <Button compact label={t('openGuide')} onPress={() => showTab({ screen: 'Guide' })} />
+          <OpenTabButton tab="Guide" />
         </EmptyState>
         <SignInCard />
       </>

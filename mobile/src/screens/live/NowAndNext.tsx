@@ -18,8 +18,7 @@ import { usePicture, type Picture } from './usePicture';
 function useDetails({ channel, program, moment }: Picture) {
   const { t } = useTranslation('live');
   if (!program) return t('channelNumber', { number: channel.number });
-  const left = formatTimeLeft(endOf(program) - moment);
-  return joinDetails(channel.name, t('left', { left }));
+  return joinDetails(channel.name, formatTimeLeft(endOf(program) - moment));
 }
 
 export function NowShowing({ picture }: { picture: Picture }) {

@@ -7,7 +7,7 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { formatDuration, formatTime, joinDetails } from '../../i18n/format';
 import { Scrubber, SCRUBBER_INSET } from '../../player/Scrubber';
-import { colors } from '../../theme';
+import { colors, PINNED_TEXT_SCALE } from '../../theme';
 import type { Viewing } from './tuning/viewing';
 import type { Picture } from './usePicture';
 
@@ -32,7 +32,12 @@ export function Timeline({ viewing, picture, onHold }: Props) {
   }
 
   const caption = (text: string, color: string = colors.dim) => (
-    <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="caption"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+    >
       {text}
     </Text>
   );

@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { useIsPhone } from '../../hooks/useIsPhone';
 import type { RootRoutes, TabRoutes } from '../../navigation/routes';
 
-/** From this size a screen has room for the channels beside the video, and is never locked. */
-const TABLET_SIZE = 600;
 /** Time to turn the phone upright before it follows the hand again. */
 const UPRIGHT_LOCK_MS = 3 * SECOND;
 
@@ -19,7 +18,8 @@ export function useFullScreen(available: boolean) {
   const { width, height } = useWindowDimensions();
   const [asked, ask] = useState<keyof typeof LOCKS | null>(null);
   const landscape = width > height;
-  const isPhone = Math.min(width, height) < TABLET_SIZE;
+  // A tablet has room for the channels beside the video, and is never locked.
+  const isPhone = useIsPhone();
   const fullScreen = available && (asked ? asked === 'full' : landscape && isPhone);
   const orientation = available && isPhone && asked ? LOCKS[asked] : 'default';
 

@@ -28,7 +28,7 @@ export function ProgramFacts({ program, now }: { program: Program; now: number }
             <ProgressBar fraction={progressOf(program, now)} height={4} />
           </Column>
           <Text variant="caption" color={colors.dim}>
-            {t('timeLeft', { duration: formatTimeLeft(endOf(program) - now) })}
+            {formatTimeLeft(endOf(program) - now)}
           </Text>
         </Row>
       )}

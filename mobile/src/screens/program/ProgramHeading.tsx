@@ -2,6 +2,7 @@ import type { Program } from '@afterglow/core/guide/contract';
 import { useChannel } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
+import { SheetTitle } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { formatDayAndTimeSpan, joinDetails, unbroken } from '../../i18n/format';
 import { colors, PINNED_TEXT_SCALE, space } from '../../theme';
@@ -17,14 +18,7 @@ export function ProgramHeading({ program, now }: Props) {
     <Row gap={space.md}>
       {channel && <ChannelLogo channel={channel} size={52} />}
       <Column grow gap={space.xxs}>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={3}
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        >
-          {program.title}
-        </Text>
+        <SheetTitle>{program.title}</SheetTitle>
         <Text
           variant="detail"
           color={colors.dim}

@@ -4,16 +4,15 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDecoders, useRecordings, useSeriesRules } from '../../api/recordings';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/layout';
 import { SectionLabel } from '../../components/ListGroup';
+import { OpenTabButton } from '../../components/OpenTabButton';
 import { PageList } from '../../components/PageList';
 import { PageScroll, Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useNow } from '../../hooks/useNow';
-import { showTab } from '../../navigation/navigator';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { DecoderDot } from './DecoderDot';
@@ -45,7 +44,7 @@ function NothingSet() {
   return (
     <View style={styles.spaced}>
       <EmptyState icon={CircleDot} title={t('empty.title')} message={t('empty.message')}>
-        <Button compact label={t('empty.openGuide')} onPress={() => showTab({ screen: 'Guide' })} />
+        <OpenTabButton tab="Guide" />
       </EmptyState>
     </View>
   );

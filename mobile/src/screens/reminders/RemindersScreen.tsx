@@ -9,11 +9,11 @@ import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Column, Row } from '../../components/layout';
 import { SectionLabel } from '../../components/ListGroup';
+import { OpenTabButton } from '../../components/OpenTabButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { useNow } from '../../hooks/useNow';
-import { showTab } from '../../navigation/navigator';
 import { requireHousehold } from '../../session/requireSignIn';
 import { useAlerts } from '../../store/alerts';
 import { space } from '../../theme';
@@ -74,11 +74,7 @@ export function RemindersScreen() {
         {switches.isLoading && <SkeletonRows count={3} height={92} />}
         {all.length === 0 && !switches.isLoading && !switches.isError && (
           <EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')}>
-            <Button
-              compact
-              label={t('empty.action')}
-              onPress={() => showTab({ screen: 'Guide' })}
-            />
+            <OpenTabButton tab="Guide" />
           </EmptyState>
         )}
       </PageScroll>

@@ -8,6 +8,7 @@ import { Row } from '../../../components/layout';
 import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsPhone } from '../../../hooks/useIsPhone';
 import { colors, space, TOUCH_TARGET } from '../../../theme';
 import { PosterCard } from './PosterCard';
 
@@ -58,8 +59,8 @@ export function CardRow<Item extends { id: string }>(props: Props<Item>) {
 }
 
 export function usePosterWidth() {
-  const { width, height, fontScale } = useWindowDimensions();
-  const usual = Math.min(width, height) < 600 ? 108 : 140;
+  const { fontScale } = useWindowDimensions();
+  const usual = useIsPhone() ? 108 : 140;
   return usual * clamp(fontScale, 1, 1.5);
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { entitlementFor, useLibrary } from '../../../api/entitlements';
 import { Artwork } from '../../../components/Artwork';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { Column, Row } from '../../../components/layout';
 import { showNotice } from '../../../components/notices';
 import { PlayDisc } from '../../../components/PlayDisc';
@@ -14,7 +15,6 @@ import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { colors, radius, space } from '../../../theme';
 import { DownloadButton } from '../../downloads/DownloadButton';
-import { ChipRow } from '../ChipRow';
 import { lengthOf } from '../wording';
 
 interface RowProps {

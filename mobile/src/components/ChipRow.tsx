@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { space } from '../../theme';
+import { space } from '../theme';
 
+/** Chips that scroll sideways, from edge to edge. */
 export function ChipRow(props: ScrollViewProps) {
   return (
     <ScrollView
