@@ -2,10 +2,14 @@ import { FAILURE } from './states';
 
 const refusal = (status, code) => ({ status, json: { code, message: code } });
 
-const STREAM_FAILURES = {
-  unreachable: FAILURE,
-  notEntitled: refusal(403, 'not_entitled'),
-};
+const STREAM_FAILURES = [
+  { obstacle: 'unreachable', response: FAILURE, wayOut: 'back' },
+  {
+    obstacle: 'notEntitled',
+    response: refusal(403, 'not_entitled'),
+    wayOut: 'titlePlayer:rentOrBuy',
+  },
+];
 
 /** Waiting and failing on Live TV, and on the screens that open from another. */
 export async function failures(tour) {
@@ -48,11 +52,11 @@ export async function failures(tour) {
   await answer([path], { json: await get(path) });
   await tour.retry();
 
-  for (const [obstacle, response] of Object.entries(STREAM_FAILURES)) {
+  for (const { obstacle, response, wayOut } of STREAM_FAILURES) {
     await answer([`${path}/stream`], response);
     await tap('catalogue:play');
     await see(`titlePlayer:${obstacle}.title`);
     await stop(`player-${obstacle}`);
-    await tap('back');
+    await tap(wayOut);
   }
 }

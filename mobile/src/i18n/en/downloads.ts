@@ -21,7 +21,12 @@ export const downloads = {
     space: 'Not enough space',
     transfer: 'Download failed',
   },
-  steps: { pause: 'Pause {{name}}', resume: 'Resume {{name}}', retry: 'Retry {{name}}' },
+  steps: {
+    pause: 'Pause {{name}}',
+    resume: 'Resume {{name}}',
+    retry: 'Retry {{name}}',
+    signIn: 'Sign in to download {{name}}',
+  },
   play: 'Play {{name}}',
   locked: {
     signedOut: 'Locked. Sign in to the household that bought it.',

@@ -6,9 +6,10 @@ export const titlePlayer = {
   watchAgain: 'Watch again',
   continueWatching: 'Continue watching',
   resume: 'Resume {{episode}}',
+  rentOrBuy: 'Rent or buy',
   notEntitled: {
     title: 'This is not in your library',
-    message: 'If it was a rental, it has ended. Go back to rent or buy it.',
+    message: 'If it was a rental, it has ended.',
   },
   signIn: {
     title: 'Not available outside your home',

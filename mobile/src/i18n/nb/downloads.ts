@@ -27,6 +27,7 @@ export const downloads: typeof english = {
     pause: 'Sett {{name}} på pause',
     resume: 'Fortsett {{name}}',
     retry: 'Prøv {{name}} igjen',
+    signIn: 'Logg inn for å laste ned {{name}}',
   },
   play: 'Spill av {{name}}',
   locked: {

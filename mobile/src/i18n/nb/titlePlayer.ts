@@ -8,9 +8,10 @@ export const titlePlayer: typeof english = {
   watchAgain: 'Se igjen',
   continueWatching: 'Fortsett å se',
   resume: 'Fortsett {{episode}}',
+  rentOrBuy: 'Lei eller kjøp',
   notEntitled: {
     title: 'Dette ligger ikke i biblioteket ditt',
-    message: 'Hvis det var leid, er leietiden ute. Gå tilbake for å leie eller kjøpe.',
+    message: 'Hvis det var leid, er leietiden ute.',
   },
   signIn: {
     title: 'Ikke tilgjengelig utenfor hjemmet',

@@ -17,7 +17,8 @@ import { TrackSheet } from '../../player/TrackSheet';
 import { WaitingSign } from '../../player/WaitingSign';
 import { colors, space } from '../../theme';
 import { episodeLineOf } from '../downloads/wording';
-import { EndCard, ObstacleNotice } from './Intermission';
+import { EndCard } from './EndCard';
+import { ObstacleNotice } from './ObstacleNotice';
 import { TitleControls } from './TitleControls';
 import { createTitlePlayback } from './titlePlayback';
 import { usePlayable } from './usePlayable';
@@ -80,7 +81,13 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
         <View style={safeArea}>
           {heading}
           <PageScroll>
-            {obstacle && <ObstacleNotice obstacle={obstacle} onRetry={showing.start} />}
+            {obstacle && (
+              <ObstacleNotice
+                obstacle={obstacle}
+                onRetry={showing.start}
+                onShowOffers={() => navigation.popTo('Title', { titleId })}
+              />
+            )}
             {ended && title && (
               <EndCard
                 featured={next ?? { titleId, title }}

@@ -1,57 +1,23 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import House from 'lucide-react-native/icons/house';
-import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { requireSignIn } from '../../session/requireSignIn';
 import type { Playable } from '../../store/titleCard';
 import { colors, radius, space } from '../../theme';
 import { KeptArtwork } from '../downloads/KeptArtwork';
 import { episodeLineOf } from '../downloads/wording';
-import type { Obstacle } from './titlePlayback';
 
-const ICONS = {
-  notEntitled: Hourglass,
-  signIn: House,
-  locked: Lock,
-  unreachable: CloudOff,
-  unplayable: TriangleAlert,
-};
-
-export function ObstacleNotice({ obstacle, onRetry }: { obstacle: Obstacle; onRetry(): void }) {
-  const { t } = useTranslation(['titlePlayer', 'common']);
-  const signIn = async () => (await requireSignIn()) && onRetry();
-  return (
-    <EmptyState
-      icon={ICONS[obstacle]}
-      title={t(`${obstacle}.title`)}
-      message={t(`${obstacle}.message`)}
-    >
-      {obstacle === 'signIn' ? (
-        <Button compact label={t('common:signIn')} onPress={signIn} />
-      ) : (
-        obstacle !== 'notEntitled' && <Button compact label={t('common:retry')} onPress={onRetry} />
-      )}
-    </EmptyState>
-  );
-}
-
-interface EndProps {
+interface Props {
   /** The next episode if there is one, and otherwise what has just ended. */
   featured: Playable;
   onNext?(): void;
   onReplay(): void;
 }
 
-export function EndCard({ featured, onNext, onReplay }: EndProps) {
+export function EndCard({ featured, onNext, onReplay }: Props) {
   const { t } = useTranslation('titlePlayer');
   const { title } = featured;
   return (
