@@ -59,4 +59,13 @@ export async function failures(tour) {
     await stop(`player-${obstacle}`);
     await tap(wayOut);
   }
+
+  // No answer from the backend makes a screen throw, so the phone's own formatting is broken.
+  await tap('back');
+  await phone.evaluate('Number.prototype.toLocaleString = null');
+  await control('button', 'catalogue:details').last().click();
+  await see('crash.hint');
+  await stop('crash');
+  await tap('crash.wayBack');
+  await see('tabs.Live');
 }
