@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/layout';
 import { space } from '../../theme';
 import { ChannelStrip } from './ChannelStrip';
 import { FavouriteButton } from './FavouriteButton';
-import { NowLink } from './NowAndNext';
+import { NowLink } from './NowShowing';
 import { Timeline } from './Timeline';
 import { LiveButton, LiveTransport, RestartButton } from './timeshiftButtons';
 import type { Viewing } from './tuning/viewing';

@@ -58,7 +58,12 @@ export function Player({ viewing, channels, zapper, fullScreen, onToggleFullScre
 
   return (
     <View style={[styles.frame, fullScreen ? styles.full : styles.wide]}>
-      <Stage viewing={viewing} zapper={zapper} onTap={controls.toggle} />
+      <Stage
+        viewing={viewing}
+        zapper={zapper}
+        covered={fullScreen && controls.visible}
+        onTap={controls.toggle}
+      />
       {fullScreen && (
         <ZapBanner key={viewing.channelId} viewing={viewing} hidden={controls.visible} />
       )}

@@ -18,10 +18,16 @@ interface PictureProps {
   viewing: Viewing;
   page: number;
   standby: boolean;
+  showsLogo: boolean;
 }
 
 /** One channel's video, or its logo until the first frame. */
-const ChannelPicture = memo(function ChannelPicture({ viewing, page, standby }: PictureProps) {
+const ChannelPicture = memo(function ChannelPicture({
+  viewing,
+  page,
+  standby,
+  showsLogo,
+}: PictureProps) {
   const channel = useStore(viewing.store, (state) => state.channel);
   const onAir = useStore(viewing.store, (state) => state.onAir);
   const blank = useStore(
@@ -37,7 +43,7 @@ const ChannelPicture = memo(function ChannelPicture({ viewing, page, standby }: 
       />
       {blank && (
         <Column style={styles.cover}>
-          {onAir && (
+          {onAir && showsLogo && (
             <>
               <ChannelLogo channel={channel} size={64} />
               <Text variant="label" color={colors.dim} numberOfLines={1}>
@@ -54,11 +60,13 @@ const ChannelPicture = memo(function ChannelPicture({ viewing, page, standby }: 
 interface Props {
   viewing: Viewing;
   zapper: Zapper;
+  /** Controls lie over the middle of the picture, where its logo would be. */
+  covered: boolean;
   onTap(): void;
 }
 
 /** The row of pictures that a swipe slides along. */
-export function Stage({ viewing, zapper, onTap }: Props) {
+export function Stage({ viewing, zapper, covered, onTap }: Props) {
   const { t } = useTranslation('live');
   const tuner = useTuner();
   const { current, spare } = useStore(tuner.store);
@@ -100,6 +108,7 @@ export function Stage({ viewing, zapper, onTap }: Props) {
               key={slot.serial}
               viewing={slot.viewing}
               standby={slot === spare}
+              showsLogo={!covered || slot === spare}
               // A tapped channel waits out of sight.
               page={slot === spare && slot.page === page ? page + 1 : slot.page}
             />

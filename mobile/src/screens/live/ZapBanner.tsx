@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useElapsed } from '../../hooks/useElapsed';
 import { colors, radius, space } from '../../theme';
-import { NowShowing } from './NowAndNext';
+import { NowShowing } from './NowShowing';
 import type { Viewing } from './tuning/viewing';
 import { usePicture } from './usePicture';
 
