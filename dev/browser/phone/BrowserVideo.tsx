@@ -1,9 +1,17 @@
 import Hls, { type ErrorData, type MediaPlaylist } from 'hls.js';
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { findTrack, tellApart } from '../../../mobile/src/platform/audioTracks';
 import type { VideoFailure, VideoProps } from '../../../mobile/src/platform/video';
 
 const tracksOf = (playlists: MediaPlaylist[]) =>
   playlists.flatMap(({ lang, name }) => (lang ? { language: lang, name } : []));
+
+const audioOf = (hls: Hls) => tellApart(tracksOf(hls.allAudioTracks));
+
+function chooseAudio(hls: Hls, language: string | null) {
+  const track = language && findTrack(audioOf(hls), language);
+  hls.setAudioOption(track ? { name: track.name } : hls.audioTracks.find((each) => each.default));
+}
 
 /** Null while hls.js is still dealing with the error itself. */
 function failureOf({ fatal, type, response }: ErrorData): VideoFailure | null {
@@ -24,6 +32,7 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   const { audioLanguage, subtitleLanguage } = props;
   const onLoad = useEffectEvent(props.onLoad);
   const onFailure = useEffectEvent(props.onFailure);
+  const onAudioListed = useEffectEvent((hls: Hls) => chooseAudio(hls, audioLanguage));
 
   useImperativeHandle(ref, () => ({
     seek: (positionSec) => void (element.current!.currentTime = positionSec),
@@ -41,8 +50,9 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
       };
     }
     const hls = (player.current = new Hls({ startPosition: source.startSec ?? -1 }));
+    hls.once(Hls.Events.MANIFEST_PARSED, () => onAudioListed(hls));
     hls.once(Hls.Events.FRAG_PARSED, () =>
-      onLoad({ audio: tracksOf(hls.allAudioTracks), subtitles: tracksOf(hls.allSubtitleTracks) }),
+      onLoad({ audio: audioOf(hls), subtitles: tracksOf(hls.allSubtitleTracks) }),
     );
     hls.on(Hls.Events.ERROR, (_event, error) => {
       const failure = failureOf(error);
@@ -58,10 +68,7 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   }, [maxBitRate]);
 
   useLayoutEffect(() => {
-    const hls = player.current;
-    hls?.setAudioOption(
-      audioLanguage ? { lang: audioLanguage } : hls.audioTracks.find((track) => track.default),
-    );
+    if (player.current) chooseAudio(player.current, audioLanguage);
   }, [audioLanguage]);
 
   useLayoutEffect(() => {

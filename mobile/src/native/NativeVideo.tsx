@@ -2,16 +2,20 @@ import { SECOND } from '@afterglow/core/time';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { SelectedTrackType, type OnLoadData, type VideoRef } from 'react-native-video';
+import { findTrack, isAlternative } from '../platform/audioTracks';
 import type { VideoProps, VideoTrack, VideoTracks } from '../platform/video';
 import { useInterruptions } from './useInterruptions';
 import { usePictureInPicture } from './usePictureInPicture';
 import { readFailure, readProgress, readTracks } from './videoEvents';
 
 /** Asked for a language that the source lacks, the player would turn the sound off. */
-const trackIn = (offered: VideoTrack[], language: string | null, otherwise: SelectedTrackType) =>
-  language && offered.some((track) => track.language === language)
-    ? { type: SelectedTrackType.LANGUAGE, value: language }
-    : { type: otherwise };
+function trackIn(offered: VideoTrack[], language: string | null, otherwise: SelectedTrackType) {
+  const track = language && findTrack(offered, language);
+  if (!track) return { type: otherwise };
+  return isAlternative(track)
+    ? { type: SelectedTrackType.TITLE, value: track.name }
+    : { type: SelectedTrackType.LANGUAGE, value: track.language };
+}
 
 export function NativeVideo({ ref, source, paused, standby, ...props }: VideoProps) {
   const player = useRef<VideoRef>(null);

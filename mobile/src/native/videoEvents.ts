@@ -1,5 +1,6 @@
 import { SECOND } from '@afterglow/core/time';
 import type { OnLoadData, OnProgressData, OnVideoErrorData } from 'react-native-video';
+import { tellApart } from '../platform/audioTracks';
 import type { VideoFailure, VideoProgress, VideoTrack, VideoTracks } from '../platform/video';
 
 /** No date since 1973 is a smaller number of milliseconds. */
@@ -24,7 +25,7 @@ const withLanguage = (tracks: { language?: string; title?: string }[]): VideoTra
   tracks.flatMap(({ language, title }) => (language ? { language, name: title || language } : []));
 
 export const readTracks = (event: Pick<OnLoadData, 'audioTracks' | 'textTracks'>): VideoTracks => ({
-  audio: withLanguage(event.audioTracks),
+  audio: tellApart(withLanguage(event.audioTracks)),
   subtitles: withLanguage(event.textTracks),
 });
 

@@ -175,6 +175,18 @@ test.each([
   expect(players[0].heard).toBe(heard);
 });
 
+test('audio description is chosen by name, and its language is heard where there is none', async () => {
+  const playback = await watch();
+  const audioTracks = ['English', 'Described'].map((title) => ({ language: 'en', title }));
+  act(() => void players[0].emit('onVideoLoad', { audioTracks, textTracks: [] }));
+  const [, described] = playback.state().tracks.audio;
+  act(() => void useSettings.setState({ audioLanguage: described.language }));
+  expect(players[0].props.selectedAudioTrack).toEqual({ type: 'title', value: 'Described' });
+
+  await changeChannel(playback, tune('second'));
+  expect(players[0].heard).toBe('en');
+});
+
 test('AirPlay follows the rights', async () => {
   const playback = await watch();
   expect(players[0].props.allowsExternalPlayback).toBe(true);
