@@ -60,6 +60,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  compact: { minHeight: TOUCH_TARGET, borderRadius: radius.pill },
+  compact: { minHeight: TOUCH_TARGET, borderRadius: radius.sheet },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function Chip({ label, selected, leading, style, ...rest }: Props) {
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {leading?.(ink)}
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -32,7 +32,12 @@ export function Chip({ label, selected, leading, style, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.tile,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.ember, borderColor: colors.emberRim },
 });

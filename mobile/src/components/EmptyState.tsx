@@ -2,13 +2,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeFailure } from '../i18n/describeFailure';
 import { colors, radius, space } from '../theme';
 import { Button } from './Button';
 import type { Icon } from './Icon';
 import { Panel, Row } from './layout';
 import { Text } from './Text';
+
+const PANEL_WIDTH = 420;
 
 interface Props {
   icon: Icon;
@@ -19,9 +21,10 @@ interface Props {
 }
 
 export function EmptyState({ icon: Glyph, title, message, children }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.stage}>
-      <Panel style={styles.panel}>
+      <Panel style={[styles.panel, { maxWidth: PANEL_WIDTH * fontScale }]}>
         <View style={styles.disc}>
           <Glyph size={26} color={colors.ember} />
         </View>
@@ -66,7 +69,7 @@ export function LoadFailure({ query }: { query: FailedQuery }) {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  panel: { width: '100%', maxWidth: 420, alignItems: 'center', padding: space.xl },
+  panel: { width: '100%', alignItems: 'center', padding: space.xl },
   disc: {
     width: 54,
     height: 54,
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.emberTint,
   },
-  actions: { marginTop: space.sm, justifyContent: 'center' },
+  actions: { alignSelf: 'stretch', marginTop: space.sm, justifyContent: 'center' },
 });

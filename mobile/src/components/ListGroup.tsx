@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../theme';
 import type { Icon } from './Icon';
 import { Column, Panel } from './layout';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -39,9 +40,11 @@ export function ListRow({ icon: Glyph, label, detail, trailing, ...press }: RowP
   const Container = press.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...press}>
-      <View style={styles.iconTile}>
-        <Glyph size={18} color={colors.soft} />
-      </View>
+      <Ornament>
+        <View style={styles.iconTile}>
+          <Glyph size={18} color={colors.soft} />
+        </View>
+      </Ornament>
       <Column grow gap={0}>
         <Text variant="strong">{label}</Text>
         {!!detail && (

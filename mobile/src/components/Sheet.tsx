@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -10,10 +10,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, PINNED_TEXT_SCALE, radius, space } from '../theme';
+import { colors, radius, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 const RISE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const RISE_DISTANCE = 64;
@@ -31,13 +31,9 @@ interface Props {
 }
 
 export function SheetTitle({ children }: { children: string }) {
+  const { width, height } = useWindowDimensions();
   return (
-    <Text
-      role="heading"
-      variant="title"
-      numberOfLines={3}
-      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-    >
+    <Text role="heading" variant="title" numberOfLines={width > height ? 2 : 3}>
       {children}
     </Text>
   );
@@ -63,7 +59,9 @@ export function SheetFrame({ title, header, footer, covered, onClose, children }
         style={[styles.sheet, covered && styles.covered, rising]}
       >
         <Row gap={space.md} style={styles.header}>
-          <Column grow>{header ?? <SheetTitle>{title}</SheetTitle>}</Column>
+          <Column grow>
+            <Pinned>{header ?? <SheetTitle>{title}</SheetTitle>}</Pinned>
+          </Column>
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
         </Row>
         <ScrollView

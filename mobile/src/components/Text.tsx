@@ -1,5 +1,6 @@
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, typeScale, type TypeVariant } from '../theme';
+import { colors, PINNED_TEXT_SCALE, typeScale, type TypeVariant } from '../theme';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -14,10 +15,18 @@ const LARGEST_SCALE: Partial<Record<TypeVariant, number>> = {
   heading: 1.8,
 };
 
+const IsPinned = createContext(false);
+
+/** Holds what stays put while the rest scrolls. All text in it grows less, also on its buttons. */
+export function Pinned({ children }: { children: ReactNode }) {
+  return <IsPinned value>{children}</IsPinned>;
+}
+
 export function Text({ variant = 'body', color = colors.text, centered, style, ...rest }: Props) {
+  const largestScale = use(IsPinned) ? PINNED_TEXT_SCALE : (LARGEST_SCALE[variant] ?? 2);
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={largestScale}
       style={[styles[variant], { color }, centered ? styles.centered : styles.left, style]}
       {...rest}
     />

@@ -3,11 +3,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, PINNED_TEXT_SCALE, space } from '../theme';
+import { colors, space } from '../theme';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 interface Props {
   /** Without one, the children fill the bar, as a search field does. */
@@ -32,21 +32,17 @@ export function BackButton(appearance: Pick<ComponentProps<typeof IconButton>, '
 
 export function TopBar({ title, leading = 'back', children }: Props) {
   return (
-    <Row style={styles.bar}>
-      {leading === 'back' ? <BackButton /> : <BrandMark size={32} />}
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
-      {children}
-    </Row>
+    <Pinned>
+      <Row style={styles.bar}>
+        {leading === 'back' ? <BackButton /> : <BrandMark size={32} />}
+        {title !== undefined && (
+          <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        {children}
+      </Row>
+    </Pinned>
   );
 }
 

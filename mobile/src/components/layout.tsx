@@ -8,7 +8,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = space.sm, grow, style, ...rest }: Props) {
-  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[{ rowGap: gap, columnGap: gap }, grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {

@@ -2,12 +2,12 @@ import { SECOND } from '@afterglow/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app/services';
-import { Column, Panel, Row } from '../../components/layout';
+import { Panel, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { formatBytes } from '../../i18n/format';
 import { useDownloads } from '../../store/downloads';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 
 // A sliver that can still be seen.
 const LEAST_FRACTION = 0.02;
@@ -26,10 +26,9 @@ export function StorageMeter() {
   });
   return (
     <Panel gap={10}>
-      <Row>
-        <Column grow>
-          <Text variant="strong">{t('used', { size: formatBytes(used) })}</Text>
-        </Column>
+      <Row wrap gap={space.xs} style={{ justifyContent: 'space-between' }}>
+        <Text variant="strong">{t('used', { size: formatBytes(used) })}</Text>
+
         {free != null && (
           <Text variant="detail" color={colors.dim}>
             {t('free', { size: formatBytes(free) })}

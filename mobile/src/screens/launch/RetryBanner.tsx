@@ -8,10 +8,10 @@ import { useServices } from '../../app/services';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { Pinned, Text } from '../../components/Text';
 import { navigator } from '../../navigation/navigator';
 import { useSession, type Session } from '../../store/session';
-import { colors, PINNED_TEXT_SCALE, space, tones } from '../../theme';
+import { colors, space, tones } from '../../theme';
 
 const onNavigation = (listener: () => void) => navigator.addListener('state', listener);
 const currentScreen = () => (navigator.isReady() ? navigator.getCurrentRoute()?.name : undefined);
@@ -26,7 +26,11 @@ export function UnderRetryBanner({ children }: { children: ReactNode }) {
   const insetsBelow = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [insets, shown]);
   return (
     <>
-      {shown && <RetryBanner outage={outage} offersDownloads={screen !== 'Downloads'} />}
+      {shown && (
+        <Pinned>
+          <RetryBanner outage={outage} offersDownloads={screen !== 'Downloads'} />
+        </Pinned>
+      )}
       <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
     </>
   );
@@ -49,10 +53,10 @@ function RetryBanner({ outage, offersDownloads }: Props) {
   return (
     <Row role="alert" aria-live="polite" style={[styles.banner, clearOfEdges]}>
       <Column grow gap={space.xxs}>
-        <Text variant="label" color={tones.warning.ink} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+        <Text variant="label" color={tones.warning.ink}>
           {t(`outage.${outage}.title`)}
         </Text>
-        <Text variant="caption" color={colors.soft} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+        <Text variant="caption" color={colors.soft}>
           {t(`outage.${outage}.hint`)}
         </Text>
       </Column>

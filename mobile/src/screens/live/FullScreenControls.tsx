@@ -34,7 +34,7 @@ export function FullScreenControls({
     <Column style={[styles.safeArea, useSafeAreaInsets()]}>
       <Row style={[styles.row, styles.top]}>
         <Row style={styles.title}>
-          <NowLink picture={picture} />
+          <NowLink overVideo picture={picture} />
         </Row>
         <Row>
           <RestartButton viewing={viewing} picture={picture} />

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { colors, PINNED_TEXT_SCALE, space } from '../../theme';
+import { colors, space } from '../../theme';
 import type { Viewing } from './tuning/viewing';
 import { usePicture } from './usePicture';
 
@@ -22,16 +22,9 @@ export function NoSignal({ viewing }: { viewing: Viewing }) {
       <Column role="alert" gap={space.xs} style={styles.words}>
         <Row>
           <SatelliteDish size={20} color={colors.ember} />
-          <Text variant="heading" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            {t('noSignal')}
-          </Text>
+          <Text variant="heading">{t('noSignal')}</Text>
         </Row>
-        <Text
-          variant="detail"
-          color={colors.dim}
-          centered
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        >
+        <Text variant="detail" color={colors.dim} centered>
           {t('noSignalHint')}
         </Text>
       </Column>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
+import { Ornament } from '../../components/Ornament';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatTimeLeft, joinDetails } from '../../i18n/format';
-import { colors, space } from '../../theme';
+import { colors, space, TOUCH_TARGET } from '../../theme';
 import { useOpenProgram } from '../program/useOpenProgram';
 import type { Picture } from './usePicture';
 
@@ -16,13 +17,21 @@ function useDetails({ channel, program, moment }: Picture) {
   return joinDetails(channel.name, formatTimeLeft(endOf(program) - moment));
 }
 
-export function NowShowing({ picture }: { picture: Picture }) {
+interface Props {
+  picture: Picture;
+  /** The title keeps to one line, to leave the picture clear. */
+  overVideo?: boolean;
+}
+
+export function NowShowing({ picture, overVideo }: Props) {
   const { channel, program } = picture;
   return (
     <Row gap={space.md}>
-      <ChannelLogo channel={channel} size={48} />
+      <Ornament>
+        <ChannelLogo channel={channel} size={48} />
+      </Ornament>
       <Column gap={space.xxs} style={styles.shrinking}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={overVideo ? 1 : 2}>
           {program?.title ?? channel.name}
         </Text>
         <Text variant="detail" color={colors.dim} numberOfLines={1}>
@@ -34,12 +43,12 @@ export function NowShowing({ picture }: { picture: Picture }) {
 }
 
 /** What is showing. It opens the program's details. */
-export function NowLink({ picture }: { picture: Picture }) {
+export function NowLink({ picture, overVideo }: Props) {
   const { t } = useTranslation('live');
   const { program } = picture;
   const open = useOpenProgram();
   const details = useDetails(picture);
-  const showing = <NowShowing picture={picture} />;
+  const showing = <NowShowing picture={picture} overVideo={overVideo} />;
   return program ? (
     <Touchable
       onPress={() => open(program)}
@@ -54,6 +63,6 @@ export function NowLink({ picture }: { picture: Picture }) {
 }
 
 const styles = StyleSheet.create({
-  growing: { flex: 1 },
+  growing: { flex: 1, minHeight: TOUCH_TARGET },
   shrinking: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import type { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
+import { Pinned } from '../../components/Text';
 import { ControlsOverlay, useControls } from '../../player/ControlsOverlay';
 import { TrackSheet } from '../../player/TrackSheet';
 import { WaitingSign } from '../../player/WaitingSign';
@@ -58,33 +59,35 @@ export function Player({ viewing, channels, zapper, fullScreen, onToggleFullScre
 
   return (
     <View style={[styles.frame, fullScreen ? styles.full : styles.wide]}>
-      <Stage
-        viewing={viewing}
-        zapper={zapper}
-        covered={fullScreen && controls.visible}
-        onTap={controls.toggle}
-      />
-      {fullScreen && (
-        <ZapBanner key={viewing.channelId} viewing={viewing} hidden={controls.visible} />
-      )}
-      <ControlsOverlay controls={controls} shaded={fullScreen}>
-        {fullScreen ? (
-          <FullScreenControls
-            {...{ viewing, channels, previous, next, options }}
-            hasTransport={!noSignal}
-            onScrub={setScrubbing}
-          />
-        ) : (
-          <>
-            <Row grow style={styles.sides}>
-              {previous}
-              {next}
-            </Row>
-            <Row style={styles.corner}>{options}</Row>
-          </>
+      <Pinned>
+        <Stage
+          viewing={viewing}
+          zapper={zapper}
+          covered={fullScreen && controls.visible}
+          onTap={controls.toggle}
+        />
+        {fullScreen && (
+          <ZapBanner key={viewing.channelId} viewing={viewing} hidden={controls.visible} />
         )}
-      </ControlsOverlay>
-      {noSignal ? <NoSignal viewing={viewing} /> : <WaitingSign playback={viewing.playback} />}
+        <ControlsOverlay controls={controls} shaded={fullScreen}>
+          {fullScreen ? (
+            <FullScreenControls
+              {...{ viewing, channels, previous, next, options }}
+              hasTransport={!noSignal}
+              onScrub={setScrubbing}
+            />
+          ) : (
+            <>
+              <Row grow style={styles.sides}>
+                {previous}
+                {next}
+              </Row>
+              <Row style={styles.corner}>{options}</Row>
+            </>
+          )}
+        </ControlsOverlay>
+        {noSignal ? <NoSignal viewing={viewing} /> : <WaitingSign playback={viewing.playback} />}
+      </Pinned>
       {choosingTracks && (
         <TrackSheet playback={viewing.playback} onClose={() => setChoosingTracks(false)} />
       )}

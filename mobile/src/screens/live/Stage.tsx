@@ -8,7 +8,7 @@ import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { PlaybackView } from '../../player/PlaybackView';
-import { colors } from '../../theme';
+import { colors, space, TOUCH_TARGET } from '../../theme';
 import { useTuner } from './tuning/TunerContext';
 import type { Viewing } from './tuning/viewing';
 import { useChannelSwipe } from './useChannelSwipe';
@@ -126,6 +126,8 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
+    // Clear of the buttons in the corner.
+    paddingHorizontal: 2 * (TOUCH_TARGET + space.sm),
     backgroundColor: colors.panel,
   },
 });

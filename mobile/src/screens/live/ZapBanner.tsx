@@ -13,7 +13,7 @@ function Banner({ viewing }: { viewing: Viewing }) {
   const { top, left } = useSafeAreaInsets();
   return (
     <View style={[styles.banner, { top, left }]}>
-      <NowShowing picture={usePicture(viewing)} />
+      <NowShowing overVideo picture={usePicture(viewing)} />
     </View>
   );
 }

@@ -2,10 +2,11 @@ import type { Program } from '@afterglow/core/guide/contract';
 import { useChannel } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
+import { Ornament } from '../../components/Ornament';
 import { SheetTitle } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { formatDayAndTimeSpan, joinDetails, unbroken } from '../../i18n/format';
-import { colors, PINNED_TEXT_SCALE, space } from '../../theme';
+import { colors, space } from '../../theme';
 
 interface Props {
   program: Pick<Program, 'channelId' | 'title' | 'start' | 'end'>;
@@ -16,15 +17,10 @@ export function ProgramHeading({ program, now }: Props) {
   const channel = useChannel(program.channelId);
   return (
     <Row gap={space.md}>
-      {channel && <ChannelLogo channel={channel} size={52} />}
+      <Ornament>{channel && <ChannelLogo channel={channel} size={52} />}</Ornament>
       <Column grow gap={space.xxs}>
         <SheetTitle>{program.title}</SheetTitle>
-        <Text
-          variant="detail"
-          color={colors.dim}
-          numberOfLines={2}
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        >
+        <Text variant="detail" color={colors.dim} numberOfLines={2}>
           {joinDetails(formatDayAndTimeSpan(program, now), channel && unbroken(channel.name))}
         </Text>
       </Column>

@@ -7,6 +7,7 @@ import { useChannel } from '../../api/channels';
 import { Badge } from '../../components/Badge';
 import { ChannelLogo } from '../../components/ChannelLogo';
 import { Column, Row } from '../../components/layout';
+import { Ornament } from '../../components/Ornament';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -71,7 +72,7 @@ export function Showing({ program, now }: Props) {
     <ProgramRow
       program={program}
       now={now}
-      leading={channel && <ChannelLogo channel={channel} size={44} />}
+      leading={<Ornament>{channel && <ChannelLogo channel={channel} size={44} />}</Ornament>}
       detail={joinDetails(formatDayAndTime(program.start, now), channel?.name)}
     />
   );

@@ -26,5 +26,5 @@ export function AccessNotice() {
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
+  action: { alignSelf: 'flex-start', marginTop: space.xs },
 });

@@ -13,6 +13,7 @@ import { ChannelLogo } from '../../components/ChannelLogo';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { showNotice } from '../../components/notices';
+import { Ornament } from '../../components/Ornament';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeFailure } from '../../i18n/describeFailure';
@@ -45,7 +46,7 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: numbe
         onPress={() => navigation.navigate('Program', { programId })}
         style={styles.program}
       >
-        {channel && <ChannelLogo channel={channel} size={48} />}
+        <Ornament>{channel && <ChannelLogo channel={channel} size={48} />}</Ornament>
         <Column grow gap={space.xxs}>
           <Text variant="strong" numberOfLines={2}>
             {title}

@@ -8,7 +8,7 @@ import { useServices } from '../../app/services';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { PageScroll } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Pinned, Text } from '../../components/Text';
 import { BackButton } from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { ControlsOverlay, useControls } from '../../player/ControlsOverlay';
@@ -79,7 +79,7 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
       <PlaybackView playback={playback} allowsAirPlay onEnd={showing.end} />
       {interrupted ? (
         <View style={safeArea}>
-          {heading}
+          <Pinned>{heading}</Pinned>
           <PageScroll>
             {obstacle && (
               <ObstacleNotice
@@ -98,7 +98,7 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
           </PageScroll>
         </View>
       ) : (
-        <>
+        <Pinned>
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -110,7 +110,7 @@ function TitlePlayer({ route, navigation }: ScreenProps<'TitlePlayer'>) {
             <TitleControls showing={showing} onNext={playNext} onScrub={setScrubbing} />
           </ControlsOverlay>
           <WaitingSign playback={playback} />
-        </>
+        </Pinned>
       )}
       {choosingTracks && (
         <TrackSheet playback={playback} onClose={() => setChoosingTracks(false)} />

@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { InlineNotice } from '../../../components/InlineNotice';
 import { Column, Row } from '../../../components/layout';
 import { showNotice } from '../../../components/notices';
+import { Ornament } from '../../../components/Ornament';
 import { SheetFrame } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { formatPrice } from '../../../i18n/format';
@@ -69,7 +70,9 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
       <Column gap={space.md} style={sideBySide && styles.sideBySide}>
         <Column grow={sideBySide} gap={space.md}>
           <Row gap={space.md} style={styles.summary}>
-            <Poster title={title} style={styles.poster} />
+            <Ornament>
+              <Poster title={title} style={styles.poster} />
+            </Ornament>
             <Column grow gap={space.xxs}>
               <Text variant="title">{price}</Text>
               <Text variant="detail" color={colors.soft}>

@@ -6,6 +6,7 @@ import { useTitle, useTitles } from '../../../api/titles';
 import { Badge } from '../../../components/Badge';
 import { LoadFailure } from '../../../components/EmptyState';
 import { Column, Row } from '../../../components/layout';
+import { Ornament } from '../../../components/Ornament';
 import { PageScroll, Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
@@ -29,7 +30,9 @@ function Masthead({ title }: { title: Title }) {
   const roomForDisplayType = name.length <= 24 && width / fontScale >= 360;
   return (
     <Row gap={space.gutter} style={styles.masthead}>
-      <Poster title={title} style={styles.poster} />
+      <Ornament>
+        <Poster title={title} style={styles.poster} />
+      </Ornament>
       <Column grow gap={6}>
         <Text role="heading" variant={roomForDisplayType ? 'display' : 'title'}>
           {name}
