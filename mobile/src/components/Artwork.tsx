@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../app/services';
 import type { PictureProps } from '../platform/picture';
-import { colors, type TypeVariant } from '../theme';
+import { colors, standInFills, type TypeVariant } from '../theme';
 import { Text } from './Text';
 
 interface Props {
@@ -23,27 +23,34 @@ function initialsOf(name: string): string {
   return letters.slice(0, 2).join('').toUpperCase();
 }
 
+/** The same name always gets the same colour, so that it can be found again at a glance. */
+function fillFor(name: string) {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return { backgroundColor: standInFills[sum % standInFills.length] };
+}
+
 export function Artwork({
   url,
   name,
   fit = 'cover',
-  initialsVariant = 'display',
+  initialsVariant = 'title',
   style,
   children,
 }: Props) {
   const { Picture, backendUrl } = useServices().device;
   // Lists recycle rows, so a failure is remembered by its address.
   const [failedUrl, setFailedUrl] = useState('');
+  const hasPicture = !!url && url !== failedUrl;
   return (
-    <View style={[styles.frame, style]}>
-      {url && url !== failedUrl ? (
+    <View style={[styles.frame, !hasPicture && !!name && fillFor(name), style]}>
+      {hasPicture ? (
         <Picture
           uri={url.startsWith('/') ? backendUrl + url : url}
           fit={fit}
           onError={() => setFailedUrl(url)}
         />
       ) : (
-        <Text aria-hidden variant={initialsVariant} color={colors.dim} allowFontScaling={false}>
+        <Text aria-hidden variant={initialsVariant} color={colors.soft} allowFontScaling={false}>
           {initialsOf(name)}
         </Text>
       )}

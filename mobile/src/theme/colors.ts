@@ -33,6 +33,9 @@ export const colors = {
   scrimLight: 'rgba(6, 9, 14, 0.62)',
 } as const;
 
+/** Grounds for the initials that stand in for a missing picture. */
+export const standInFills = ['#3B2A5E', '#1F3F63', '#17504F', '#3F4A22', '#63381F', '#5E2540'];
+
 /** Text and fill that go together, each with a contrast of at least 4.5. */
 export const tones = {
   neutral: { ink: colors.soft, fill: colors.raised },
