@@ -21,12 +21,14 @@ interface Props {
   now: number;
 }
 
-export function ProgramRow({
-  program,
-  now,
-  leading,
-  detail,
-}: Props & { leading: ReactNode; detail: string }) {
+interface RowProps extends Props {
+  leading: ReactNode;
+  detail: string;
+  /** Replaces the title and the episode, where the viewer knows those already. */
+  heading?: string;
+}
+
+export function ProgramRow({ program, now, leading, detail, heading }: RowProps) {
   const { t } = useTranslation('guide');
   const open = useOpenProgram();
   const marks = useMarks()(program.id);
@@ -42,9 +44,9 @@ export function ProgramRow({
           color={phase === 'ended' ? colors.dim : colors.text}
           numberOfLines={2}
         >
-          {program.title}
+          {heading ?? program.title}
         </Text>
-        {episode !== '' && (
+        {!heading && episode !== '' && (
           <Text variant="detail" color={colors.dim} numberOfLines={1}>
             {episode}
           </Text>

@@ -1,23 +1,18 @@
-import { phaseOf } from '@afterglow/core/guide/listings';
 import { SECOND } from '@afterglow/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '../../api/ApiError';
-import { useChannel } from '../../api/channels';
 import { useProgram } from '../../api/guide';
 import { LoadFailure } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/layout';
 import { SheetFrame } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
-import { RecordButton } from '../recordings/RecordButton';
-import { ReminderActions } from '../reminders/ReminderActions';
 import { OtherShowings } from './OtherShowings';
+import { ProgramActions } from './ProgramActions';
 import { ProgramFacts } from './ProgramFacts';
 import { ProgramHeading } from './ProgramHeading';
-import { WatchActions } from './WatchActions';
 
 export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
   const { t } = useTranslation('guide');
@@ -25,7 +20,6 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
   const focused = useIsFocused();
   const query = useProgram(route.params.programId);
   const { data: program } = query;
-  const channel = useChannel(program?.channelId);
   const gone = refusalCodeOf(query.error) === 'not_found';
 
   if (!program || gone) {
@@ -38,9 +32,6 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
     );
   }
 
-  // What a viewer most likely came for is first: to watch, or else to plan.
-  const coming = phaseOf(program, now) === 'coming';
-  const watchActions = channel && <WatchActions channel={channel} program={program} now={now} />;
   return (
     <SheetFrame
       key={program.id}
@@ -50,12 +41,7 @@ export function ProgramSheet({ route, navigation }: ScreenProps<'Program'>) {
       onClose={navigation.goBack}
     >
       <ProgramFacts program={program} now={now} />
-      <Column>
-        {!coming && watchActions}
-        <RecordButton program={program} now={now} />
-        <ReminderActions program={program} now={now} />
-        {coming && watchActions}
-      </Column>
+      <ProgramActions program={program} now={now} />
       <OtherShowings programId={program.id} now={now} />
     </SheetFrame>
   );

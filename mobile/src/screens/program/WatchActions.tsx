@@ -4,7 +4,7 @@ import { phaseOf, startOf } from '@afterglow/core/guide/listings';
 import { restartOfferFor } from '@afterglow/core/timeshift/restart';
 import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipBack from 'lucide-react-native/icons/skip-back';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +16,7 @@ import { RightsNotice } from '../../components/RightsNotice';
 import { watchChannel } from '../../navigation/navigator';
 import { useSession, verdictOn } from '../../store/session';
 import { colors } from '../../theme';
+import { buttonPair } from './buttonPair';
 
 interface Props {
   channel: Channel;
@@ -57,15 +58,15 @@ export function WatchActions({ channel, program, now }: Props) {
         icon={Play}
         label={t('goToChannel')}
         onPress={() => watch()}
-        style={styles.action}
+        style={buttonPair.first}
       />
       {offer && (
         <Button
           look={offer === 'restart' ? 'secondary' : 'primary'}
-          icon={RotateCcw}
+          icon={SkipBack}
           label={t(offer)}
           onPress={() => watch(startOf(program))}
-          style={styles.action}
+          style={buttonPair.second}
         />
       )}
     </Row>
@@ -73,6 +74,5 @@ export function WatchActions({ channel, program, now }: Props) {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%' },
   notice: { padding: 4, backgroundColor: colors.tile },
 });

@@ -5,7 +5,7 @@ import type { Recording } from '@afterglow/core/recordings/contract';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useDecoders, useRecordings, useSeriesRules } from '../../api/recordings';
 import { Button } from '../../components/Button';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,8 +13,14 @@ import { requireHousehold } from '../../session/requireSignIn';
 import { colors, radius } from '../../theme';
 import { RecordingRow } from './RecordingRow';
 
+interface Props {
+  program: Program;
+  now: number;
+  buttonStyle?: ViewStyle;
+}
+
 /** What the household has set to record of a program, and the way to set more. */
-export function RecordButton({ program, now }: { program: Program; now: number }) {
+export function RecordButton({ program, now, buttonStyle }: Props) {
   const { t } = useTranslation('recordings');
   const navigation = useAppNavigation();
   const { data: decoders = [] } = useDecoders();
@@ -59,6 +65,7 @@ export function RecordButton({ program, now }: { program: Program; now: number }
           icon={CircleDot}
           label={t('record')}
           onPress={() => open('single')}
+          style={buttonStyle}
         />
       )}
       {mayRecord && isSet && program.seriesId !== null && !hasRule && (
@@ -67,6 +74,7 @@ export function RecordButton({ program, now }: { program: Program; now: number }
           icon={Layers}
           label={t('form.series')}
           onPress={() => open('series')}
+          style={buttonStyle}
         />
       )}
     </>
@@ -75,6 +83,7 @@ export function RecordButton({ program, now }: { program: Program; now: number }
 
 const styles = StyleSheet.create({
   status: {
+    width: '100%',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Tv from 'lucide-react-native/icons/tv';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { showOnTv } from '../../api/reminders';
 import { useServices } from '../../app/services';
 import { Button } from '../../components/Button';
@@ -8,7 +9,7 @@ import { showNotice } from '../../components/notices';
 import { useDecoderChoice } from './useDecoderChoice';
 import { describeSwitchFailure } from './wording';
 
-export function ShowOnTvButton({ channelId }: { channelId: string }) {
+export function ShowOnTvButton({ channelId, style }: { channelId: string; style: ViewStyle }) {
   const { t } = useTranslation('reminders');
   const services = useServices();
   const { choose, sheet } = useDecoderChoice();
@@ -29,6 +30,7 @@ export function ShowOnTvButton({ channelId }: { channelId: string }) {
         label={t('showOnTv')}
         busy={isPending}
         onPress={() => mutate()}
+        style={style}
       />
       {sheet}
     </>
