@@ -6,9 +6,10 @@ import { Column, Panel } from '../../components/layout';
 import { PageScroll, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { BackButton } from '../../components/TopBar';
-import { colors, space } from '../../theme';
+import { colors, space, TOUCH_TARGET } from '../../theme';
 
 const MIN_HEIGHT_FOR_MARK = 720;
+const FORM_WIDTH = 460;
 
 interface Props {
   title: string;
@@ -20,11 +21,12 @@ interface Props {
 
 /** A form under a heading, which scrolls clear of the keyboard. */
 export function FormPage({ title, lead, footer, children }: Props) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const hasMargins = width >= FORM_WIDTH + 2 * TOUCH_TARGET;
   return (
     <Screen>
       <Glow top="12%" />
-      <BackButton style={styles.back} />
+      <BackButton style={[styles.back, hasMargins && styles.inMargin]} />
       {/* On iOS the scroll view makes room for the keyboard by itself. */}
       <KeyboardAvoidingView
         enabled={Platform.OS === 'android'}
@@ -51,7 +53,8 @@ export function FormPage({ title, lead, footer, children }: Props) {
 
 const styles = StyleSheet.create({
   back: { marginLeft: space.gutter, marginTop: space.sm },
+  inMargin: { marginBottom: -TOUCH_TARGET, zIndex: 1 },
   body: { flex: 1 },
-  column: { maxWidth: 460, paddingTop: space.xs },
+  column: { maxWidth: FORM_WIDTH, paddingTop: space.xs },
   heading: { alignItems: 'center', paddingHorizontal: space.sm },
 });

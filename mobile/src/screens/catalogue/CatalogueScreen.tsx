@@ -82,7 +82,11 @@ function Store() {
   if (query.isPending) {
     return (
       <>
-        <Skeleton style={{ height: heroHeight, margin: space.gutter }} />
+        <Column style={styles.header}>
+          <SearchButton />
+          <Skeleton style={styles.skeletonChips} />
+          <Skeleton style={{ height: heroHeight, marginHorizontal: space.gutter }} />
+        </Column>
         <SkeletonCards rows={2} />
       </>
     );
@@ -135,4 +139,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   searchLabel: { flex: 1 },
+  skeletonChips: {
+    height: 36,
+    marginVertical: space.xs,
+    marginHorizontal: space.gutter,
+    borderRadius: radius.pill,
+  },
 });

@@ -15,11 +15,16 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors, radius, space } from '../../theme';
 import { Backdrop } from './Backdrop';
 import { OfferButton } from './sale/OfferButton';
+import { TitleName } from './TitleName';
 import { lengthOf } from './wording';
+
+/** What the bars, the search field and the chips take of the screen's height. */
+const AROUND_HERO = 230;
 
 export function useHeroHeight() {
   const { height, fontScale } = useWindowDimensions();
-  return Math.round(clamp(height * 0.46, 220, 460) * clamp(fontScale, 1, 1.4));
+  const wanted = Math.min(height * 0.46, 460) * clamp(fontScale, 1, 1.4);
+  return Math.round(Math.min(wanted, height - AROUND_HERO));
 }
 
 function HeroCard({ title }: { title: Title }) {
@@ -37,9 +42,7 @@ function HeroCard({ title }: { title: Title }) {
         <Backdrop title={title} style={StyleSheet.absoluteFill} />
       </Pressable>
       <Column gap={space.xs} style={styles.words}>
-        <Text role="heading" variant="display" numberOfLines={2}>
-          {title.name}
-        </Text>
+        <TitleName name={title.name} numberOfLines={2} />
         <Text variant="detail" color={colors.soft}>
           {joinDetails(t(`kind.${title.kind}`), title.category[0], title.year, lengthOf(title))}
         </Text>

@@ -10,13 +10,14 @@ import { ChipRow } from '../../components/ChipRow';
 import { Column, Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
+import { useIsPhone } from '../../hooks/useIsPhone';
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../store/settings';
 import { space } from '../../theme';
 import { ChannelTile, TILE_MARGIN } from './ChannelTile';
 import { SignInCard } from './SignInCard';
 
-const NARROWEST_TILE = 112;
+const NARROWEST_TILE = { phone: 112, tablet: 144 };
 const EDGE = space.gutter - TILE_MARGIN;
 
 interface Props {
@@ -53,7 +54,8 @@ export const ChannelGrid = memo(function ChannelGrid({ channels, width, header }
   const selections = useSelections(channels);
   const [chosenKey, choose] = useState('all');
   const chosen = selections.find(({ key }) => key === chosenKey) ?? selections[0];
-  const columns = Math.floor((width - 2 * EDGE) / (NARROWEST_TILE * Math.max(1, fontScale)));
+  const tileWidth = NARROWEST_TILE[useIsPhone() ? 'phone' : 'tablet'] * Math.max(1, fontScale);
+  const columns = Math.floor((width - 2 * EDGE) / tileWidth);
 
   return (
     <List

@@ -26,7 +26,7 @@ function NothingToWatch() {
   if (allowed.isError) return <LoadFailure query={allowed} />;
   return (
     <>
-      <Skeleton style={{ aspectRatio: 16 / 9 }} />
+      <Skeleton style={{ height: 200 }} />
       <SkeletonRows />
     </>
   );

@@ -4,10 +4,11 @@ import { phaseOf } from '@afterglow/core/guide/listings';
 import { RECORDING_KINDS, type Recording } from '@afterglow/core/recordings/contract';
 import { lacksRoom } from '@afterglow/core/recordings/storage';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRecordings } from '../../api/recordings';
 import { Choice } from '../../components/Choice';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { SectionLabel } from '../../components/ListGroup';
 import { space } from '../../theme';
 import { DecoderDot } from './DecoderDot';
@@ -28,33 +29,35 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
   const { data: recordings = [] } = useRecordings();
   return (
     <Column gap={space.gutter} style={{ marginTop: space.xs }}>
-      <Column role="radiogroup" aria-label={t('decoder.label')}>
-        <SectionLabel>{t('decoder.label')}</SectionLabel>
-        {decoders.map((option) => (
-          <Choice
-            key={option.id}
-            label={option.name}
-            detail={describeDecoder(option)}
-            leading={<DecoderDot online={option.online} />}
-            selected={option.id === decoder.id}
-            onPress={() => onDecoder(option.id)}
-          />
-        ))}
-      </Column>
-      {program.seriesId !== null && (
-        <Column role="radiogroup" aria-label={t('form.what')}>
-          <SectionLabel>{t('form.what')}</SectionLabel>
-          {RECORDING_KINDS.map((option) => (
+      <Row wrap gap={space.gutter} style={styles.groups}>
+        <Column role="radiogroup" aria-label={t('decoder.label')} style={styles.group}>
+          <SectionLabel>{t('decoder.label')}</SectionLabel>
+          {decoders.map((option) => (
             <Choice
-              key={option}
-              label={t(`form.${option}`)}
-              detail={t(`form.${option}Detail`)}
-              selected={option === kind}
-              onPress={() => onKind(option)}
+              key={option.id}
+              label={option.name}
+              detail={describeDecoder(option)}
+              leading={<DecoderDot online={option.online} />}
+              selected={option.id === decoder.id}
+              onPress={() => onDecoder(option.id)}
             />
           ))}
         </Column>
-      )}
+        {program.seriesId !== null && (
+          <Column role="radiogroup" aria-label={t('form.what')} style={styles.group}>
+            <SectionLabel>{t('form.what')}</SectionLabel>
+            {RECORDING_KINDS.map((option) => (
+              <Choice
+                key={option}
+                label={t(`form.${option}`)}
+                detail={t(`form.${option}Detail`)}
+                selected={option === kind}
+                onPress={() => onKind(option)}
+              />
+            ))}
+          </Column>
+        )}
+      </Row>
       {phaseOf(program, now) === 'airing' && (
         <InlineNotice tone="info" message={t('form.airing')} />
       )}
@@ -64,3 +67,9 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { alignItems: 'flex-start' },
+  // Side by side on a phone that lies down, where the second would be out of sight.
+  group: { flexGrow: 1, flexBasis: 240 },
+});

@@ -84,15 +84,15 @@ export function RecordSheet({ route: { params }, navigation }: ScreenProps<'Reco
   const conflict = conflictOf(request.error);
   const refused = request.variables;
   if (conflict && refused) {
-    const back = <Button look="secondary" label={t('common:back')} onPress={request.reset} />;
     return (
-      <SheetFrame {...frame} footer={back}>
+      <SheetFrame {...frame}>
         <ConflictWays
           conflict={conflict}
           decoderName={nameOf(refused.decoderId)}
           now={now}
           onWayOut={(change) => send({ ...refused, replace: [], ...change })}
         />
+        <Button look="secondary" label={t('common:back')} onPress={request.reset} />
       </SheetFrame>
     );
   }

@@ -68,7 +68,7 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
   return (
     <SheetFrame title={t(`sale.title.${type}`, { name: title.name })} onClose={navigation.goBack}>
       <Column gap={space.md} style={sideBySide && styles.sideBySide}>
-        <Column grow={sideBySide} gap={space.md}>
+        <Column gap={space.md} style={sideBySide && styles.promptFirst}>
           <Row gap={space.md} style={styles.summary}>
             <Ornament>
               <Poster title={title} style={styles.poster} />
@@ -116,6 +116,8 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
+  // Beside the pad, a refusal must show without scrolling.
+  promptFirst: { flex: 1, flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   summary: { padding: space.md, borderRadius: radius.panel, backgroundColor: colors.tile },
   poster: { width: 48, borderRadius: radius.cell },
   // As high as a one-line notice, so that the sheet stays still when one replaces it.

@@ -8,8 +8,9 @@ import {
 import { DAY } from '@afterglow/core/time';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { entitlementFor, useLibrary } from '../../../api/entitlements';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -51,9 +52,22 @@ function PlayButton({ title, disabled }: { title: TitleDetail; disabled?: boolea
   );
 }
 
+/** Play, and a second action: under it on a phone, and beside it on a wide screen. */
+function WithPlayButton({ title, children }: { title: TitleDetail; children: ReactNode }) {
+  return (
+    <Row wrap style={styles.offers}>
+      <View style={styles.action}>
+        <PlayButton title={title} />
+      </View>
+      {!!children && <View style={styles.action}>{children}</View>}
+    </Row>
+  );
+}
+
+const isOffered = (title: TitleDetail, type: SaleType) => priceOf(title, type) !== null;
+
 function Offer({ title, type, leads }: { title: TitleDetail; type: SaleType; leads?: boolean }) {
   const { t } = useTranslation('catalogue');
-  if (priceOf(title, type) === null) return null;
   return (
     <Column gap={6} style={styles.offer}>
       <OfferButton title={title} type={type} look={leads ? 'primary' : 'secondary'} />
@@ -66,7 +80,7 @@ function Offer({ title, type, leads }: { title: TitleDetail; type: SaleType; lea
 
 function ForSale({ title, now }: { title: TitleDetail; now: number }) {
   const { t } = useTranslation('catalogue');
-  const offered = SALE_TYPES.filter((type) => priceOf(title, type) !== null);
+  const offered = SALE_TYPES.filter((type) => isOffered(title, type));
   const ended = Date.parse(title.lastRentalEnd ?? '');
   return (
     <>
@@ -97,8 +111,9 @@ function Held({ title, held, now }: { title: TitleDetail; held: Entitlement; now
         <Row>
           <Badge tone="success" icon={Check} label={t('purchased')} />
         </Row>
-        <PlayButton title={title} />
-        {title.kind === 'movie' && <DownloadButton title={title} entitlement={held} />}
+        <WithPlayButton title={title}>
+          {title.kind === 'movie' && <DownloadButton title={title} entitlement={held} />}
+        </WithPlayButton>
       </>
     );
   }
@@ -110,8 +125,9 @@ function Held({ title, held, now }: { title: TitleDetail; held: Entitlement; now
           {t('rentedUntil', { end: formatRentalEnd(held.expiresAt) })}
         </Text>
       </Row>
-      <PlayButton title={title} />
-      <Offer title={title} type="buy" />
+      <WithPlayButton title={title}>
+        {isOffered(title, 'buy') && <Offer title={title} type="buy" />}
+      </WithPlayButton>
     </>
   );
 }
@@ -130,4 +146,5 @@ export function TitleActions({ title }: { title: TitleDetail }) {
 const styles = StyleSheet.create({
   offers: { alignItems: 'flex-start' },
   offer: { flexGrow: 1 },
+  action: { flexGrow: 1, flexBasis: 260 },
 });

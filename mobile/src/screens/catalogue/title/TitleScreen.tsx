@@ -1,6 +1,6 @@
 import type { Title, TitleDetail } from '@afterglow/core/catalogue/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { refusalCodeOf } from '../../../api/ApiError';
 import { useTitle, useTitles } from '../../../api/titles';
 import { Badge } from '../../../components/Badge';
@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { colors, CONTENT_MAX_WIDTH, space } from '../../../theme';
 import { PosterRow } from '../cards/CardRow';
 import { Poster } from '../cards/PosterCard';
+import { TitleName } from '../TitleName';
 import { lengthOf } from '../wording';
 import { BackdropPage } from './BackdropPage';
 import { Episodes } from './Episodes';
@@ -25,18 +26,14 @@ const RELATED_TITLES = 12;
 
 function Masthead({ title }: { title: Title }) {
   const { t } = useTranslation('catalogue');
-  const { width, fontScale } = useWindowDimensions();
   const { name, ageLimit: age } = title;
-  const roomForDisplayType = name.length <= 24 && width / fontScale >= 360;
   return (
     <Row gap={space.gutter} style={styles.masthead}>
       <Ornament>
         <Poster title={title} style={styles.poster} />
       </Ornament>
       <Column grow gap={6}>
-        <Text role="heading" variant={roomForDisplayType ? 'display' : 'title'}>
-          {name}
-        </Text>
+        <TitleName name={name} />
         <Text variant="detail" color={colors.dim}>
           {joinDetails(t(`kind.${title.kind}`), title.year, lengthOf(title))}
         </Text>
