@@ -4,19 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../api/entitlements';
 import { Artwork } from '../../components/Artwork';
 import { PlayDisc } from '../../components/PlayDisc';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatEpisode, formatTimeLeft, joinDetails } from '../../i18n/format';
 import { navigator } from '../../navigation/navigator';
-import {
-  findPosition,
-  usePositions,
-  watchedFraction,
-  type PlaybackPosition,
-} from '../../store/positions';
+import { findPosition, usePositions, type PlaybackPosition } from '../../store/positions';
 import { colors, radius } from '../../theme';
 import { CardRow } from './cards/CardRow';
+import { WatchedBar } from './WatchedBar';
 
 function StillCard({ position }: { position: PlaybackPosition }) {
   const { t } = useTranslation('titlePlayer');
@@ -26,7 +21,7 @@ function StillCard({ position }: { position: PlaybackPosition }) {
     <Touchable onPress={() => navigator.navigate('TitlePlayer', { titleId })} style={styles.card}>
       <Artwork url={title.backdropUrl} name="" style={styles.still}>
         <PlayDisc />
-        <ProgressBar fraction={watchedFraction(position)} style={styles.progress} />
+        <WatchedBar titleId={titleId} />
       </Artwork>
       <Text variant="label" numberOfLines={1}>
         {title.name}
@@ -58,11 +53,4 @@ export function ContinueWatching() {
 const styles = StyleSheet.create({
   card: { width: 200 },
   still: { aspectRatio: 16 / 9, marginBottom: 6, borderRadius: radius.card },
-  progress: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: colors.scrimLight,
-  },
 });

@@ -14,6 +14,7 @@ import { navigator } from '../../navigation/navigator';
 import { requireSignIn } from '../../session/requireSignIn';
 import type { StoredDownload } from '../../store/downloads';
 import { colors, radius, space } from '../../theme';
+import { WatchedBar } from '../catalogue/WatchedBar';
 import { KeptArtwork } from './KeptArtwork';
 import { useLock } from './useLock';
 import { useNextStep } from './useNextStep';
@@ -86,6 +87,7 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
         <Summary {...(done && { 'aria-label': spoken, onPress: play })} style={styles.summary}>
           <KeptArtwork titleId={titleId} title={title} kind="poster" style={styles.poster}>
             {done && <PlayDisc locked={lock !== null} />}
+            <WatchedBar titleId={titleId} />
           </KeptArtwork>
           <Column grow gap={space.xxs}>
             <Text variant="strong" numberOfLines={2}>

@@ -13,8 +13,10 @@ import { PlayDisc } from '../../../components/PlayDisc';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePosition } from '../../../store/positions';
 import { colors, radius, space } from '../../../theme';
 import { DownloadButton } from '../../downloads/DownloadButton';
+import { WatchedBar } from '../WatchedBar';
 import { lengthOf } from '../wording';
 
 interface RowProps {
@@ -36,6 +38,7 @@ function EpisodeRow({ episode, series, held }: RowProps) {
         <Touchable onPress={open} style={styles.episode}>
           <Artwork url={episode.backdropUrl} name="" style={styles.still}>
             <PlayDisc locked={!held} />
+            <WatchedBar titleId={episode.id} />
           </Artwork>
           <Column grow gap={space.xxs}>
             <Text variant="strong" numberOfLines={2}>
@@ -60,7 +63,8 @@ function EpisodeRow({ episode, series, held }: RowProps) {
 export function Episodes({ title }: { title: TitleDetail }) {
   const { t } = useTranslation('catalogue');
   const held = entitlementFor(useLibrary().library, title);
-  const [chosen, setChosen] = useState<number>();
+  const watchedSeason = usePosition(title.id)?.title.season;
+  const [chosen = watchedSeason, setChosen] = useState<number>();
   const { seasons } = title;
   const season = seasons.find(({ number }) => number === chosen) ?? seasons[0];
   return (
