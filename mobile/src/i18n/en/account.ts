@@ -17,7 +17,7 @@ export const account = {
     },
   },
   signIn: {
-    lead: 'Watch, rent and record wherever you are.',
+    lead: 'Watch, rent and record anywhere.',
     ended: 'You have been signed out. Sign in again to carry on.',
     asGuest: 'Sign in with another account',
   },
@@ -82,7 +82,10 @@ export const account = {
   },
   outage: {
     timeout: { title: 'No answer', hint: 'The TV service is taking too long.' },
-    unreachable: { title: 'No contact with the TV service', hint: 'This Wi-Fi may need a login.' },
+    unreachable: {
+      title: 'No contact with the TV service',
+      hint: 'Public Wi-Fi may need a login.',
+    },
   },
   openDownloads: 'Open Downloads',
   suspended: {

@@ -21,6 +21,7 @@ export function Timeline({ viewing, picture, onHold }: Props) {
   const { t } = useTranslation(['live', 'player']);
   const { reach, moment, live, programs, channel } = picture;
   const locked = !canRewind(reach);
+  const earliest = locked ? '' : formatTime(reach.earliest);
 
   function delayOf(at: number) {
     if (isLive(at, reach)) return t('live');
@@ -58,7 +59,7 @@ export function Timeline({ viewing, picture, onHold }: Props) {
         onSeek={viewing.moveTo}
       />
       <Row style={styles.captions}>
-        {caption(channel.timeshiftHours === 0 ? t('noRewind') : formatTime(reach.earliest))}
+        {caption(channel.timeshiftHours === 0 ? t('noRewind') : earliest)}
         {!live &&
           !locked &&
           !isLive(moment, reach) &&
