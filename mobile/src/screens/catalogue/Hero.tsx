@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { entitlementFor, useLibrary } from '../../api/entitlements';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/layout';
+import { Shade } from '../../components/Shade';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -20,6 +21,12 @@ import { lengthOf } from './wording';
 
 /** What the bars, the search field and the chips take of the screen's height. */
 const AROUND_HERO = 230;
+
+/** On a low card the words reach above the backdrop's own fade. */
+const BEHIND_WORDS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.3, opacity: 0.45 },
+];
 
 export function useHeroHeight() {
   const { height, fontScale } = useWindowDimensions();
@@ -41,34 +48,44 @@ function HeroCard({ title }: { title: Title }) {
       <Pressable aria-hidden tabIndex={-1} onPress={openDetails} style={StyleSheet.absoluteFill}>
         <Backdrop title={title} style={StyleSheet.absoluteFill} />
       </Pressable>
-      <Column gap={space.xs} style={styles.words}>
-        <TitleName name={title.name} numberOfLines={2} />
-        <Text variant="detail" color={colors.soft}>
-          {joinDetails(t(`kind.${title.kind}`), title.category[0], title.year, lengthOf(title))}
-        </Text>
-      </Column>
-      <Row wrap>
-        {!held && (
-          <OfferButton compact look="light" title={title} type={title.rentPrice ? 'rent' : 'buy'} />
-        )}
-        {held && title.kind === 'movie' && (
-          <Button
-            compact
-            look="light"
-            icon={Play}
-            label={t('play')}
-            onPress={() => navigate('TitlePlayer', { titleId: title.id })}
-          />
-        )}
-        <Button
-          compact
-          look="secondary"
-          icon={Info}
-          label={t('details')}
-          aria-label={t('detailsOf', { name: title.name })}
-          onPress={openDetails}
-        />
-      </Row>
+      <View style={styles.caption}>
+        <Shade stops={BEHIND_WORDS} />
+        <Column gap={space.md} style={[styles.caption, styles.inset]}>
+          <Column gap={space.xs} style={styles.words}>
+            <TitleName name={title.name} numberOfLines={2} />
+            <Text variant="detail" color={colors.soft}>
+              {joinDetails(t(`kind.${title.kind}`), title.category[0], title.year, lengthOf(title))}
+            </Text>
+          </Column>
+          <Row wrap>
+            {!held && (
+              <OfferButton
+                compact
+                look="light"
+                title={title}
+                type={title.rentPrice ? 'rent' : 'buy'}
+              />
+            )}
+            {held && title.kind === 'movie' && (
+              <Button
+                compact
+                look="light"
+                icon={Play}
+                label={t('play')}
+                onPress={() => navigate('TitlePlayer', { titleId: title.id })}
+              />
+            )}
+            <Button
+              compact
+              look="secondary"
+              icon={Info}
+              label={t('details')}
+              aria-label={t('detailsOf', { name: title.name })}
+              onPress={openDetails}
+            />
+          </Row>
+        </Column>
+      </View>
     </View>
   );
 }
@@ -108,14 +125,14 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: space.md,
     marginHorizontal: space.gutter,
-    padding: space.gutter,
     overflow: 'hidden',
     borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  caption: { pointerEvents: 'box-none' },
+  inset: { padding: space.gutter, paddingTop: space.xl },
   words: { pointerEvents: 'none' },
   dots: { justifyContent: 'center' },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.outlineStrong },
