@@ -4,7 +4,7 @@ import { phaseOf } from '@afterglow/core/guide/listings';
 import { RECORDING_KINDS, type Recording } from '@afterglow/core/recordings/contract';
 import { lacksRoom } from '@afterglow/core/recordings/storage';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useRecordings } from '../../api/recordings';
 import { Choice } from '../../components/Choice';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -13,6 +13,9 @@ import { SectionLabel } from '../../components/ListGroup';
 import { space } from '../../theme';
 import { DecoderDot } from './DecoderDot';
 import { describeDecoder } from './wording';
+
+/** The two groups stand side by side where each gets this much, as on a phone in landscape. */
+const NARROWEST_GROUP = 240;
 
 interface Props {
   program: Program;
@@ -27,10 +30,11 @@ interface Props {
 export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder, onKind }: Props) {
   const { t } = useTranslation('recordings');
   const { data: recordings = [] } = useRecordings();
+  const group = [styles.group, { flexBasis: NARROWEST_GROUP * useWindowDimensions().fontScale }];
   return (
     <Column gap={space.gutter} style={{ marginTop: space.xs }}>
       <Row wrap gap={space.gutter} style={styles.groups}>
-        <Column role="radiogroup" aria-label={t('decoder.label')} style={styles.group}>
+        <Column role="radiogroup" aria-label={t('decoder.label')} style={group}>
           <SectionLabel>{t('decoder.label')}</SectionLabel>
           {decoders.map((option) => (
             <Choice
@@ -44,7 +48,7 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
           ))}
         </Column>
         {program.seriesId !== null && (
-          <Column role="radiogroup" aria-label={t('form.what')} style={styles.group}>
+          <Column role="radiogroup" aria-label={t('form.what')} style={group}>
             <SectionLabel>{t('form.what')}</SectionLabel>
             {RECORDING_KINDS.map((option) => (
               <Choice
@@ -70,6 +74,5 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
 
 const styles = StyleSheet.create({
   groups: { alignItems: 'flex-start' },
-  // Side by side on a phone that lies down, where the second would be out of sight.
-  group: { flexGrow: 1, flexBasis: 240 },
+  group: { flexGrow: 1, maxWidth: '100%' },
 });
