@@ -11,6 +11,7 @@ export const SIZES = {
 const settle = (phone) =>
   phone.evaluate(async () => {
     for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });
 
