@@ -22,7 +22,7 @@ export const live = {
 
   nowIs: 'Now: {{title}}, {{details}}',
   next: 'Next',
-  nextIs: 'Next: {{title}}, {{time}}',
+  nextIs: 'Next: {{time}}, {{title}}',
   channelNumber: 'Channel {{number}}',
   noListings: 'Nothing more is listed yet',
   addFavourite: 'Add to favourites',

@@ -24,7 +24,7 @@ export const live: typeof english = {
 
   nowIs: 'Nå: {{title}}, {{details}}',
   next: 'Neste',
-  nextIs: 'Neste: {{title}}, {{time}}',
+  nextIs: 'Neste: {{time}}, {{title}}',
   channelNumber: 'Kanal {{number}}',
   noListings: 'Ingen flere programmer er oppført ennå',
   addFavourite: 'Legg til i favoritter',
