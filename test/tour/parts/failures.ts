@@ -60,10 +60,10 @@ export async function failures(tour) {
     await tap(wayOut);
   }
 
-  // No answer from the backend makes a screen throw, so the phone's own formatting is broken.
-  await tap('back');
+  // On a phone that cannot format numbers, the first price throws.
+  await phone.reload();
   await phone.evaluate('Number.prototype.toLocaleString = null');
-  await control('button', 'catalogue:details').last().click();
+  await openTab('Catalogue');
   await see('crash.hint');
   await stop('crash');
   await tap('crash.wayBack');
