@@ -52,21 +52,27 @@ export interface AutoSwitchWish {
   replace?: boolean;
 }
 
+/** A failure refreshes the list too, without waiting: the call may still have been carried out. */
+async function thenRefresh<Result>({ api, queries }: Basics, change: Promise<Result>) {
+  const refresh = () => queries.invalidateQueries(autoSwitchesQuery(api));
+  const [result] = await Promise.all([change, change.then(refresh, refresh)]);
+  return result;
+}
+
 export async function setAutoSwitch(
-  { api, queries }: Basics,
+  basics: Basics,
   { decoderId, programId, replace }: AutoSwitchWish,
 ) {
-  const stored = await api.call(tuneDecoder, {
+  const storing = basics.api.call(tuneDecoder, {
     params: { id: decoderId },
     body: { programId, replace },
   });
-  await queries.invalidateQueries(autoSwitchesQuery(api));
-  return Reminder.parse(stored);
+  return Reminder.parse(await thenRefresh(basics, storing));
 }
 
-export async function removeAutoSwitch({ api, queries }: Basics, id: string) {
-  await api.call(cancelAutoSwitch, { params: { id } }).catch(nullIfRefused('not_found'));
-  await queries.invalidateQueries(autoSwitchesQuery(api));
+export async function removeAutoSwitch(basics: Basics, id: string) {
+  const cancelling = basics.api.call(cancelAutoSwitch, { params: { id } });
+  await thenRefresh(basics, cancelling.catch(nullIfRefused('not_found')));
 }
 
 /** Resolves once the decoder says that it has switched. */

@@ -108,6 +108,25 @@ test.each([
   expect(await stored()).toEqual([]);
 });
 
+test('an auto-switch whose answer was lost shows as set', async () => {
+  await connectDecoder(backend, household.id, { name: 'Attic' });
+  queries.clear();
+  // With time standing still, no list is fetched again merely for its age.
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(vi.useRealTimers);
+  const [page, action] = [
+    await targetOf('c0', 'p2'),
+    await targetOf('c0', 'p2', 'Auto-switch', 'Attic'),
+  ];
+  const losing = api.http.interceptors.response.use((response) =>
+    response.config.method === 'post' ? Promise.reject(new Error('Lost')) : response,
+  );
+  onTestFinished(() => api.http.interceptors.response.eject(losing));
+
+  expect((await ask(action)).tone).toBe('error');
+  expect((await ask(page)).rows.map(({ title }) => title)).toContain('Auto-switch set');
+});
+
 test('while the backend is down, the watch is told so', async () => {
   const target = await targetOf('c0', 'p1', 'Alert');
   await backend.restart(async () => {
