@@ -15,6 +15,7 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED.join('|')})/)`,
+    '/Libraries/Renderer/implementations/',
     '/lib/commonjs/.*\\.js$',
   ],
   testTimeout: 600_000,
