@@ -5,16 +5,14 @@ import Menu from 'lucide-react-native/icons/menu';
 import Tv from 'lucide-react-native/icons/tv';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsLowScreen } from '../hooks/useIsLowScreen';
 import { colors, fonts, space, TOUCH_TARGET } from '../theme';
 import type { TabRoutes } from './routes';
 
 const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
-
-/** A phone on its side sets each label beside its icon, to leave more of the screen. */
-const LOW_SCREEN = 480;
 
 const TabFace = memo(function TabFace({
   name,
@@ -43,7 +41,7 @@ const TabFace = memo(function TabFace({
 });
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const low = useWindowDimensions().height < LOW_SCREEN;
+  const low = useIsLowScreen();
   const { bottom, left, right } = insets;
   const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? '']?.options ?? {};
   return (

@@ -17,7 +17,7 @@ export const colors = {
   emberRim: '#FF9A66',
   emberTint: 'rgba(255, 122, 61, 0.15)',
   /** Lets the now-line show dimly through, behind the text. */
-  onAir: 'rgba(72, 50, 48, 0.66)',
+  onAir: 'rgba(59, 41, 40, 0.82)',
   /** For LIVE and recording alone. */
   live: '#E50914',
   success: '#46D369',

@@ -9,7 +9,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,6 +16,7 @@ import { toggleFavouriteChannel, useIsFavourite } from '../../store/settings';
 import { colors, space } from '../../theme';
 import { DayChips } from './DayChips';
 import { DaySchedule } from './DaySchedule';
+import { GuideBar } from './GuideBar';
 import { contains, type Span } from './timeAxis';
 import { useGuideDays } from './useGuideDays';
 
@@ -34,7 +34,14 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
 
   return (
     <Screen>
-      <TopBar title={channels[position]?.name ?? ''}>
+      <GuideBar
+        title={channels[position]?.name ?? ''}
+        days={
+          <Row>
+            <DayChips days={days} now={now} selected={day} onSelect={setChosenDay} />
+          </Row>
+        }
+      >
         <IconButton
           role="switch"
           aria-checked={favourite}
@@ -44,7 +51,7 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
           color={favourite ? colors.ember : colors.text}
           onPress={() => toggleFavouriteChannel(channelId)}
         />
-      </TopBar>
+      </GuideBar>
       <View role="radiogroup" aria-label={t('channel')} style={styles.strip}>
         <List
           horizontal
@@ -65,9 +72,6 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
           )}
         />
       </View>
-      <Row style={styles.days}>
-        <DayChips days={days} now={now} selected={day} onSelect={setChosenDay} />
-      </Row>
       {day && (
         <DaySchedule key={`${channelId} ${day.from}`} channelId={channelId} day={day} now={now} />
       )}
@@ -76,9 +80,13 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
 }
 
 const styles = StyleSheet.create({
-  strip: { height: 56, marginTop: space.md },
+  strip: {
+    height: 56 + 2 * space.xs + 1,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+  },
   logos: { paddingHorizontal: space.md },
   logo: { padding: 2, borderRadius: 15, borderWidth: 2, borderColor: 'transparent' },
   chosen: { borderColor: colors.ember },
-  days: { borderBottomWidth: 1, borderBottomColor: colors.outline },
 });

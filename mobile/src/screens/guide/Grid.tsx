@@ -2,7 +2,7 @@ import type { Channel } from '@afterglow/core/channels/contract';
 import { MINUTE } from '@afterglow/core/time';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -10,7 +10,7 @@ import { List } from '../../components/List';
 import { useNow } from '../../hooks/useNow';
 import { colors } from '../../theme';
 import { useMarks } from '../program/marks';
-import { MAX_CELL_TEXT_SCALE } from './GridCell';
+import { cellTextScale } from './GridCell';
 import { GridDays } from './GridDays';
 import { GridRow } from './GridRow';
 import { GridWindow } from './GridWindow';
@@ -25,7 +25,12 @@ const ROW_HEIGHT = 64;
 /** Left alone, the list draws and measures its first rows two at a time. */
 const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 24 };
 
-export function Grid({ channels }: { channels: Channel[] }) {
+interface Props {
+  channels: Channel[];
+  barWith(days: ReactNode): ReactNode;
+}
+
+export function Grid({ channels, barWith }: Props) {
   const now = useNow(MINUTE);
   const days = useGuideDays(now);
   const axis = useMemo(() => spanOfAll(days), [days]);
@@ -35,10 +40,7 @@ export function Grid({ channels }: { channels: Channel[] }) {
   const list = useRef<FlashListRef<Channel>>(null);
   useScrollToTop(list);
 
-  const { fontScale } = useWindowDimensions();
-  const height = Math.round(
-    ROW_HEIGHT * Math.max(1, 0.9 * Math.min(fontScale, MAX_CELL_TEXT_SCALE)),
-  );
+  const height = Math.round(ROW_HEIGHT * Math.max(1, 0.9 * cellTextScale(useWindowDimensions())));
   const drawDistance = useDeferredValue(2 * height, 0);
 
   const renderRow = useCallback(
@@ -50,7 +52,7 @@ export function Grid({ channels }: { channels: Channel[] }) {
 
   return (
     <>
-      <GridDays days={days} now={now} scroll={scroll} {...steering} />
+      {barWith(<GridDays days={days} now={now} scroll={scroll} {...steering} />)}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <View collapsable={false} testID="guide-grid" style={styles.grid}>
           <Ruler scroll={scroll} now={now} />

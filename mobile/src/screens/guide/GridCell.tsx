@@ -2,20 +2,25 @@ import type { Program } from '@afterglow/core/guide/contract';
 import type { Phase } from '@afterglow/core/guide/listings';
 import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View, type ScaledSize } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatTimeSpan } from '../../i18n/format';
+import { formatTime, formatTimeSpan } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
 import { describeMarks, MarkIcons, type Mark } from '../program/marks';
 import { useOpenProgram } from '../program/useOpenProgram';
 import { POINTS_PER_MS, type Span } from './timeAxis';
 import type { TimeScroll } from './useTimeScroll';
 
-export const MAX_CELL_TEXT_SCALE = 1.5;
+const MAX_CELL_TEXT_SCALE = 1.5;
+
+export const cellTextScale = ({ fontScale }: ScaledSize) =>
+  Math.min(fontScale, MAX_CELL_TEXT_SCALE);
 
 const GAP = 2;
+const PADDING = { paddingLeft: 10, paddingRight: space.xs };
+const LETTER_WIDTH = { title: 7.5, times: 6.2 };
 const NARROWEST_LABEL = 28;
 const NARROWEST_STUCK_LABEL = 52;
 const NARROWEST_GAP_LABEL = 110;
@@ -28,6 +33,12 @@ const placeOf = ({ from, to, scroll }: CellProps) => ({
   left: (from - scroll.axis.from) * POINTS_PER_MS,
   width: Math.max(1, (to - from) * POINTS_PER_MS - GAP),
 });
+
+/** Judged by the number of letters, since measuring text would take a second layout. */
+function fits(text: string, letterWidth: number, cellWidth: number) {
+  const room = cellWidth - PADDING.paddingLeft - PADDING.paddingRight;
+  return text.length * letterWidth * cellTextScale(Dimensions.get('window')) <= room;
+}
 
 /**
  * Stays at the left edge of the view while its cell scrolls out under the logos. Its words are
@@ -66,6 +77,9 @@ export const ProgramCell = memo(function ProgramCell({
   const openProgram = useOpenProgram();
   const place = placeOf(cell);
   const times = formatTimeSpan(program);
+  const wraps = program.title
+    .split(' ')
+    .every((word) => fits(word, LETTER_WIDTH.title, place.width));
   const { touchScrolled } = cell.scroll;
 
   function open() {
@@ -84,7 +98,7 @@ export const ProgramCell = memo(function ProgramCell({
           <Text
             variant="label"
             color={phase === 'ended' ? colors.muted : colors.text}
-            numberOfLines={2}
+            numberOfLines={wraps ? 2 : 1}
             maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
           >
             {program.title}
@@ -96,7 +110,7 @@ export const ProgramCell = memo(function ProgramCell({
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
             >
-              {times}
+              {fits(times, LETTER_WIDTH.times, place.width) ? times : formatTime(program.start)}
             </Text>
           </MarkIcons>
         </StickyLabel>
@@ -137,5 +151,5 @@ const styles = StyleSheet.create({
   ended: { backgroundColor: colors.panel },
   loading: { backgroundColor: colors.skeleton },
   gap: { borderWidth: 1, borderColor: colors.skeleton },
-  label: { gap: 2, paddingLeft: 10, paddingRight: space.xs },
+  label: { gap: 2, ...PADDING },
 });

@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
 import { colors, space } from '../../theme';
@@ -42,7 +42,6 @@ export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
         selected={chipDays.find((day) => contains(day, leftTick))}
         onSelect={showSameTimeOn}
       />
-      <View style={styles.divider} />
       <Chip
         label={t('now')}
         leading={() => <LocateFixed size={15} color={colors.ember} />}
@@ -54,6 +53,5 @@ export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
 }
 
 const styles = StyleSheet.create({
-  divider: { width: 1, height: 36, backgroundColor: colors.outlineMedium },
-  now: { marginLeft: space.sm, marginRight: space.gutter },
+  now: { marginLeft: space.xs, marginRight: space.gutter },
 });

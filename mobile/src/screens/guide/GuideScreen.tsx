@@ -2,7 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAllChannels } from '../../api/channels';
 import { Button } from '../../components/Button';
@@ -10,11 +10,11 @@ import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { TopBar } from '../../components/TopBar';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSettings } from '../../store/settings';
 import { colors } from '../../theme';
 import { Grid } from './Grid';
+import { GuideBar } from './GuideBar';
 
 export function GuideScreen() {
   const { t } = useTranslation(['guide', 'common']);
@@ -45,31 +45,41 @@ export function GuideScreen() {
     );
   }
 
+  const barWith = (days?: ReactNode) => (
+    <GuideBar leading="mark" title={t('common:tabs.Guide')} days={days}>
+      <IconButton
+        role="switch"
+        aria-checked={favouritesOnly}
+        icon={Star}
+        label={t('favouritesOnly')}
+        filled={favouritesOnly}
+        color={favouritesOnly ? colors.ember : colors.text}
+        onPress={() => setFavouritesOnly(!favouritesOnly)}
+      />
+      <IconButton
+        icon={List}
+        label={t('listView')}
+        disabled={!lineup.data?.length}
+        onPress={openList}
+      />
+      <IconButton
+        icon={Search}
+        label={t('search')}
+        onPress={() => navigation.navigate('GuideSearch')}
+      />
+    </GuideBar>
+  );
+
   return (
     <Screen>
-      <TopBar leading="mark" title={t('common:tabs.Guide')}>
-        <IconButton
-          role="switch"
-          aria-checked={favouritesOnly}
-          icon={Star}
-          label={t('favouritesOnly')}
-          filled={favouritesOnly}
-          color={favouritesOnly ? colors.ember : colors.text}
-          onPress={() => setFavouritesOnly(!favouritesOnly)}
-        />
-        <IconButton
-          icon={List}
-          label={t('listView')}
-          disabled={!lineup.data?.length}
-          onPress={openList}
-        />
-        <IconButton
-          icon={Search}
-          label={t('search')}
-          onPress={() => navigation.navigate('GuideSearch')}
-        />
-      </TopBar>
-      {channels?.length ? <Grid channels={channels} /> : <PageScroll>{whyNoGrid()}</PageScroll>}
+      {channels?.length ? (
+        <Grid channels={channels} barWith={barWith} />
+      ) : (
+        <>
+          {barWith()}
+          <PageScroll>{whyNoGrid()}</PageScroll>
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Pinned, Text } from '../../components/Text';
 import { formatTime, formatWeekday } from '../../i18n/format';
 import { colors, fonts, radius } from '../../theme';
 import { Lane } from './Lane';
@@ -8,7 +8,6 @@ import { useDrawnSpan, useLeftTick } from './useDrawnSpan';
 import type { TimeScroll } from './useTimeScroll';
 
 const PILL_ROOM = 96;
-const MAX_TEXT_SCALE = 1.3;
 
 /** Whether the now pill would cover a tick's label, which runs to the right of its tick. */
 function underNowPill(tick: number, now: number) {
@@ -21,37 +20,39 @@ export function Ruler({ scroll, now }: { scroll: TimeScroll; now: number }) {
   const leftTick = useLeftTick(scroll);
   const placeOf = (moment: number) => (moment - scroll.axis.from) * POINTS_PER_MS;
   return (
-    <View aria-hidden testID="guide-ruler" style={styles.ruler}>
-      <View style={styles.corner}>
-        <Text variant="badge" color={colors.dim} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {formatWeekday(leftTick)}
-        </Text>
-      </View>
-      <Lane scroll={scroll}>
-        {ticks.map((tick) => (
-          <Text
-            key={tick}
-            variant="caption"
-            color={colors.dim}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={[styles.tick, { left: placeOf(tick) }]}
-          >
-            {underNowPill(tick, now) ? ' ' : formatTime(tick)}
+    <Pinned>
+      <View aria-hidden testID="guide-ruler" style={styles.ruler}>
+        <View style={styles.corner}>
+          <Text variant="badge" color={colors.dim}>
+            {formatWeekday(leftTick)}
           </Text>
-        ))}
-        <View style={[styles.pillRoom, { left: placeOf(now) - PILL_ROOM / 2 }]}>
-          <Text
-            variant="caption"
-            color={colors.inverse}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={styles.pill}
-          >
-            {formatTime(now)}
-          </Text>
-          <View style={styles.stem} />
         </View>
-      </Lane>
-    </View>
+        <Lane scroll={scroll}>
+          {ticks.map((tick) => (
+            <Text
+              key={tick}
+              variant="caption"
+              color={colors.dim}
+
+              style={[styles.tick, { left: placeOf(tick) }]}
+            >
+              {underNowPill(tick, now) ? ' ' : formatTime(tick)}
+            </Text>
+          ))}
+          <View style={[styles.pillRoom, { left: placeOf(now) - PILL_ROOM / 2 }]}>
+            <Text
+              variant="caption"
+              color={colors.inverse}
+
+              style={styles.pill}
+            >
+              {formatTime(now)}
+            </Text>
+            <View style={styles.stem} />
+          </View>
+        </Lane>
+      </View>
+    </Pinned>
   );
 }
 
