@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { Id, typedText } from '../api/fields';
 import { defineRoute } from '../api/route';
 
+export const MAX_USERNAME_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
 export const PIN_LENGTH = 4;
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MIN = 15;
@@ -18,10 +20,10 @@ export const Username = z
   .trim()
   .normalize('NFKC')
   .toLowerCase()
-  .max(254)
+  .max(MAX_USERNAME_LENGTH)
   .regex(/^\P{Cc}+$/u, 'Must be one line of text');
 const Pin = digits(PIN_LENGTH);
-const Password = typedText(200).normalize();
+const Password = typedText(MAX_PASSWORD_LENGTH).normalize();
 const MailedCode = digits(CODE_LENGTH);
 
 export const MailLanguage = z.enum(['en', 'nb']);

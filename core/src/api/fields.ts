@@ -16,5 +16,6 @@ export const typedText = (maxLength: number) =>
     .refine((value) => !value.includes('\0'), 'Must not contain a NUL character');
 
 export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 100;
 
-export const SearchTerm = typedText(100).trim().min(MIN_SEARCH_LENGTH);
+export const SearchTerm = typedText(MAX_SEARCH_LENGTH).trim().min(MIN_SEARCH_LENGTH);

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@afterglow/core/api/fields';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function SearchField({ label, value, onChange }: Props) {
         autoCapitalize="none"
         enterKeyHint="search"
         keyboardAppearance="dark"
-        maxLength={100}
+        maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         value={value}
         onChangeText={onChange}

@@ -1,4 +1,10 @@
-import { CODE_LENGTH, MIN_PASSWORD_LENGTH, PIN_LENGTH } from '@afterglow/core/accounts/contract';
+import {
+  CODE_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MAX_USERNAME_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  PIN_LENGTH,
+} from '@afterglow/core/accounts/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,9 +14,19 @@ import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 
 const KINDS = {
-  username: { icon: User, autoComplete: 'username', maxLength: 254 },
-  password: { icon: Lock, secret: true, autoComplete: 'current-password', maxLength: 200 },
-  newPassword: { icon: Lock, secret: true, autoComplete: 'new-password', maxLength: 200 },
+  username: { icon: User, autoComplete: 'username', maxLength: MAX_USERNAME_LENGTH },
+  password: {
+    icon: Lock,
+    secret: true,
+    autoComplete: 'current-password',
+    maxLength: MAX_PASSWORD_LENGTH,
+  },
+  newPassword: {
+    icon: Lock,
+    secret: true,
+    autoComplete: 'new-password',
+    maxLength: MAX_PASSWORD_LENGTH,
+  },
   code: { icon: Mail, inputMode: 'numeric', autoComplete: 'one-time-code' },
   pin: {
     icon: KeyRound,
