@@ -7,18 +7,16 @@ import { channelsFeature } from './channels/feature';
 import { startLineup } from './channels/lineup';
 import { startAdmission, type Admission } from './context/admission';
 import { contextFeature } from './context/feature';
-import { decodersFeature } from './decoders/feature';
-import { startDecoderLink } from './decoders/link';
 import { guideFeature } from './guide/feature';
-import { startIngest } from './origin/copy/ingest';
 import { originFeature } from './origin/feature';
 import { isPlayRequest } from './origin/play/play';
+import { decodersFeature } from './decoders/feature';
+import { startDecoderLink } from './decoders/link';
 import { listenForAnnouncements } from './platform/announcements';
 import type { Feature, Outside, Platform } from './platform/feature';
 import { createApi } from './platform/http/api';
 import { imageRoute } from './platform/images';
 import { startJobs } from './platform/jobs';
-import { joinNodes } from './platform/nodes';
 import { startRateCounts } from './platform/rate-counts';
 import { openStorage } from './platform/storage';
 import { recordingsFeature } from './recordings/feature';
@@ -45,11 +43,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
 
   const lineup = await startLineup(platform);
   const admission = await startAdmission(platform);
-  // The others give up channels as soon as this node joins, so the slow loading comes first.
-  const node = await joinNodes(platform);
-  const ingest = startIngest(platform, lineup, node.id);
-  const link = startDecoderLink(platform, node.id);
   const origin = originFeature(platform, lineup, admission);
+  const link = await startDecoderLink(platform);
 
   const features: Feature[] = [
     { routes: [...healthRoutes(platform), imageRoute(platform.media)] },
@@ -83,8 +78,8 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     async stop() {
       await jobs.stop();
       await Promise.all(features.map(async (feature) => feature.stop?.()));
-      await Promise.all([ingest.stop(), link.stop(), rates.stop()]);
-      await Promise.all([node.leave(), lineup.stop(), admission.stop(), announcements.stop()]);
+      await Promise.all([link.stop(), rates.stop()]);
+      await Promise.all([lineup.stop(), admission.stop(), announcements.stop()]);
       await platform.pool.end();
     },
   };

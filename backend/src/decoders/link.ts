@@ -14,7 +14,7 @@ import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
 import { openConnection, type Connection } from './connection';
 import { createHandshake, refuseUpgrade } from './handshake';
-import { findDismissed, markDisconnected, type Presence } from './presence';
+import { findDismissed, leaseNode, markDisconnected, type Presence } from './presence';
 import { CREDENTIALS_CHANGED } from './registry';
 
 const SOCKET_LIMITS = { maxPayload: LINK_LIMITS.messageBytes, closeTimeout: 2 * SECOND };
@@ -31,9 +31,10 @@ export interface DecoderLink {
   stop(): Promise<void>;
 }
 
-export function startDecoderLink(platform: Platform, nodeId: string): DecoderLink {
+export async function startDecoderLink(platform: Platform): Promise<DecoderLink> {
   const { db, log } = platform;
-  const shakeHands = createHandshake(platform, nodeId);
+  const node = await leaseNode(platform);
+  const shakeHands = createHandshake(platform, node.id);
   const server = new WebSocketServer({ noServer: true, ...SOCKET_LIMITS });
   const messages = new EventEmitter<Messages>();
   const connections = new Map<string, Connection>();
@@ -78,7 +79,7 @@ export function startDecoderLink(platform: Platform, nodeId: string): DecoderLin
   }
 
   return {
-    nodeId,
+    nodeId: node.id,
     messages,
     connections,
     onUpgrade(request, socket, head) {
@@ -91,7 +92,7 @@ export function startDecoderLink(platform: Platform, nodeId: string): DecoderLin
     async stop() {
       server.close();
       for (const connection of connections.values()) connection.close('goingAway', 'Restarting');
-      await Promise.all([departures.stop(), dismissals.stop()]);
+      await Promise.all([departures.stop(), dismissals.stop(), node.release()]);
     },
   };
 }

@@ -1,11 +1,12 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@afterglow/core/time';
+import { and, eq, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../platform/bulk';
 import type { Database } from '../platform/database';
-import { isLiving } from '../platform/nodes';
+import { startLoop } from '../platform/loop';
 import type { Storage } from '../platform/storage';
-import { nodes } from '../platform/tables';
 import { hashCredential } from './credentials';
-import { decoders } from './tables';
+import { decoders, linkNodes } from './tables';
 
 /** One connection of one decoder. */
 export interface Presence {
@@ -13,8 +14,34 @@ export interface Presence {
   decoderId: string;
 }
 
+// A lease is about processes and not about broadcasts, so it runs on the database's own time.
 export const isOnline = sql<boolean>`coalesce(
-  ${decoders.nodeId} in (select id from ${nodes} where ${isLiving}), false)`;
+  ${decoders.nodeId} in (select id from ${linkNodes} where leased_until > now()), false)`;
+
+/** Keeps this node's decoders online for as long as the node lives. */
+export async function leaseNode({ db, log }: Storage) {
+  const id = randomUUID();
+  const leasedUntil = sql`now() + interval '8 seconds'`;
+  async function renew() {
+    await db
+      .insert(linkNodes)
+      .values({ id, leasedUntil })
+      .onConflictDoUpdate({ target: linkNodes.id, set: { leasedUntil } });
+  }
+
+  await renew();
+  const renewals = startLoop(log, 'decoder link lease', 2 * SECOND, renew);
+  return {
+    id,
+    async release() {
+      await renewals.stop();
+      await db
+        .delete(linkNodes)
+        .where(or(eq(linkNodes.id, id), lt(linkNodes.leasedUntil, sql`now()`)))
+        .catch((err: unknown) => log.warn({ err }, 'the decoder link lease is left to run out'));
+    },
+  };
+}
 
 /** Whoever waits for several decoders takes them in id order, so that no two can deadlock. */
 export const lockedInOrder = (db: Database, which: SQL | undefined) =>

@@ -52,6 +52,12 @@ export const decoderOwner = () =>
     .notNull()
     .references(() => decoders.id, { onDelete: 'cascade' });
 
+/** The backends that hold decoder connections. One that is killed stops renewing its lease. */
+export const linkNodes = pgTable('link_nodes', {
+  id: id().primaryKey(),
+  leasedUntil: instant().notNull(),
+});
+
 /** Commands to change channel. Each gets an outcome, at the latest when it expires. */
 export const tunes = pgTable(
   'tunes',

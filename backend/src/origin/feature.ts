@@ -15,6 +15,7 @@ import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
 import type { Viewer } from '../platform/http/viewer';
 import { onJob } from '../platform/jobs';
+import { startIngest } from './copy/ingest';
 import { pruneArchive, pruning } from './copy/pruning';
 import { FeedFault } from './feed/client';
 import { LEAD_TRACK } from './feed/layout';
@@ -34,6 +35,7 @@ export function originFeature(platform: Platform, lineup: Lineup, admission: Adm
   const { clock, settings } = platform;
   const grants = createGrants(settings.TOKEN_SECRET);
   const broadcasts = startBroadcasts(platform, lineup);
+  const ingest = startIngest(platform, lineup);
 
   function streamOf({ id }: ChannelRow, viewer: Viewer, request: Request): ChannelStream {
     const expiresAt = clock.now() + GRANT_LIFETIME_MS;
@@ -75,6 +77,8 @@ export function originFeature(platform: Platform, lineup: Lineup, admission: Adm
     ],
     jobs: [onJob(pruning, () => pruneArchive(platform))],
     play: createPlayListener(platform, lineup, admission, grants, broadcasts),
-    stop: broadcasts.stop,
+    async stop() {
+      await Promise.all([ingest.stop(), broadcasts.stop()]);
+    },
   };
 }

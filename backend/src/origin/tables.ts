@@ -1,10 +1,18 @@
 import { bigint, boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { channels } from '../channels/tables';
-import { id } from '../platform/columns';
-import { nodes } from '../platform/tables';
+import { id, instant } from '../platform/columns';
 import type { Cursor } from './copy/placement';
 
 const wholeNumber = () => bigint({ mode: 'number' }).notNull();
+
+/**
+ * The backends whose ingest is making its rounds. The decoder link keeps a list of its own, so
+ * that a node whose ingest hangs loses its channels but not its decoders.
+ */
+export const originNodes = pgTable('origin_nodes', {
+  id: id().primaryKey(),
+  seenAt: instant().notNull(),
+});
 
 /** What the nodes must agree on about a channel's feed. */
 export const feeds = pgTable('feeds', {
@@ -12,7 +20,7 @@ export const feeds = pgTable('feeds', {
     .primaryKey()
     .references(() => channels.id, { onDelete: 'cascade' }),
   /** The one node that copies it. */
-  nodeId: id().references(() => nodes.id, { onDelete: 'set null' }),
+  nodeId: id().references(() => originNodes.id, { onDelete: 'set null' }),
   /** Rises with each change of node. A write under an older term is void. */
   term: integer().notNull().default(0),
   /** Our master playlist for the copy, and the tracks that it names. */

@@ -6,12 +6,11 @@ import { decoders } from '../decoders/tables';
 import { programs } from '../guide/tables';
 import { importHistory } from '../imports/history';
 import { HAS_SEGMENTS } from '../origin/copy/archive';
+import { countLivingNodes } from '../origin/copy/leases';
 import { LEAD_TRACK } from '../origin/feed/layout';
 import { feeds, segmentRuns } from '../origin/tables';
 import { countJobsBehind } from '../platform/jobs';
-import { isLiving } from '../platform/nodes';
 import type { Storage } from '../platform/storage';
-import { nodes } from '../platform/tables';
 import { autoSwitches, isWaiting } from '../reminders/tables';
 
 const toTenths = (value: number) => Math.max(0, Math.round(value * 10) / 10);
@@ -68,7 +67,7 @@ export async function readStatus(storage: Storage) {
   const { db, media, clock } = storage;
   const now = new Date(clock.now());
   return {
-    nodes: await db.$count(nodes, isLiving),
+    nodes: await countLivingNodes(db),
     channels: await surveyChannels(storage),
     guideImports: await surveyGuideImports(storage),
     decoders: {

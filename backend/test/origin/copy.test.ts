@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { changeChannel } from '@afterglow/backend/channels/change-channel';
 import { newestRun, saveRuns, storedRuns } from '@afterglow/backend/origin/copy/archive';
+import { checkIn } from '@afterglow/backend/origin/copy/leases';
 import { pruneArchive } from '@afterglow/backend/origin/copy/pruning';
 import { feeds } from '@afterglow/backend/origin/tables';
-import { checkIn } from '@afterglow/backend/platform/nodes';
 import { HOUR, MINUTE, SECOND, toIso } from '@afterglow/core/time';
 import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';

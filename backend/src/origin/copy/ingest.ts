@@ -1,21 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import { SECOND } from '@afterglow/core/time';
 import pLimit from 'p-limit';
 import type { Lineup } from '../../channels/lineup';
-import type { Platform } from '../../platform/feature';
 import { startLoop } from '../../platform/loop';
-import { NODE_LEFT } from '../../platform/nodes';
-import { nodes } from '../../platform/tables';
+import type { Storage } from '../../platform/storage';
 import { sameFeed } from '../feed/client';
 import { startChannelCopy, type ChannelCopy } from './channel-copy';
 import { startIndexWriter } from './index-writer';
-import { claimLeases, leasesOf, releaseLease, type Lease } from './leases';
+import {
+  checkIn,
+  checkOut,
+  claimLeases,
+  countNodes,
+  dismissSilentNodes,
+  leasesOf,
+  releaseLease,
+  SILENCE_LIMIT_MS,
+  type Lease,
+} from './leases';
 
 /** Copies this node's share of the channels, taking over those of a node that has gone. */
-export function startIngest(platform: Platform, lineup: Lineup, nodeId: string) {
-  const { db, log, announcements } = platform;
-  const index = startIndexWriter(platform);
+export function startIngest(storage: Storage, lineup: Lineup) {
+  const { db, log } = storage;
+  const nodeId = randomUUID();
+  const index = startIndexWriter(storage);
   const inTurn = pLimit(3);
   const copies = new Map<string, ChannelCopy>();
+  let checkedInAt: number | undefined;
+  let lenientUntil = 0;
 
   async function stopCopies(shouldStop: (copy: ChannelCopy) => boolean) {
     const stopping = [...copies.values()].filter(shouldStop);
@@ -36,10 +48,21 @@ export function startIngest(platform: Platform, lineup: Lineup, nodeId: string) 
     return held.filter(({ channelId }) => !copies.get(channelId)?.isRemuxed()).slice(0, 1);
   }
 
+  /** After an outage of the database every node looks silent, so they get time to check in. */
+  async function rollCall() {
+    await checkIn(db, nodeId);
+    const now = performance.now();
+    if (now - (checkedInAt ?? now) > SILENCE_LIMIT_MS / 2)
+      lenientUntil = now + SILENCE_LIMIT_MS / 2;
+    checkedInAt = now;
+    if (now > lenientUntil) await dismissSilentNodes(db, nodeId);
+    return countNodes(db);
+  }
+
   async function takeShare() {
-    const nodeCount = Math.max(await db.$count(nodes), 1);
+    const nodes = await rollCall();
     const copied = lineup.all().filter(({ feedMode }) => feedMode === 'copy');
-    const share = Math.ceil(copied.length / nodeCount);
+    const share = Math.ceil(copied.length / nodes);
     const held = await leasesOf(db, nodeId);
     const givenUp = leasesToGiveUp(held, share);
     const kept = held.filter((lease) => !givenUp.includes(lease));
@@ -52,23 +75,23 @@ export function startIngest(platform: Platform, lineup: Lineup, nodeId: string) 
     for (const lease of kept) {
       const channel = lineup.get(lease.channelId);
       if (!channel || copies.has(channel.id)) continue;
-      const own = { ...platform, log: log.child({ channel: channel.id }) };
+      const own = { ...storage, log: log.child({ channel: channel.id }) };
       copies.set(channel.id, startChannelCopy({ ...own, index, lease, inTurn }, channel));
     }
   }
 
   const rounds = startLoop(log, 'ingest', SECOND, takeShare);
   lineup.onReload(rounds.wake);
-  announcements.on(NODE_LEFT, rounds.wake);
   rounds.wake();
 
   return {
     async stop() {
       await rounds.stop();
       await index.stop();
-      await stopCopies(() => true).catch((err: unknown) =>
-        log.warn({ err }, 'could not index the last segments'),
-      );
+      // Without the database there is nobody to tell: the leases simply run out.
+      await stopCopies(() => true)
+        .then(() => checkOut(db, nodeId))
+        .catch((err: unknown) => log.warn({ err }, 'could not hand over the copied channels'));
     },
   };
 }
