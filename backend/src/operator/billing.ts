@@ -1,8 +1,9 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import { chargesIn, monthIn, writeBillingCsv } from '../catalogue/billing';
+import { Refusal } from '../platform/refusal';
 import { withStorage } from './command';
 
 interface ExportOptions {
@@ -25,6 +26,12 @@ export function addCommands(topic: Command) {
     .action(async (month: string, _options, command: Command) => {
       const { timeZone, output, json } = command.optsWithGlobals<ExportOptions>();
       const period = monthIn(month, timeZone);
+      if (output && existsSync(output)) {
+        throw new Refusal(
+          'invalid_request',
+          `${output} exists already. Give the name of a new file.`,
+        );
+      }
       await withStorage(async ({ db }) => {
         const open = () => (output ? createWriteStream(output, { flags: 'wx' }) : process.stdout);
         if (!json) return writeBillingCsv(db, period, open());

@@ -30,3 +30,9 @@ test('a database that cannot be reached is reported in one line, without its pas
   expect(stderr).toMatch(/^Could not open the database at DATABASE_URL: .*\n$/);
   expect(stderr).not.toContain('hush');
 });
+
+test('an export that would overwrite a file is refused plainly', async () => {
+  const existing = import.meta.dirname;
+  const refused = await runOperator({}, 'billing', 'export', '2027-01', '--output', existing);
+  expect(refused).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('exists already') });
+});
