@@ -17,7 +17,7 @@ import {
 import { expectPlaying } from '../support/live';
 import { completeSignIn } from '../support/session';
 
-const world = useWorldAtNoon();
+const world = useWorldAtNoon({ livePicture: false });
 
 async function openGuide(device) {
   const phone = await world.openPhone(device);
@@ -56,7 +56,7 @@ const dragUntil = (phone, distance, time, x) =>
     .toBe(x);
 
 test('the guide scrolls to both ends of its 15 days, and a program opens its channel', async () => {
-  const phone = await openGuide();
+  const phone = await openGuide({ livePicture: true });
   const days = phone.getByRole('radiogroup', { name: 'Day' }).getByRole('radio');
   const labelOf = (daysAhead) => format(addDays(NOON, daysAhead), 'EEE d');
   await expect.poll(() => days.count()).toBe(15);
@@ -88,7 +88,7 @@ test('the guide scrolls to both ends of its 15 days, and a program opens its cha
 test('away from home, Go to channel explains itself, and carries on after sign-in', async () => {
   await world.backend.changeState({ network: 'away' });
   const channel = await findChannel(({ allowedAway, homeOnly }) => !allowedAway && !homeOnly);
-  const phone = await openGuide();
+  const phone = await openGuide({ livePicture: true });
   await guideCell(phone, channel, await onAir(channel)).click();
   await button(phone, 'Go to channel').click();
   const sheet = phone.getByRole('dialog');

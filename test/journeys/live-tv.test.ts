@@ -138,12 +138,22 @@ test('a swipe slides the neighbour in under the finger, in number order, wrappin
 
 test('a swipe is called off by a flick back, but not by unevenly timed touches', async () => {
   const [first, second] = await allChannels();
-  const phone = await world.openPhone({ livePicture: false });
+  const phone = await world.openPhone({ livePicture: false, hasTouch: true });
   await expectVisible(picture(phone, first.name));
   await swipeThrough(phone, [95, 0], [295, 200], [255, 216], [215, 232], [175, 248]);
   // The curve through the last three points ends heading back, although the finger never does.
   await swipeThrough(phone, [295, 0], [268, 20], [215, 220], [202, 221], [95, 250]);
   await expectVisible(picture(phone, second.name));
+});
+
+test('the tap that follows a quick swipe is not lost', async () => {
+  const [first, second] = await allChannels();
+  const phone = await world.openPhone({ livePicture: false, hasTouch: true });
+  await expectVisible(picture(phone, first.name));
+  await swipeThrough(phone, [295, 0], [245, 4], [195, 8], [145, 12], [95, 16]);
+  await expectVisible(picture(phone, second.name));
+  await phone.getByRole('radio', { name: first.name, exact: true }).tap();
+  await expectVisible(picture(phone, first.name));
 });
 
 test('the channel, the favourites and the choice of tracks are remembered', async () => {

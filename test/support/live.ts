@@ -76,13 +76,14 @@ export async function swipeThrough(phone, ...points) {
   const devTools = await phone.context().newCDPSession(phone);
   const began = Date.now() - points.at(-1)[1];
   const send = (type, [x, ms]) =>
-    devTools.send('Input.dispatchMouseEvent', {
-      ...{ type, x, y: 50, button: 'left', clickCount: 1 },
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x, y: 50 }],
       timestamp: (began + ms) / SECOND,
     });
-  await send('mousePressed', points[0]);
-  for (const point of points.slice(1)) await send('mouseMoved', point);
-  await send('mouseReleased', points.at(-1));
+  await send('touchStart', points[0]);
+  for (const point of points.slice(1)) await send('touchMove', point);
+  await send('touchEnd', points.at(-1));
 }
 
 /** Presses a button over the video, where the controls hide by themselves. */

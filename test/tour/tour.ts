@@ -1,6 +1,4 @@
-import { changeChannel } from '@afterglow/backend/channels/change-channel';
 import { SECOND } from '@afterglow/core/time';
-import { CHANNELS } from '../../dev/schedule/channels';
 import { startWorld } from '../support/world';
 import { account, obstacles } from './parts/account';
 import { failures } from './parts/failures';
@@ -30,25 +28,13 @@ export const TOUR_PARTS = Object.keys(PARTS);
 /** One evening, so that every tour meets the same programs. Its download licences lie ahead. */
 const EVENING = Date.parse('2040-01-13T20:18+01:00');
 
-const beginEvening = (world) =>
-  world.backend.changeState({
-    network: 'home',
-    clockOffsetSec: (EVENING - Date.now()) / SECOND,
-  });
+const eveningAtHome = () => ({ network: 'home', clockOffsetSec: (EVENING - Date.now()) / SECOND });
 
-export async function startTourWorld() {
-  const world = await startWorld();
-  // A copied channel would store its three hours anew after each jump of the clock.
-  for (const { id } of CHANNELS.filter(({ copied }) => copied)) {
-    await changeChannel(world.backend.platform, id, { feedMode: 'relay' });
-  }
-  await beginEvening(world);
-  return world;
-}
+export const startTourWorld = () => startWorld({}, eveningAtHome());
 
 /** Walks one part on a new phone, and calls `atStop(name, phone)` on each of its screens. */
 export async function walk(world, part, atStop, device = {}) {
-  await beginEvening(world);
+  await world.backend.changeState(eveningAtHome());
   const visitor = await startVisitor(world, { ...device, livePicture: part === 'live' });
   await PARTS[part]({
     ...visitor,
