@@ -9,6 +9,7 @@ export async function loadJobQueue() {
   try {
     process.chdir(calledFrom);
   } catch {
-    // Such as another user's home, under sudo. No file could be read from there anyway.
+    // Such as another user's home, under sudo. A relative path must then fail, and not lead here.
+    process.chdir('/');
   }
 }
