@@ -57,11 +57,13 @@ export function planWithReports(
   // recorded. The loser's fate is then the decoder's to tell, and no conflict.
   const hasRoom = (booking: Booking, among: Booking[]) =>
     fits(among.filter(tookTuner), booking, agenda.tuners);
-  const lostForNothing = plan.bookings.filter(
-    (booking) =>
-      hasLost(booking) &&
-      hasRoom(booking, plan.bookings) &&
-      (reports.some(({ id }) => id === booking.id) || !hasRoom(booking, agenda.bookings)),
+  const freed = plan.bookings.filter((one) => hasLost(one) && hasRoom(one, plan.bookings));
+  if (freed.length === 0) return plan;
+
+  // Room that a deadline or a new guide has made says nothing about what the decoder did.
+  const withoutReports = planRecordings(agenda, now, newId).bookings;
+  const lostForNothing = freed.filter(
+    (booking) => reports.some(({ id }) => id === booking.id) || !hasRoom(booking, withoutReports),
   );
   if (lostForNothing.length === 0) return plan;
   for (const booking of lostForNothing) Object.assign(booking, failed('decoder_unreachable'));

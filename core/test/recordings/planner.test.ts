@@ -282,3 +282,12 @@ describe('a recording that lost to a repeat while the decoder was away', () => {
     expect(desk.verdicts()).toEqual({ Mon: 'no_signal', Quiz: 'conflict', Thu: 'scheduled' });
   });
 });
+
+test("a conflict stands when a status with no news comes just after the winner's deadline", () => {
+  const quiz = showing('Quiz', 'two', at('20:00'), 30, { seriesId: 'quiz' });
+  const desk = createDesk(1, [showing('Film', 'one', at('20:00')), quiz]);
+  desk.request('Film').request('Quiz', 'series');
+  desk.now = desk.replanAt;
+  desk.hear().report('Film', DONE);
+  expect(desk.verdicts()).toEqual({ Film: 'done', Quiz: 'conflict' });
+});
