@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { truncate, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { pipeline } from 'node:stream';
 import { createGzip } from 'node:zlib';
@@ -103,6 +104,21 @@ test('files without end are refused by the limit that they pass, under a heap ca
     await expect(operator(topic, 'import', `${server.url}/file`)).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringMatching(message),
+    });
+  }
+});
+
+test('a file that is too large is refused by its size, whatever is in it', async () => {
+  const { operator, scratch } = await installService(HEAP_CAP);
+  const file = `${scratch.dir}/large`;
+  await writeFile(file, '');
+  const megabytes = { channels: 10, households: 200, titles: 200, guide: 2000 };
+
+  for (const [topic, limit] of Object.entries(megabytes)) {
+    await truncate(file, limit * 1e6 + 1);
+    await expect(operator(topic, 'import', file)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`limit of ${limit} MB`),
     });
   }
 });

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { pipeline, Readable } from 'node:stream';
 import { text as joined } from 'node:stream/consumers';
 import { MINUTE } from '@afterglow/core/time';
@@ -53,6 +54,9 @@ export async function openBytes(source: Source, timeoutMs: number): Promise<Read
     : createReadStream(source, { highWaterMark: CHUNK_BYTES });
 }
 
+const overLimit = (limit: number) =>
+  new Error(`it is larger than the limit of ${limit / MEGABYTE} MB`);
+
 export async function* upTo<Chunk extends string | Buffer>(
   limit: number,
   chunks: AsyncIterable<Chunk>,
@@ -60,14 +64,16 @@ export async function* upTo<Chunk extends string | Buffer>(
   let size = 0;
   for await (const chunk of chunks) {
     size += chunk.length;
-    if (size > limit) throw new Error(`it is larger than the limit of ${limit / MEGABYTE} MB`);
+    if (size > limit) throw overLimit(limit);
     yield chunk;
   }
 }
 
-/** Unpacks and decodes by content, never by name. `limit` applies to the unpacked text. */
+/** Unpacks and decodes by content, never by name. `limit` applies to the unpacked text too. */
 export async function* readText(source: Source, limit: number): AsyncGenerator<string> {
   try {
+    const isFile = typeof source === 'string' && !isWebAddress(source);
+    if (isFile && (await stat(source)).size > limit) throw overLimit(limit);
     const bytes = await openBytes(source, DOWNLOAD_TIMEOUT_MS);
     const text = new DecodeStream({ defaultEncoding: 'utf-8' });
     // A failure in any stage surfaces where the last one is read.
