@@ -123,9 +123,23 @@ test('a channel starred in its schedule is the only one under Favourites', async
   await expectVisible(button(phone, /Live$/).filter({ hasText: (await onAir(channel)).title }));
   await phone.getByRole('switch', { name: 'Favourite channel' }).click();
   await button(phone, 'Back').click();
-  await phone.getByRole('switch', { name: 'Favourites only' }).click();
+  await button(phone, 'Norda 1 schedule').hover();
+  await phone.mouse.wheel(0, 5000);
+  await button(phone, 'Jubel schedule').hover();
+  const everShown = await phone.getByTestId('guide-grid').evaluateHandle((grid) => {
+    const texts = [];
+    const note = () => texts.push(grid.textContent);
+    new MutationObserver(note).observe(grid, { childList: true, subtree: true });
+    return texts;
+  });
+
+  const favouritesOnly = phone.getByRole('switch', { name: 'Favourites only' });
+  await favouritesOnly.click();
   await expect.poll(() => button(phone, / schedule$/).count()).toBe(1);
   await expectVisible(guideCell(phone, channel, await onAir(channel)));
+  await favouritesOnly.click();
+  await expectVisible(button(phone, /, Norda 1$/));
+  expect(String(await everShown.jsonValue())).not.toMatch(/No guide data|No listing/);
 });
 
 test('search ignores case and accents', async () => {

@@ -40,8 +40,9 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
   const span = useDrawnSpan(scroll);
   const step = useScrollStep(scrollY, ROWS_PER_STEP * rowHeight);
   const rowsInView = Math.ceil(useWindowDimensions().height / rowHeight);
-  const first = Math.max(0, (step - 1) * ROWS_PER_STEP);
   const last = Math.min(channels.length - 1, (step + 1) * ROWS_PER_STEP + rowsInView);
+  // A list that has just shrunk is still scrolled past its end.
+  const first = Math.max(0, Math.min((step - 1) * ROWS_PER_STEP, last - rowsInView));
   const { slotsOfRow, failure } = useListings(channels, { first, last }, span);
 
   const slotsDuring = useCallback(
@@ -49,11 +50,11 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
     [channels, slotsOfRow],
   );
   const [firstView] = useState(() => spanInView(scroll));
+  const latestSlots = useMemo(() => slotsDuring(span), [slotsDuring, span]);
   // Deferred, so that new cells give way to the scrolling, and those out of view to the first paint.
-  const drawnSlots = useDeferredValue(
-    useMemo(() => slotsDuring(span), [slotsDuring, span]),
-    slotsDuring(firstView),
-  );
+  const deferredSlots = useDeferredValue(latestSlots, slotsDuring(firstView));
+  // Slots that were laid out for other channels would show the new ones as having no listings.
+  const drawnSlots = useDeferredValue(channels) === channels ? deferredSlots : latestSlots;
   const anySlot = (test: (slot: Slot) => boolean) =>
     channels.slice(first, last + 1).some((channel) => drawnSlots(channel).some(test));
 
