@@ -2,7 +2,7 @@ import { importGuide } from '@afterglow/backend/guide/import/import-guide';
 import { findChannel as storedChannel } from '@afterglow/backend/channels/change-channel';
 import { endOf, startOf } from '@afterglow/core/guide/listings';
 import { MINUTE, toIso } from '@afterglow/core/time';
-import { addDays, format } from 'date-fns';
+import { addDays, format, startOfDay } from 'date-fns';
 import { expect, test } from 'vitest';
 import { programme, xmltv } from '../support/guide-files';
 import {
@@ -12,10 +12,11 @@ import {
   guideCell,
   NOON,
   openTab,
+  setDevClock,
   useWorldAtNoon,
 } from '../support/journey';
 import { expectPlaying } from '../support/live';
-import { completeSignIn } from '../support/session';
+import { completeSignIn, switchNetwork } from '../support/session';
 
 const world = useWorldAtNoon({ livePicture: false });
 
@@ -207,4 +208,13 @@ test('the guide says that it is loading, offers Retry if it fails, and says if i
   answer = (route) => route.fulfill({ json: [] });
   await button(phone, 'Retry').click();
   await expectVisible(phone.getByText('No guide data for this period'));
+});
+
+test('just after midnight, the guide has moved on to the new day', async () => {
+  const phone = await openGuide({ livePicture: false });
+  await expectVisible(ruler(phone).getByText('Wed 11'));
+  await setDevClock(world, startOfDay(addDays(NOON, 1)).getTime() + MINUTE);
+  await switchNetwork(phone);
+  await expectVisible(ruler(phone).getByText('Thu 12'));
+  await expectVisible(phone.getByRole('radio', { name: 'Today', checked: true }));
 });

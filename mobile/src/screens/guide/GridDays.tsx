@@ -7,9 +7,9 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
 import { colors, space } from '../../theme';
 import { DayChips } from './DayChips';
-import { contains, type Span } from './timeAxis';
-import { useLeftTick } from './useDrawnSpan';
-import { spanInView, type TimeScroll } from './useTimeScroll';
+import { contains, POINTS_PER_MS, type Span } from './timeAxis';
+import { useShownTick } from './useDrawnSpan';
+import { LEAD, spanInView, type TimeScroll } from './useTimeScroll';
 
 interface Props {
   days: Span[];
@@ -22,13 +22,13 @@ interface Props {
 /** The day chips and the Now button, following and steering the grid. */
 export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
   const { t } = useTranslation('guide');
-  const leftTick = useLeftTick(scroll);
+  const shownTick = useShownTick(scroll);
   // The programs are painted first.
   const chipDays = useDeferredValue(days, []);
 
   const showSameTimeOn = useCallback(
     (day: Span) => {
-      const shown = new Date(spanInView(scroll).from);
+      const shown = new Date(spanInView(scroll).from + LEAD / POINTS_PER_MS);
       scrollTo(set(day.from, { hours: shown.getHours(), minutes: shown.getMinutes() }).getTime());
     },
     [scroll, scrollTo],
@@ -39,7 +39,7 @@ export function GridDays({ days, now, scroll, scrollTo, scrollToNow }: Props) {
       <DayChips
         days={chipDays}
         now={now}
-        selected={chipDays.find((day) => contains(day, leftTick))}
+        selected={chipDays.find((day) => contains(day, shownTick))}
         onSelect={showSameTimeOn}
       />
       <Chip

@@ -4,7 +4,7 @@ import { formatTime, formatWeekday } from '../../i18n/format';
 import { colors, fonts, radius } from '../../theme';
 import { Lane } from './Lane';
 import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, ticksIn } from './timeAxis';
-import { useDrawnSpan, useLeftTick } from './useDrawnSpan';
+import { useDrawnSpan, useShownTick } from './useDrawnSpan';
 import type { TimeScroll } from './useTimeScroll';
 
 const PILL_ROOM = 96;
@@ -17,14 +17,14 @@ function underNowPill(tick: number, now: number) {
 
 export function Ruler({ scroll, now }: { scroll: TimeScroll; now: number }) {
   const ticks = ticksIn(useDrawnSpan(scroll), scroll.axis);
-  const leftTick = useLeftTick(scroll);
+  const shownTick = useShownTick(scroll);
   const placeOf = (moment: number) => (moment - scroll.axis.from) * POINTS_PER_MS;
   return (
     <Pinned>
       <View aria-hidden testID="guide-ruler" style={styles.ruler}>
         <View style={styles.corner}>
           <Text variant="badge" color={colors.dim}>
-            {formatWeekday(leftTick)}
+            {formatWeekday(shownTick)}
           </Text>
         </View>
         <Lane scroll={scroll}>
@@ -33,19 +33,13 @@ export function Ruler({ scroll, now }: { scroll: TimeScroll; now: number }) {
               key={tick}
               variant="caption"
               color={colors.dim}
-
               style={[styles.tick, { left: placeOf(tick) }]}
             >
               {underNowPill(tick, now) ? ' ' : formatTime(tick)}
             </Text>
           ))}
           <View style={[styles.pillRoom, { left: placeOf(now) - PILL_ROOM / 2 }]}>
-            <Text
-              variant="caption"
-              color={colors.inverse}
-
-              style={styles.pill}
-            >
+            <Text variant="caption" color={colors.inverse} style={styles.pill}>
               {formatTime(now)}
             </Text>
             <View style={styles.stem} />

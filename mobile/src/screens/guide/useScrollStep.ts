@@ -3,10 +3,10 @@ import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** How many whole steps have been scrolled. React hears of a step, not of every frame. */
-export function useScrollStep(offset: SharedValue<number>, stepSize: number): number {
-  const [step, setStep] = useState(() => Math.floor(offset.get() / stepSize));
+export function useScrollStep(offset: SharedValue<number>, stepSize: number, lead = 0): number {
+  const [step, setStep] = useState(() => Math.floor((offset.get() + lead) / stepSize));
   useAnimatedReaction(
-    () => Math.floor(offset.get() / stepSize),
+    () => Math.floor((offset.get() + lead) / stepSize),
     (reached, before) => {
       if (reached !== before) scheduleOnRN(setStep, reached);
     },

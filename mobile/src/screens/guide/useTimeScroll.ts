@@ -1,4 +1,3 @@
-import { MINUTE } from '@afterglow/core/time';
 import { useEffect, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
@@ -17,8 +16,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, type Span } from './timeAxis';
 
-/** How much of the past shows to the left of the now-line. */
-const NOW_LEAD_MS = 20 * MINUTE;
+/** Points from the left edge to the moment that the view is about, which at first is now. */
+export const LEAD = 80;
 
 // Gliding further would only flash days of listings past.
 const LONGEST_GLIDE = 1500;
@@ -52,8 +51,8 @@ export function useTimeScroll(axis: Span, now: number) {
   const viewWidth = useWindowDimensions().width - left - right - LOGO_COLUMN_WIDTH;
   const furthest = (axis.to - axis.from) * POINTS_PER_MS - viewWidth;
   const offsetOf = (moment: number) =>
-    Math.round(clamp((moment - axis.from) * POINTS_PER_MS, 0, furthest));
-  const nowOffset = offsetOf(now - NOW_LEAD_MS);
+    Math.round(clamp((moment - axis.from) * POINTS_PER_MS - LEAD, 0, furthest));
+  const nowOffset = offsetOf(now);
 
   const offset = useSharedValue(nowOffset);
   const restingOffset = useDerivedValue(() => withTiming(offset.get(), ONCE_STILL));
