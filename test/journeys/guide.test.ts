@@ -73,6 +73,11 @@ test('the guide scrolls to both ends of its 15 days, and a program opens its cha
   await expectVisible(button(phone, /–00:00, Norda 1$/));
   expect(await phone.getByRole('dialog').count()).toBe(0);
 
+  await phone.setViewportSize({ width: 844, height: 390 });
+  const lastTick = ruler(phone).getByText('23:30');
+  await expect.poll(async () => Math.round((await lastTick.boundingBox()).x)).toBe(844 - 120);
+  await phone.setViewportSize({ width: 390, height: 844 });
+
   await button(phone, 'Now').click();
   const last = await findChannel(({ number }) => number === 44);
   await phone.mouse.move(230, 400);

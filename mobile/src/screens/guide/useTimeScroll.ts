@@ -64,7 +64,8 @@ export function useTimeScroll(axis: Span, now: number) {
 
   useEffect(() => {
     if (wanderedOn.get() !== origin) offset.set(nowOffset);
-  }, [nowOffset, offset, origin, wanderedOn]);
+    else if (offset.get() > furthest) offset.set(furthest);
+  }, [furthest, nowOffset, offset, origin, wanderedOn]);
 
   const pan = usePanGesture({
     activeOffsetX: [-8, 8],
