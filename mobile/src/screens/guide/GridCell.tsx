@@ -21,12 +21,15 @@ export const cellTextScale = ({ fontScale }: ScaledSize) =>
 const GAP = 2;
 const PADDING = { paddingLeft: 10, paddingRight: space.xs };
 const LETTER_WIDTH = { title: 7.5, times: 6.2 };
+const MARK_WIDTH = 15;
 const NARROWEST_LABEL = 28;
 const NARROWEST_STUCK_LABEL = 52;
 const NARROWEST_GAP_LABEL = 110;
 
 interface CellProps extends Span {
   scroll: TimeScroll;
+  /** Later than `from` for a cell that has come to rest partly under the logos. */
+  shownFrom: number;
 }
 
 const placeOf = ({ from, to, scroll }: CellProps) => ({
@@ -34,9 +37,15 @@ const placeOf = ({ from, to, scroll }: CellProps) => ({
   width: Math.max(1, (to - from) * POINTS_PER_MS - GAP),
 });
 
+function labelWidthOf(cell: CellProps) {
+  const { width } = placeOf(cell);
+  const shown = width - (cell.shownFrom - cell.from) * POINTS_PER_MS;
+  return shown < NARROWEST_STUCK_LABEL ? width : shown;
+}
+
 /** Judged by the number of letters, since measuring text would take a second layout. */
-function fits(text: string, letterWidth: number, cellWidth: number) {
-  const room = cellWidth - PADDING.paddingLeft - PADDING.paddingRight;
+function fits(text: string, letterWidth: number, labelWidth: number) {
+  const room = labelWidth - PADDING.paddingLeft - PADDING.paddingRight;
   return text.length * letterWidth * cellTextScale(Dimensions.get('window')) <= room;
 }
 
@@ -46,18 +55,17 @@ function fits(text: string, letterWidth: number, cellWidth: number) {
  */
 function StickyLabel({ children, ...cell }: CellProps & { children: ReactNode }) {
   const { left, width } = placeOf(cell);
-  const { offset, restingOffset } = cell.scroll;
+  const { offset } = cell.scroll;
   const stuck = useAnimatedStyle(() => {
     const furthest = Math.max(0, width - NARROWEST_STUCK_LABEL);
     const translateX = clamp(offset.get() - left, 0, width);
-    const hiddenAtRest = clamp(restingOffset.get() - left, 0, width);
-    return {
-      opacity: translateX > furthest ? 0 : 1,
-      marginRight: hiddenAtRest > furthest ? 0 : hiddenAtRest,
-      transform: [{ translateX }],
-    };
+    return { opacity: translateX > furthest ? 0 : 1, transform: [{ translateX }] };
   });
-  return <Animated.View style={[styles.label, stuck]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.label, { width: labelWidthOf(cell) }, stuck]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 interface ProgramCellProps extends CellProps {
@@ -77,9 +85,11 @@ export const ProgramCell = memo(function ProgramCell({
   const openProgram = useOpenProgram();
   const place = placeOf(cell);
   const times = formatTimeSpan(program);
+  const labelWidth = labelWidthOf(cell);
+  const timesFit = fits(times, LETTER_WIDTH.times, labelWidth - marks.length * MARK_WIDTH);
   const wraps = program.title
     .split(' ')
-    .every((word) => fits(word, LETTER_WIDTH.title, place.width));
+    .every((word) => fits(word, LETTER_WIDTH.title, labelWidth));
   const { touchScrolled } = cell.scroll;
 
   function open() {
@@ -110,7 +120,7 @@ export const ProgramCell = memo(function ProgramCell({
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
             >
-              {fits(times, LETTER_WIDTH.times, place.width) ? times : formatTime(program.start)}
+              {timesFit ? times : formatTime(program.start)}
             </Text>
           </MarkIcons>
         </StickyLabel>

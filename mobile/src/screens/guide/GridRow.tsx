@@ -10,9 +10,9 @@ import { navigator } from '../../navigation/navigator';
 import { colors } from '../../theme';
 import type { MarksOf } from '../program/marks';
 import { BlankCell, ProgramCell } from './GridCell';
-import { DrawnSlots } from './GridWindow';
+import { DrawnSlots, RestingEdge } from './GridWindow';
 import { Lane } from './Lane';
-import { LOGO_COLUMN_WIDTH } from './timeAxis';
+import { contains, LOGO_COLUMN_WIDTH } from './timeAxis';
 import type { TimeScroll } from './useTimeScroll';
 
 interface Props {
@@ -24,22 +24,22 @@ interface Props {
 }
 
 function Cells({ channel, scroll, now, marksOf }: Props) {
-  return use(DrawnSlots)(channel).map(({ content, from, to }) =>
-    typeof content === 'string' ? (
-      <BlankCell key={from} kind={content} from={from} to={to} scroll={scroll} />
+  const edge = use(RestingEdge);
+  return use(DrawnSlots)(channel).map(({ content, ...span }) => {
+    const cell = { ...span, scroll, shownFrom: contains(span, edge) ? edge : span.from };
+    return typeof content === 'string' ? (
+      <BlankCell key={span.from} kind={content} {...cell} />
     ) : (
       <ProgramCell
-        key={from}
+        key={span.from}
         program={content}
         channelName={channel.name}
         phase={phaseOf(content, now)}
         marks={marksOf(content.id)}
-        from={from}
-        to={to}
-        scroll={scroll}
+        {...cell}
       />
-    ),
-  );
+    );
+  });
 }
 
 export function GridRow(props: Props) {

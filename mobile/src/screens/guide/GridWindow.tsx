@@ -15,7 +15,7 @@ import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { PageScroll } from '../../components/Screen';
 import { colors } from '../../theme';
 import { slotsIn, type Slot } from './slots';
-import { LOGO_COLUMN_WIDTH, type Span } from './timeAxis';
+import { LOGO_COLUMN_WIDTH, POINTS_PER_MS, type Span } from './timeAxis';
 import { useDrawnSpan } from './useDrawnSpan';
 import { useListings } from './useListings';
 import { useScrollStep } from './useScrollStep';
@@ -25,6 +25,9 @@ const ROWS_PER_STEP = 8;
 
 /** Gives a row the slots it should draw. Rows read it directly, so the list itself never re-renders. */
 export const DrawnSlots = createContext<(channel: Channel) => Slot[]>(() => []);
+
+/** The moment at the left edge of the view when the grid last stood still. */
+export const RestingEdge = createContext(0);
 
 interface Props {
   channels: Channel[];
@@ -38,6 +41,9 @@ interface Props {
 export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: Props) {
   const { t } = useTranslation(['guide', 'common']);
   const span = useDrawnSpan(scroll);
+  const restingEdge = useDeferredValue(
+    scroll.axis.from + useScrollStep(scroll.restingOffset, 1) / POINTS_PER_MS,
+  );
   const step = useScrollStep(scrollY, ROWS_PER_STEP * rowHeight);
   const rowsInView = Math.ceil(useWindowDimensions().height / rowHeight);
   const last = Math.min(channels.length - 1, (step + 1) * ROWS_PER_STEP + rowsInView);
@@ -64,7 +70,9 @@ export function GridWindow({ channels, scroll, scrollY, rowHeight, children }: P
 
   return (
     <View style={styles.window}>
-      <DrawnSlots value={drawnSlots}>{children}</DrawnSlots>
+      <DrawnSlots value={drawnSlots}>
+        <RestingEdge value={restingEdge}>{children}</RestingEdge>
+      </DrawnSlots>
       {loading && (
         <View
           accessible
