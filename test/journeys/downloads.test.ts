@@ -192,6 +192,15 @@ test('an expired licence locks a download, turning the clock back does not help,
   expect((await watch(phone)).startedAt).toBeLessThan(1);
 });
 
+test('signing out on a plane warns that it takes a connection to unlock the downloads', async () => {
+  const phone = await openTitle(bought);
+  await restartInAirplaneMode(phone);
+  await button(phone, 'Back').click();
+  await openFromMenu(phone, 'Settings');
+  await button(phone, 'Sign out').click();
+  await expectVisible(phone.getByText('until you have a connection'));
+});
+
 test('an episode leads on to the next, which Continue watching then resumes', async () => {
   const phone = await openTitle(series);
   await button(phone, 'Play S1 E1').click();

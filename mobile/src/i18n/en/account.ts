@@ -26,6 +26,8 @@ export const account = {
     title: 'Sign out?',
     message:
       'You can still watch TV at home. Your downloads stay on this phone, locked until you sign in again.',
+    messageOffline:
+      'Your downloads will be locked, and you cannot sign in again to play them until you have a connection.',
     done: 'You are signed out',
   },
   activation: {

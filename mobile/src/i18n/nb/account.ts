@@ -28,6 +28,8 @@ export const account: typeof english = {
     title: 'Logge ut?',
     message:
       'Du kan fortsatt se TV hjemme. Nedlastingene blir liggende på telefonen, låst til du logger inn igjen.',
+    messageOffline:
+      'Nedlastingene blir låst, og du kan ikke logge inn igjen og spille dem av før du har nett.',
     done: 'Du er logget ut',
   },
   activation: {

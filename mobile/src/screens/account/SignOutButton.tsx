@@ -6,10 +6,12 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showNotice } from '../../components/notices';
 import { describeFailure } from '../../i18n/describeFailure';
+import { isInContact, useSession } from '../../store/session';
 
 export function SignOutButton() {
   const { t } = useTranslation('account');
   const { session } = useServices();
+  const inContact = useSession(isInContact);
   const [asking, setAsking] = useState(false);
   function signOut() {
     setAsking(false);
@@ -29,7 +31,7 @@ export function SignOutButton() {
       {asking && (
         <ConfirmSheet
           title={t('signOut.title')}
-          message={t('signOut.message')}
+          message={t(inContact ? 'signOut.message' : 'signOut.messageOffline')}
           confirmLabel={t('signOut.label')}
           onConfirm={signOut}
           onClose={() => setAsking(false)}
