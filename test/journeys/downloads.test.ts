@@ -158,6 +158,7 @@ test('a download needs room, and waits for Wi-Fi until Settings allow mobile dat
   await phone.evaluate(() => delete navigator.storage.estimate);
   await switchNetwork(phone, 'cellular');
   await button(phone, 'Download').click();
+  await expectVisible(phone.getByText('The download starts on Wi-Fi'));
   await expectVisible(button(phone, 'Waiting for Wi-Fi'));
   expect(await storedFiles(phone)).toEqual([]);
 

@@ -12,6 +12,8 @@ export const downloads = {
   queued: 'Queued',
   downloading: 'Downloading {{percent}}',
   done: 'Downloaded',
+  startsOnWifi:
+    'The download starts on Wi-Fi. To use mobile data, turn off “Wi-Fi only” in Settings.',
   bytesOf: '{{done}} of {{total}}',
   reason: {
     viewer: 'Paused',

@@ -14,6 +14,8 @@ export const downloads: typeof english = {
   queued: 'I kø',
   downloading: 'Laster ned {{percent}}',
   done: 'Lastet ned',
+  startsOnWifi:
+    'Nedlastingen starter på wifi. Slå av «Bare wifi» i Innstillinger for å bruke mobildata.',
   bytesOf: '{{done}} av {{total}}',
   reason: {
     viewer: 'Satt på pause',

@@ -16,7 +16,7 @@ import { showNotice } from '../../components/notices';
 import { describeFailure } from '../../i18n/describeFailure';
 import { navigator } from '../../navigation/navigator';
 import { requireSignIn } from '../../session/requireSignIn';
-import { useDownload } from '../../store/downloads';
+import { findDownload, useDownload } from '../../store/downloads';
 import { cardOf } from '../../store/titleCard';
 import { colors } from '../../theme';
 import { describeState, fullNameOf } from './wording';
@@ -46,7 +46,10 @@ export function DownloadButton({ title, series, entitlement }: Props) {
   const card = cardOf(title, series ?? null);
   const adding = useMutation({
     mutationFn: async () => (await requireSignIn()) && downloads.add(title.id, card, entitlement),
-    onSuccess: (outcome) => outcome === 'no-space' && showNotice('error', t('reason.space')),
+    onSuccess(outcome) {
+      if (outcome === 'no-space') showNotice('error', t('reason.space'));
+      if (findDownload(title.id)?.reason === 'wifi') showNotice('info', t('startsOnWifi'));
+    },
     onError: (error) => showNotice('error', describeFailure(error)),
   });
   if (!mayDownload(entitlement)) return null;
