@@ -202,6 +202,26 @@ test('signing out on a plane warns that it takes a connection to unlock the down
   await expectVisible(phone.getByText('until you have a connection'));
 });
 
+test('pictures that could not be fetched offline come back with the connection', async () => {
+  const phone = await world.openPhone();
+  await openFromMenu(phone, 'My library');
+  const poster = phone.getByRole('button', { name: bought.name }).locator('img');
+  await expectVisible(poster);
+  await button(phone, 'Back').click();
+
+  await phone.route(`${world.backend.url}/**`, (route) => route.abort());
+  await switchNetwork(phone, 'none');
+  await expectVisible(phone.getByText('You are offline'));
+  await button(phone, 'Back').click();
+  await openFromMenu(phone, 'My library');
+  await expectVisible(phone.getByRole('button', { name: bought.name }));
+  await expectGone(poster);
+
+  await phone.unrouteAll();
+  await switchNetwork(phone, 'wifi');
+  await expectVisible(poster);
+});
+
 test('an episode leads on to the next, which Continue watching then resumes', async () => {
   const phone = await openTitle(series);
   await button(phone, 'Play S1 E1').click();

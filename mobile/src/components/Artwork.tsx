@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../app/services';
 import type { PictureProps } from '../platform/picture';
+import { regainedContact, useSession } from '../store/session';
 import { colors, standInFills, type TypeVariant } from '../theme';
 import { Text } from './Text';
 
@@ -40,6 +41,12 @@ export function Artwork({
   const { Picture, backendUrl } = useServices().device;
   // Lists recycle rows, so a failure is remembered by its address.
   const [failedUrl, setFailedUrl] = useState('');
+  useEffect(() => {
+    if (!failedUrl) return;
+    return useSession.subscribe((now, before) => {
+      if (regainedContact(now, before)) setFailedUrl('');
+    });
+  }, [failedUrl]);
   const hasPicture = !!url && url !== failedUrl;
   return (
     <View style={[styles.frame, !hasPicture && !!name && fillFor(name), style]}>

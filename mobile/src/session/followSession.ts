@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { isInContact, useSession } from '../store/session';
+import { isInContact, regainedContact, useSession } from '../store/session';
 
 /** Keeps cached answers true to who and where the viewer is; see queryKeys.d.ts. */
 export function followSession(queries: QueryClient) {
@@ -18,12 +18,11 @@ export function followSession(queries: QueryClient) {
   return useSession.subscribe((now, before) => {
     const someoneElse = now.userId !== before.userId || now.householdId !== before.householdId;
     const moved = now.context !== before.context || now.suspended !== before.suspended;
-    const recovered = isInContact(now) && !isInContact(before);
 
     // Launch only learns who and where the viewer is; its calls were made as that viewer.
     if (now.launching && now.userId === before.userId) return;
     if (someoneElse) void queries.resetQueries({ queryKey: ['household'] });
     if (someoneElse || (moved && isInContact(now))) void refetchViewerData();
-    if (recovered) void refetchFailures();
+    if (regainedContact(now, before)) void refetchFailures();
   });
 }

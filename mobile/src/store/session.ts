@@ -41,6 +41,9 @@ export const hasNoNetwork = ({ context, launching, outage }: Session) =>
 /** The backend answered when it was last asked. */
 export const isInContact = ({ context, outage }: Session) => context !== 'offline' && !outage;
 
+export const regainedContact = (now: Session, before: Session) =>
+  isInContact(now) && !isInContact(before);
+
 export const signedInHousehold = ({ signedIn, householdId }: Session) =>
   signedIn ? householdId : null;
 
