@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Row } from '../components/layout';
 import { Text } from '../components/Text';
 import { useElapsed } from '../hooks/useElapsed';
+import { hasNoNetwork, useSession } from '../store/session';
 import { colors, radius, space } from '../theme';
 import type { Playback } from './playback';
 
@@ -30,7 +31,8 @@ export function WaitingSign({ playback }: { playback: Playback }) {
     ({ status }) => status !== 'showing' && status !== 'stopped',
   );
   const recovering = useStore(playback.store, ({ faults }) => faults > 0);
-  return waiting && <LateSign label={recovering ? t('reconnecting') : t('common:loading')} />;
+  const trouble = useSession(hasNoNetwork) ? t('offline') : t('reconnecting');
+  return waiting && <LateSign label={recovering ? trouble : t('common:loading')} />;
 }
 
 const styles = StyleSheet.create({

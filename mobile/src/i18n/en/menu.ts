@@ -27,6 +27,9 @@ export const menu = {
       name: 'Away from home',
       meaning: 'This is not your home network, so some channels are hidden.',
     },
-    offline: { name: 'Offline', meaning: 'Your downloads play without a connection.' },
+    offline: {
+      name: 'Offline',
+      meaning: 'Downloads play without a connection while you are signed in.',
+    },
   },
 };

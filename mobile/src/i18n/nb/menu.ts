@@ -29,6 +29,9 @@ export const menu: typeof english = {
       name: 'Borte',
       meaning: 'Dette er ikke hjemmenettet ditt, så noen kanaler er skjult.',
     },
-    offline: { name: 'Uten nett', meaning: 'Nedlastingene dine kan spilles av uten nett.' },
+    offline: {
+      name: 'Uten nett',
+      meaning: 'Nedlastinger kan spilles av uten nett så lenge du er logget inn.',
+    },
   },
 };
