@@ -11,7 +11,7 @@ import { useOpenProgram } from '../program/useOpenProgram';
 import { AfterPicture } from './AfterPicture';
 import { FavouriteButton } from './FavouriteButton';
 import { NowLink } from './NowShowing';
-import { useViewing } from './tuning/TunerContext';
+import type { Viewing } from './tuning/viewing';
 import { usePicture } from './usePicture';
 
 /** With less room than this beside its time, a title takes a line of its own. */
@@ -48,9 +48,9 @@ function Next({ program }: { program: Program }) {
   );
 }
 
-export function NowAndNext() {
+export function NowAndNext({ viewing }: { viewing: Viewing }) {
   const { t } = useTranslation('live');
-  const picture = usePicture(useViewing());
+  const picture = usePicture(viewing);
   const { next } = picture;
   return (
     <AfterPicture>

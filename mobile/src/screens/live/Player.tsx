@@ -44,10 +44,18 @@ export function Player({ viewing, channels, zapper, fullScreen, onToggleFullScre
   const noSignal = useStore(viewing.store, hasNoSignal);
   const controls = useControls(paused || (fullScreen && scrubbing) || choosingTracks);
 
-  const previous =
-    zapper.hasNeighbours && overVideo(ChevronLeft, t('previousChannel'), () => zapper.step(-1));
-  const next =
-    zapper.hasNeighbours && overVideo(ChevronRight, t('nextChannel'), () => zapper.step(1));
+  const arrow = (side: -1 | 1, icon: Icon, label: string) =>
+    zapper.hasNeighbours && (
+      <IconButton
+        look="overVideo"
+        icon={icon}
+        label={label}
+        onTouchStart={() => zapper.guess(side)}
+        onPress={() => zapper.step(side)}
+      />
+    );
+  const previous = arrow(-1, ChevronLeft, t('previousChannel'));
+  const next = arrow(1, ChevronRight, t('nextChannel'));
   const options = (
     <>
       {overVideo(Captions, t('player:tracks'), () => setChoosingTracks(true))}

@@ -4,58 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { ChannelLogo } from '../../components/ChannelLogo';
-import { Column } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { PlaybackView } from '../../player/PlaybackView';
-import { colors, space, TOUCH_TARGET } from '../../theme';
+import { Pictures } from './Pictures';
 import { useTuner } from './tuning/TunerContext';
 import type { Viewing } from './tuning/viewing';
 import { useChannelSwipe } from './useChannelSwipe';
 import type { Zapper } from './useZapper';
-
-interface PictureProps {
-  viewing: Viewing;
-  page: number;
-  standby: boolean;
-  showsLogo: boolean;
-}
-
-/** One channel's video, or its logo until the first frame. */
-const ChannelPicture = memo(function ChannelPicture({
-  viewing,
-  page,
-  standby,
-  showsLogo,
-}: PictureProps) {
-  const channel = useStore(viewing.store, (state) => state.channel);
-  const onAir = useStore(viewing.store, (state) => state.onAir);
-  const blank = useStore(
-    viewing.playback.store,
-    ({ status }) => status === 'opening' || status === 'stopped',
-  );
-  return (
-    <View style={[styles.picture, { left: `${page * 100}%` }]}>
-      <PlaybackView
-        playback={viewing.playback}
-        standby={standby}
-        allowsAirPlay={!channel.homeOnly}
-      />
-      {blank && (
-        <Column style={styles.cover}>
-          {onAir && showsLogo && (
-            <>
-              <ChannelLogo channel={channel} size={64} />
-              <Text variant="label" color={colors.dim} numberOfLines={1}>
-                {channel.name}
-              </Text>
-            </>
-          )}
-        </Column>
-      )}
-    </View>
-  );
-});
 
 interface Props {
   viewing: Viewing;
@@ -65,21 +18,15 @@ interface Props {
   onTap(): void;
 }
 
-/** The row of pictures that a swipe slides along. */
-export function Stage({ viewing, zapper, covered, onTap }: Props) {
+/** The row that a swipe slides along. Each render sets its gestures up anew, so a drag causes none. */
+export const Stage = memo(function Stage({ viewing, zapper, covered, onTap }: Props) {
   const { t } = useTranslation('live');
   const tuner = useTuner();
-  const { current, spare } = useStore(tuner.store);
   const name = useStore(viewing.store, (state) => state.channel.name);
-  const page = current?.page ?? 0;
   const { gesture, sliding, width } = useChannelSwipe({
-    page,
+    page: useStore(tuner.store, ({ current }) => current?.page ?? 0),
     enabled: zapper.hasNeighbours,
-    onTouch(side) {
-      zapper.approach(side);
-      // It is only a guess, so it lapses unless a drag follows.
-      tuner.release();
-    },
+    onTouch: zapper.guess,
     onApproach: zapper.approach,
     onSwipe: zapper.step,
     onAbandon: tuner.release,
@@ -88,10 +35,6 @@ export function Stage({ viewing, zapper, covered, onTap }: Props) {
       onTap();
     },
   });
-  // In a fixed order, because a player that is moved among its siblings starts again.
-  const slots = [current, spare]
-    .filter((slot) => slot !== null)
-    .sort((a, b) => a.serial - b.serial);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -103,31 +46,11 @@ export function Stage({ viewing, zapper, covered, onTap }: Props) {
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[styles.row, sliding]}>
-          {slots.map((slot) => (
-            <ChannelPicture
-              key={slot.serial}
-              viewing={slot.viewing}
-              standby={slot === spare}
-              showsLogo={!covered || slot === spare}
-              // A tapped channel waits out of sight.
-              page={slot === spare && slot.page === page ? page + 1 : slot.page}
-            />
-          ))}
+          <Pictures covered={covered} />
         </Animated.View>
       </View>
     </GestureDetector>
   );
-}
-
-const styles = StyleSheet.create({
-  row: { flex: 1, pointerEvents: 'none' },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
-  cover: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    // Clear of the buttons in the corner.
-    paddingHorizontal: 2 * (TOUCH_TARGET + space.sm),
-    backgroundColor: colors.panel,
-  },
 });
+
+const styles = StyleSheet.create({ row: { flex: 1, pointerEvents: 'none' } });

@@ -7,7 +7,7 @@ import { Column } from '../../components/layout';
 import { RightsNotice } from '../../components/RightsNotice';
 import { useSession, verdictOn } from '../../store/session';
 import { colors, space } from '../../theme';
-import { AfterPicture } from './AfterPicture';
+import { AboutChannel } from './AfterPicture';
 import { ChannelGrid } from './ChannelGrid';
 import { ChannelStrip } from './ChannelStrip';
 import { Deck } from './Deck';
@@ -50,7 +50,7 @@ export function Television({ viewing, channels }: { viewing: Viewing; channels: 
   const overview = useMemo(
     () => (
       <Column gap={space.md}>
-        <NowAndNext />
+        <AboutChannel part={NowAndNext} />
         <ChannelStrip channels={channels} />
       </Column>
     ),
@@ -64,11 +64,7 @@ export function Television({ viewing, channels }: { viewing: Viewing; channels: 
         {verdict === 'allowed' ? (
           <>
             <Player {...{ viewing, channels, zapper, fullScreen }} onToggleFullScreen={toggle} />
-            {!fullScreen && (
-              <AfterPicture>
-                <Deck viewing={viewing} />
-              </AfterPicture>
-            )}
+            {!fullScreen && <AboutChannel part={Deck} />}
           </>
         ) : (
           <View style={[styles.refusal, { height: Math.max(216, (videoWidth * 9) / 16) }]}>

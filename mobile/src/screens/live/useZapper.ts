@@ -16,8 +16,11 @@ export function useZapper(channels: Channel[]) {
     };
     return {
       hasNeighbours: channels.length > 1,
+      guess: withNeighbour(tuner.guess),
       approach: withNeighbour(tuner.ready),
-      step: withNeighbour((neighbour, side) => tuner.tune(neighbour, { side })),
+      step: withNeighbour((neighbour, side) =>
+        tuner.tune(neighbour, { side, beyond: neighbourOf(neighbour, channels, side) }),
+      ),
     };
   }, [tuner, channels]);
 }
