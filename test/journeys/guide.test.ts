@@ -215,11 +215,20 @@ test('the guide says that it is loading, offers Retry if it fails, and says if i
   await expectVisible(phone.getByText('No guide data for this period'));
 });
 
-test('just after midnight, the guide has moved on to the new day', async () => {
+test('the guide keeps its place over midnight, and returns to now once left for an hour', async () => {
+  const midnight = startOfDay(addDays(NOON, 1)).getTime();
+  await setDevClock(world, midnight - 20 * MINUTE);
   const phone = await openGuide({ livePicture: false });
-  await expectVisible(ruler(phone).getByText('Wed 11'));
-  await setDevClock(world, startOfDay(addDays(NOON, 1)).getTime() + MINUTE);
-  await switchNetwork(phone);
-  await expectVisible(ruler(phone).getByText('Thu 12'));
-  await expectVisible(phone.getByRole('radio', { name: 'Today', checked: true }));
+  await phone.getByRole('radio', { name: 'Fri 13' }).click();
+  await expectVisible(ruler(phone).getByText('Fri 13'));
+
+  for (const [minutes, chip, day] of [
+    [1, 'Tomorrow', 'Fri 13'],
+    [60, 'Today', 'Thu 12'],
+  ]) {
+    await setDevClock(world, midnight + minutes * MINUTE);
+    await switchNetwork(phone);
+    await expectVisible(phone.getByRole('radio', { name: chip, checked: true }));
+    await expectVisible(ruler(phone).getByText(day));
+  }
 });

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { HOUR } from '@afterglow/core/time';
+import { useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import {
@@ -21,6 +22,9 @@ export const LEAD = 80;
 
 // Gliding further would only flash days of listings past.
 const LONGEST_GLIDE = 1500;
+
+/** A view that has been left alone this long returns to now. */
+const PLACE_KEPT_MS = HOUR;
 
 /** Holds the old value to the end, and starts again whenever its target moves. */
 const ONCE_STILL = {
@@ -58,14 +62,17 @@ export function useTimeScroll(axis: Span, now: number) {
   const restingOffset = useDerivedValue(() => withTiming(offset.get(), ONCE_STILL));
   const touchScrolled = useSharedValue(false);
   const coasting = useSharedValue(false);
-  /** The axis on which the viewer scrolled away from now. A new day brings the view back. */
-  const wanderedOn = useSharedValue<number | null>(null);
-  const origin = axis.from;
+  /** When the viewer last scrolled away from now. */
+  const wanderedAt = useSharedValue(0);
+  const origin = useRef(axis.from);
 
   useEffect(() => {
-    if (wanderedOn.get() !== origin) offset.set(nowOffset);
-    else if (offset.get() > furthest) offset.set(furthest);
-  }, [furthest, nowOffset, offset, origin, wanderedOn]);
+    // At midnight the axis loses its first day.
+    const lost = (axis.from - origin.current) * POINTS_PER_MS;
+    origin.current = axis.from;
+    if (Math.abs(now - wanderedAt.get()) >= PLACE_KEPT_MS) offset.set(nowOffset);
+    else if (lost || offset.get() > furthest) offset.set(clamp(offset.get() - lost, 0, furthest));
+  }, [axis.from, furthest, now, nowOffset, offset, wanderedAt]);
 
   const pan = usePanGesture({
     activeOffsetX: [-8, 8],
@@ -77,7 +84,7 @@ export function useTimeScroll(axis: Span, now: number) {
     },
     onUpdate: ({ changeX }) => {
       touchScrolled.set(true);
-      wanderedOn.set(origin);
+      wanderedAt.set(now);
       offset.set(clamp(offset.get() - changeX, 0, furthest));
     },
     onDeactivate: ({ velocityX }) => {
@@ -89,7 +96,7 @@ export function useTimeScroll(axis: Span, now: number) {
   });
 
   function moveTo(target: number, wandering: boolean) {
-    wanderedOn.set(wandering ? origin : null);
+    wanderedAt.set(wandering ? now : 0);
     offset.set(Math.abs(target - offset.get()) > LONGEST_GLIDE ? target : withTiming(target));
   }
 
