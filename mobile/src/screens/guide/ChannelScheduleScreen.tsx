@@ -1,14 +1,13 @@
 import { MINUTE } from '@afterglow/core/time';
-import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAllChannels } from '../../api/channels';
 import { ChannelLogo } from '../../components/ChannelLogo';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { StarButton } from '../../components/StarButton';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -42,13 +41,10 @@ export function ChannelScheduleScreen({ route, navigation }: ScreenProps<'Channe
           </Row>
         }
       >
-        <IconButton
+        <StarButton
           role="switch"
-          aria-checked={favourite}
-          icon={Star}
           label={t('favourite')}
-          filled={favourite}
-          color={favourite ? colors.ember : colors.text}
+          lit={favourite}
           onPress={() => toggleFavouriteChannel(channelId)}
         />
       </GuideBar>

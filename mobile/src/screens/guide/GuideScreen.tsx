@@ -10,9 +10,9 @@ import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
+import { StarButton } from '../../components/StarButton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSettings } from '../../store/settings';
-import { colors } from '../../theme';
 import { Grid } from './Grid';
 import { GuideBar } from './GuideBar';
 
@@ -47,13 +47,10 @@ export function GuideScreen() {
 
   const barWith = (days?: ReactNode) => (
     <GuideBar leading="mark" title={t('common:tabs.Guide')} days={days}>
-      <IconButton
+      <StarButton
         role="switch"
-        aria-checked={favouritesOnly}
-        icon={Star}
         label={t('favouritesOnly')}
-        filled={favouritesOnly}
-        color={favouritesOnly ? colors.ember : colors.text}
+        lit={favouritesOnly}
         onPress={() => setFavouritesOnly(!favouritesOnly)}
       />
       <IconButton

@@ -1,8 +1,6 @@
-import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
+import { StarButton } from '../../components/StarButton';
 import { toggleFavouriteChannel, useIsFavourite } from '../../store/settings';
-import { colors } from '../../theme';
 
 interface Props {
   channelId: string;
@@ -13,12 +11,10 @@ export function FavouriteButton({ channelId, look }: Props) {
   const { t } = useTranslation('live');
   const favourite = useIsFavourite(channelId);
   return (
-    <IconButton
-      icon={Star}
+    <StarButton
       label={t(favourite ? 'removeFavourite' : 'addFavourite')}
       look={look}
-      filled={favourite}
-      color={favourite ? colors.ember : colors.text}
+      lit={favourite}
       onPress={() => toggleFavouriteChannel(channelId)}
     />
   );
