@@ -1,3 +1,4 @@
+import { guideBlockAt, periodOfBlocks } from '@afterglow/core/guide/blocks';
 import {
   getProgram,
   listOtherShowings,
@@ -6,27 +7,18 @@ import {
   type Program,
 } from '@afterglow/core/guide/contract';
 import { groupByChannel, programAt } from '@afterglow/core/guide/listings';
-import { HOUR, MINUTE, toIso } from '@afterglow/core/time';
+import { MINUTE } from '@afterglow/core/time';
 import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices, type Services } from '../app/services';
 import { refusalCodeOf } from './ApiError';
 import type { Api } from './client';
 
-/** Everyone asks for the same UTC-aligned blocks of time, so the backend can cache its answers. */
-export const GUIDE_BLOCK_MS = 4 * HOUR;
-
 const FRESH = { staleTime: 5 * MINUTE, refetchInterval: 15 * MINUTE };
-
-export const guideBlockAt = (moment: number) => Math.floor(moment / GUIDE_BLOCK_MS);
 
 /** Programs by channel id, for blocks `first` to `last`. Without `channelIds`, every channel. */
 export const guideQuery = (api: Api, first: number, last: number, channelIds?: string[]) => {
-  const query = {
-    from: toIso(first * GUIDE_BLOCK_MS),
-    to: toIso((last + 1) * GUIDE_BLOCK_MS),
-    channels: channelIds?.join(','),
-  };
+  const query = { ...periodOfBlocks(first, last), channels: channelIds?.join(',') };
   return queryOptions({
     queryKey: ['public', 'guide', query],
     queryFn:

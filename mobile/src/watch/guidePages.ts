@@ -1,4 +1,5 @@
 import { favouritesFirst } from '@afterglow/core/channels/favourites';
+import { guideBlockAt } from '@afterglow/core/guide/blocks';
 import { GUIDE_REACH_DAYS } from '@afterglow/core/guide/contract';
 import { endOf, phaseOf, programAt, progressOf, startOf } from '@afterglow/core/guide/listings';
 import { DAY, HOUR } from '@afterglow/core/time';
@@ -7,7 +8,7 @@ import { ROWS_PER_REPLY, type WatchRow, type WatchScreen } from '@afterglow/core
 import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 import { allChannelsQuery } from '../api/channels';
-import { guideBlockAt, guideQuery } from '../api/guide';
+import { guideQuery } from '../api/guide';
 import type { Basics, Services } from '../app/services';
 import { formatDayAndTime, formatTime } from '../i18n/format';
 import { useSettings } from '../store/settings';

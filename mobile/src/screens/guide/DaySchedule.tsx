@@ -1,10 +1,11 @@
+import { guideBlockAt } from '@afterglow/core/guide/blocks';
 import type { Program } from '@afterglow/core/guide/contract';
 import { endOf, phaseOf, startOf } from '@afterglow/core/guide/listings';
 import { useQuery } from '@tanstack/react-query';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { guideBlockAt, guideQuery } from '../../api/guide';
+import { guideQuery } from '../../api/guide';
 import { useServices } from '../../app/services';
 import { EmptyState, LoadFailure } from '../../components/EmptyState';
 import { PageList } from '../../components/PageList';

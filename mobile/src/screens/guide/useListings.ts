@@ -1,9 +1,10 @@
 import type { Channel } from '@afterglow/core/channels/contract';
+import { GUIDE_BLOCK_MS, guideBlockAt } from '@afterglow/core/guide/blocks';
 import type { Program } from '@afterglow/core/guide/contract';
 import { HOUR } from '@afterglow/core/time';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { GUIDE_BLOCK_MS, guideBlockAt, guideTileQuery } from '../../api/guide';
+import { guideTileQuery } from '../../api/guide';
 import { useServices } from '../../app/services';
 import { slotsOf, type Slot } from './slots';
 import type { Span } from './timeAxis';
