@@ -20,7 +20,7 @@ import {
   swipeThrough,
   WATCHED_VIDEO,
 } from '../support/live';
-import { completeSignIn, movePhone, switchNetwork } from '../support/session';
+import { completeSignIn, movePhone } from '../support/session';
 
 // To the backend, a feed whose clock is set back has restarted, so this one only goes forward.
 const world = useWorldFrom(NOON);
@@ -133,23 +133,6 @@ test('a swipe slides the neighbour in under the finger, in number order, wrappin
     await swipe(phone, 160, async () => expect(await players(phone)).toBeLessThanOrEqual(2));
     await expectVisible(picture(phone, name));
   }
-});
-
-test('at home on Wi-Fi, a step has the channel after it playing before it is asked for', async () => {
-  const channels = await allChannels();
-  const phone = await world.openPhone();
-  const playerAhead = () =>
-    phone.waitForFunction(() => {
-      const video = document.querySelector('video[data-standby=true]');
-      return video?.getBoundingClientRect().x === innerWidth && video;
-    });
-  await pressOverVideo(phone, 'Next channel');
-  const third = await playerAhead();
-  await swipe(phone, -160);
-  await expectPlaying(phone, channels[2].name);
-  expect(await third.getAttribute('data-standby')).toBe('false');
-  await playerAhead();
-  await switchNetwork(phone, 'cellular');
   await expect.poll(() => players(phone)).toBe(1);
 });
 

@@ -2,7 +2,6 @@ import { getChannelSignal } from '@afterglow/core/channels/contract';
 import { HOUR, SECOND, toIso } from '@afterglow/core/time';
 import { QueryClient } from '@tanstack/react-query';
 import { vi } from 'vitest';
-import { createStore } from 'zustand';
 import { ApiError } from '../../src/api/ApiError';
 import { readFailure, readProgress } from '../../src/native/videoEvents';
 import { createTuner } from '../../src/screens/live/tuning/tuner';
@@ -66,15 +65,7 @@ export function switchOn(platform, channel = channelNumbered(1)) {
   }
 
   const clock = { now: () => Date.now() };
-  const link = createStore(() => ({ connection: 'wifi', home: true }));
-  const tuner = createTuner({
-    ...{ api: { call }, queries: new QueryClient(), clock, ...told },
-    isHome: () => link.getState().home,
-    network: {
-      current: async () => link.getState().connection,
-      onChange: (listener) => link.subscribe(({ connection }) => listener(connection)),
-    },
-  });
+  const tuner = createTuner({ api: { call }, queries: new QueryClient(), clock, ...told });
   const playbacks = new Set();
   const players = new Map();
   tuner.store.subscribe(({ current, spare }) => {
@@ -96,7 +87,6 @@ export function switchOn(platform, channel = channelNumbered(1)) {
   return {
     ...told,
     feed,
-    changeLink: link.setState,
     tuner,
     viewing,
     position: () => viewing().store.getState().position,

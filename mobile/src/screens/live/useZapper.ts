@@ -18,9 +18,7 @@ export function useZapper(channels: Channel[]) {
       hasNeighbours: channels.length > 1,
       guess: withNeighbour(tuner.guess),
       approach: withNeighbour(tuner.ready),
-      step: withNeighbour((neighbour, side) =>
-        tuner.tune(neighbour, { side, beyond: neighbourOf(neighbour, channels, side) }),
-      ),
+      step: withNeighbour((neighbour, side) => tuner.tune(neighbour, { side })),
     };
   }, [tuner, channels]);
 }

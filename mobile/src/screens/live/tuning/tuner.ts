@@ -1,7 +1,6 @@
 import type { Channel } from '@afterglow/core/channels/contract';
 import type { Position } from '@afterglow/core/timeshift/reach';
 import { createStore } from 'zustand';
-import { followSurfing, type SurfingWorld } from './surfing';
 import { createViewing, type Viewing, type ViewingWorld } from './viewing';
 
 /** Long enough for a picture to slide out of sight, and for a lifted finger to count as a tap. */
@@ -15,8 +14,6 @@ export interface Slot {
   viewing: Viewing;
   page: number;
   serial: number;
-  /** Playing for a viewer who is stepping through the channels, before any finger has asked for it. */
-  ahead?: boolean;
 }
 
 interface Slots {
@@ -30,30 +27,23 @@ interface TunerState extends Slots {
   described?: Viewing;
 }
 
-interface Tuning {
-  side?: Side;
-  from?: Position;
-  /** Where another step to the same side would lead. */
-  beyond?: Channel;
-}
-
 export type Tuner = ReturnType<typeof createTuner>;
 
 /** Decides which channels have a player. */
-export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'> & SurfingWorld) {
+export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'>) {
   const store = createStore<TunerState>(() => ({ current: null, spare: null }));
   const { getState: state, setState: set } = store;
   let running = false;
   let hasSpareDecoder = true;
   let serials = 0;
   let lingering: ReturnType<typeof setTimeout> | undefined;
-  let endSurfing: (() => void) | undefined;
 
   function describe() {
     const { current, spare, described } = state();
     if (described === current?.viewing) return;
     const isOpening = current?.viewing.playback.store.getState().status === 'opening';
-    if (!isOpening || !spare || spare.viewing !== described) set({ described: current?.viewing });
+    const isSlidingAway = spare !== null && spare.viewing === described;
+    if (!isOpening || !isSlidingAway) set({ described: current?.viewing });
   }
 
   function arrange(next: Slots) {
@@ -70,7 +60,7 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'> & Surfin
 
   function release(afterMs = LINGER_MS) {
     clearTimeout(lingering);
-    if (!state().spare?.ahead) lingering = setTimeout(dropSpare, afterMs);
+    lingering = setTimeout(dropSpare, afterMs);
   }
 
   function onDecoderFault() {
@@ -82,7 +72,7 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'> & Surfin
     const { current, spare } = state();
     const page = (current?.page ?? 0) + side;
     const isReady = spare?.viewing.store.getState().position === 'live';
-    if (isReady && spare.viewing.channelId === channel.id) return { ...spare, page, ahead: false };
+    if (isReady && spare.viewing.channelId === channel.id) return { ...spare, page };
     const viewing = createViewing({ ...world, onDecoderFault }, channel);
     viewing.playback.store.subscribe(describe);
     viewing.setRunning(running);
@@ -92,40 +82,30 @@ export function createTuner(world: Omit<ViewingWorld, 'onDecoderFault'> & Surfin
   const isCurrent = (channel: Channel) => state().current?.viewing.channelId === channel.id;
 
   /** Starts a channel in silence, because the viewer is about to choose it. */
-  function ready(channel: Channel, side: Side = 0, ahead = false) {
+  function ready(channel: Channel, side: Side = 0) {
     if (!running || !hasSpareDecoder || isCurrent(channel)) return;
-    arrange({ current: state().current, spare: { ...slotFor(channel, side), ahead } });
-  }
-
-  function changeTo(channel: Channel, { side = 0, beyond }: Tuning) {
-    const current = slotFor(channel, side);
-    const slidesAway = side !== 0 && hasSpareDecoder;
-    arrange({ current, spare: slidesAway ? state().current : null });
-    if (slidesAway) release();
-    endSurfing?.();
-    if (!beyond) return;
-    endSurfing = followSurfing(world, current.viewing.playback, {
-      onBegin: () => state().spare ?? ready(beyond, side, true),
-      onEnd: () => state().spare?.ahead && dropSpare(),
-    });
+    arrange({ current: state().current, spare: slotFor(channel, side) });
   }
 
   return {
     store,
     ready,
-    /** Lets go of the player that a finger readied, unless it is tuned to first. */
+    /** Lets go of the spare player, unless it is tuned to first. */
     release,
 
-    /** Readies a channel that a finger may be about to choose, unless a likelier one is playing. */
+    /** Readies a channel that a finger may be about to choose. It lapses unless more follows. */
     guess(channel: Channel, side: Side) {
-      if (state().spare?.ahead) return;
       ready(channel, side);
       release();
     },
 
-    tune(channel: Channel, tuning: Tuning = {}) {
-      if (!isCurrent(channel)) changeTo(channel, tuning);
-      if (tuning.from) state().current?.viewing.playFrom(tuning.from);
+    tune(channel: Channel, { side = 0, from }: { side?: Side; from?: Position } = {}) {
+      if (!isCurrent(channel)) {
+        const slidesAway = side !== 0 && hasSpareDecoder;
+        arrange({ current: slotFor(channel, side), spare: slidesAway ? state().current : null });
+        if (slidesAway) release();
+      }
+      if (from) state().current?.viewing.playFrom(from);
     },
 
     setRunning(run: boolean) {

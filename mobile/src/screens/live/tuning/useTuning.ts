@@ -13,19 +13,16 @@ import { streamsQuery } from '../../../api/streams';
 import { useServices, type Services } from '../../../app/services';
 import { showNotice } from '../../../components/notices';
 import type { TabRoutes } from '../../../navigation/routes';
-import { useSession } from '../../../store/session';
 import { useSettings } from '../../../store/settings';
 import { createTuner } from './tuner';
 
 export type LiveScreenProps = BottomTabScreenProps<TabRoutes, 'Live'>;
 
-const tunerFor = ({ api, queries, clock, device, session }: Services) =>
+const tunerFor = ({ api, queries, clock, session }: Services) =>
   createTuner({
     api,
     queries,
     clock,
-    network: device.network,
-    isHome: () => useSession.getState().context === 'home',
     onDisplaced: (why) => showNotice('info', t(`live:displaced.${why}`)),
     // The viewer has moved, or the operator has changed the channel's rights.
     onRefused() {
