@@ -21,6 +21,7 @@ import { startRateCounts } from './platform/rate-counts';
 import { openStorage } from './platform/storage';
 import { recordingsFeature } from './recordings/feature';
 import { remindersFeature } from './reminders/feature';
+import { awaitsRecall } from './reminders/follow-guide';
 import { healthRoutes } from './status/health';
 import { watchFeature } from './watch/feature';
 
@@ -54,7 +55,7 @@ export async function startBackend(outside: Outside): Promise<Backend> {
     origin,
     guideFeature(platform, lineup),
     catalogueFeature(platform),
-    decodersFeature(platform, link),
+    decodersFeature(platform, link, awaitsRecall),
     recordingsFeature(platform, link),
     remindersFeature(platform, lineup),
     watchFeature(platform, lineup),

@@ -1,6 +1,6 @@
 import { listDecoders } from '@afterglow/core/decoders/contract';
 import { DAY } from '@afterglow/core/time';
-import { lt } from 'drizzle-orm';
+import { lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature, Platform } from '../platform/feature';
 import { handle } from '../platform/http/handler';
@@ -14,7 +14,8 @@ const TUNES_KEPT_MS = 30 * DAY;
 
 const pruneTunes = defineJob({ name: 'prune_tunes', payload: z.unknown(), schedule: '20 3 * * *' });
 
-export function decodersFeature(platform: Platform, link: DecoderLink): Feature {
+/** `isWithheld` picks out the tune commands that must not be sent although they are due. */
+export function decodersFeature(platform: Platform, link: DecoderLink, isWithheld: SQL): Feature {
   const { db, clock } = platform;
   return {
     routes: [handle(listDecoders, ({ viewer }) => decodersOf(db, viewer.householdId))],
@@ -23,6 +24,6 @@ export function decodersFeature(platform: Platform, link: DecoderLink): Feature 
         db.delete(tunes).where(lt(tunes.expiresAt, new Date(clock.now() - TUNES_KEPT_MS))),
       ),
     ],
-    stop: startTuneDelivery(platform, link).stop,
+    stop: startTuneDelivery(platform, link, isWithheld).stop,
   };
 }

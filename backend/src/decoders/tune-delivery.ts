@@ -1,6 +1,6 @@
 import type { TuneOutcome } from '@afterglow/core/decoders/protocol';
 import { SECOND } from '@afterglow/core/time';
-import { and, eq, gt, inArray, isNull, lte, min, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, min, not, or, sql, type SQL } from 'drizzle-orm';
 import { rowsOf } from '../platform/bulk';
 import type { Platform } from '../platform/feature';
 import { startLoop } from '../platform/loop';
@@ -12,7 +12,11 @@ import { TUNES_WAITING } from './tunes';
 const REPEAT_AFTER_MS = 2 * SECOND;
 
 /** Sends this node's decoders their tune commands, again and again until each has an outcome. */
-export function startTuneDelivery({ db, clock, log, announcements }: Platform, link: DecoderLink) {
+export function startTuneDelivery(
+  { db, clock, log, announcements }: Platform,
+  link: DecoderLink,
+  isWithheld: SQL,
+) {
   const answers: { id: string; decoderId: string; outcome: TuneOutcome }[] = [];
   const inFlight = new WeakMap<Connection, { id: string; repeatAt: number }>();
   let alarm: ReturnType<typeof setTimeout> | undefined;
@@ -35,7 +39,14 @@ export function startTuneDelivery({ db, clock, log, announcements }: Platform, l
       .select({ id, decoderId, channelId, expiresAt })
       .from(tunes)
       .innerJoin(decoders, and(eq(decoders.id, decoderId), eq(decoders.nodeId, link.nodeId)))
-      .where(and(isNull(tunes.outcome), or(isNull(dueAt), lte(dueAt, now)), gt(expiresAt, now)))
+      .where(
+        and(
+          isNull(tunes.outcome),
+          or(isNull(dueAt), lte(dueAt, now)),
+          gt(expiresAt, now),
+          not(isWithheld),
+        ),
+      )
       .orderBy(tunes.position);
 
     const served = new Set<string>();

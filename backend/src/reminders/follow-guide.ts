@@ -2,7 +2,6 @@ import {
   and,
   eq,
   exists,
-  gt,
   inArray,
   isNull,
   lt,
@@ -22,27 +21,29 @@ import { autoSwitches, isWaiting } from './tables';
 
 const itsProgram = eq(programs.id, autoSwitches.programId);
 
-/** Brings the channels' switches in line with a new guide, up to the moment that each is due. */
-export const followNewGuide = ({ db, clock }: Storage, channelIds: string[]) =>
+const isOutdated = sql`not exists (
+  select from ${programs} where ${itsProgram} and ${programs.start} = ${autoSwitches.start})`;
+
+/** True of a tune command for a start that is no longer in the guide, until it is recalled. */
+export const awaitsRecall = sql`exists (
+  select from ${autoSwitches} where ${autoSwitches.id} = ${tunes.id} and ${isOutdated})`;
+
+/** Brings the channels' switches in line with a new guide, until each has an outcome. */
+export const followNewGuide = ({ db }: Storage, channelIds: string[]) =>
   db.transaction(async (tx) => {
     const onChannels = isAnyOf(autoSwitches.channelId, channelIds);
     // This waits for switches that are becoming commands just now, so the recall sees them.
     await alignWithGuide(tx, onChannels);
-    if (await recallOutdated(tx, onChannels, clock.now())) await alignWithGuide(tx, onChannels);
+    if (await recallOutdated(tx, onChannels)) await alignWithGuide(tx, onChannels);
   });
 
-/** Takes back commands that are held for a start that is no longer in the guide, and counts them. */
-async function recallOutdated(db: Database, which: SQL, now: number) {
-  const unmoved = and(itsProgram, eq(programs.start, autoSwitches.start));
-  const isOutdated = notExists(db.select().from(programs).where(unmoved));
-  const held = db
-    .select({ id: tunes.id })
-    .from(tunes)
-    .where(and(isNull(tunes.outcome), gt(tunes.dueAt, new Date(now))));
+/** Takes back the commands of outdated switches, and counts them. */
+async function recallOutdated(db: Database, which: SQL) {
+  const unanswered = db.select({ id: tunes.id }).from(tunes).where(isNull(tunes.outcome));
   const recalled = await db
     .update(autoSwitches)
     .set({ stage: 'waiting' })
-    .where(and(which, inArray(autoSwitches.id, held), isOutdated))
+    .where(and(which, inArray(autoSwitches.id, unanswered), isOutdated))
     .returning({ id: autoSwitches.id });
   const ids = recalled.map(({ id }) => id);
   await db.delete(tunes).where(isAnyOf(tunes.id, ids));

@@ -123,6 +123,22 @@ describe('a guide change in the last second', () => {
     expect(decoder.box.switches).toMatchObject([{ channelId: 'one' }]);
   });
 
+  test('keeps the old time from firing, even if it is followed only afterwards', async () => {
+    const { quiz, tune, expectListed, channelsShown, runFrom } = await atLastSecond();
+    const start = +quiz.start + 20 * MINUTE;
+    await moveProgram(quiz, start, { followUps: false });
+
+    runFrom(quiz.start);
+    await tune({ channelId: 'two' });
+    expect(channelsShown()).toEqual(['two']);
+
+    await enqueueGuideFollowUps(backend.platform.db, [quiz.channelId]);
+    await expectListed([{ state: 'pending', fireAt: toIso(start) }]);
+    backend.clock.set(start);
+    await expectListed([{ state: 'fired' }]);
+    expect(channelsShown()).toEqual(['two', 'one']);
+  });
+
   test('does not let a newer switch take its moment', async () => {
     const { quiz, tune, expectListed } = await atLastSecond();
     const match = await addProgram('Match', 'two', inMinutes(30));
