@@ -133,3 +133,13 @@ test('undated tracks agree on times and discontinuities though they are read apa
   const [sound] = audio(NOON + 41 * SECOND, { first: 0 });
   expect(sound).toMatchObject({ start: picture.start, discontinuity: 2 });
 });
+
+test('a track that counts its discontinuities from elsewhere adds few to its siblings', () => {
+  const siblings = createSiblings();
+  const [video, audio] = ['v0', 'a-nb0'].map((track) => copyOfTrack(track, siblings));
+
+  video(NOON, { first: 100 });
+  audio(NOON, { first: 100, tags: ['#EXT-X-DISCONTINUITY-SEQUENCE:20000042'] });
+  const [picture] = video(NOON + 2 * SECOND, { first: 101 });
+  expect(picture.discontinuity).toBeLessThan(100);
+});

@@ -23,6 +23,12 @@ export const CLOCK_SET_BACK_MS = MAX_LEAD_MS + MAX_AHEAD_MS + 30 * SECOND;
 /** A live feed whose dates trail our clock by more than this has its own clock wrong. */
 const MAX_LAG_MS = 5 * MINUTE;
 
+/**
+ * A new track starts on the last digits of the feed's discontinuity number. Its siblings follow it
+ * there with a tag for each step, so the whole number could make their playlists enormous.
+ */
+const FIRST_DISCONTINUITIES = 100;
+
 /** The feed's segment that was copied last. */
 export interface Cursor {
   /** A digest of the feed's address. */
@@ -96,7 +102,9 @@ export function place(
   if (!tip || isVoid(tip, now)) {
     // A number left out tells readers that nothing before it belongs to the playlist.
     const sequence = tip ? sequenceAfter(tip) + 1 : 0;
-    const discontinuity = tip ? tip.discontinuity + 1 : segment.discontinuity;
+    const discontinuity = tip
+      ? tip.discontinuity + 1
+      : segment.discontinuity % FIRST_DISCONTINUITIES;
     return { gapsMs: [], sequence, discontinuity, start: airtime, durationMs };
   }
   if (airtime < tip.end - (restarted ? durationMs / 2 : MAX_AHEAD_MS)) return null;
