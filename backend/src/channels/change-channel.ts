@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { inNewEdition } from '../guide/edition';
 import { enqueueGuideFollowUps } from '../guide/follow-ups';
 import { programs } from '../guide/tables';
-import { isWebAddress, type Source } from '../imports/source';
+import type { Source } from '../imports/source';
+import { needsRemux } from '../origin/feed/needs-remux';
 import { announce } from '../platform/announcements';
 import { onlyRow, type Database } from '../platform/database';
 import { parseOrRefuse, Refusal } from '../platform/refusal';
@@ -52,6 +53,16 @@ export async function findChannel(db: Database, reference: string): Promise<Chan
   );
 }
 
+/** A feed that does not answer just now is let through, and `status` tells how it then fares. */
+async function demandRelayable(channel: ChannelRow) {
+  if (await needsRemux(channel, new AbortController().signal).catch(() => false)) {
+    throw new Refusal(
+      'invalid_request',
+      "This channel's feed is not HLS, so it can only be copied",
+    );
+  }
+}
+
 /** Later imports keep what is set here. Taking another channel's number swaps the two. */
 export async function changeChannel(
   { db, media }: Storage,
@@ -64,16 +75,11 @@ export async function changeChannel(
   );
   if (given.length === 0) throw new Refusal('invalid_request', 'Name at least one thing to change');
   const { away, logo: picture, ...plain } = data;
+  if (plain.feedMode === 'relay') await demandRelayable(await findChannel(db, id));
   const logo = picture === undefined ? undefined : await storeLogo(media, picture);
 
   return inNewEdition(db, async (tx) => {
     const channel = await findChannel(tx, id);
-    if (plain.feedMode === 'relay' && !isWebAddress(channel.feedUrl)) {
-      throw new Refusal(
-        'invalid_request',
-        "This channel's feed is not HLS, so it can only be copied",
-      );
-    }
     if (plain.number) {
       await tx
         .update(channels)

@@ -25,7 +25,8 @@ const wordService = ({ nodes, decoders, lateAutoSwitches, jobs, disk }: Status) 
 
 function wordFeed({ feedMode, fault, lagSec }: Status['channels'][number], nodes: number) {
   if (nodes === 0) return 'Stopped';
-  if (feedMode === 'relay') return 'Relayed while watched';
+  if (feedMode === 'relay')
+    return fault ? `Relayed. When last read: ${fault}` : 'Relayed while watched';
   return fault ?? (lagSec === null ? 'Starting' : 'Copying');
 }
 

@@ -26,7 +26,7 @@ export const feeds = pgTable('feeds', {
   /** Our master playlist for the copy, and the tracks that it names. */
   master: text(),
   tracks: text().array().notNull().default([]),
-  /** Why the copy is failing, in words for the operator. */
+  /** Why the copy is failing, or the relay last did, in words for the operator. */
   fault: text(),
   /** Added to a relayed feed's own numbers, so that ours keep rising when it begins again. */
   sequenceShift: wholeNumber().default(0),

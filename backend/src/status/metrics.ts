@@ -36,7 +36,11 @@ const SERVICE_FIGURES: Figures<Status> = [
 
 const CHANNEL_FIGURES: Figures<Status['channels'][number]> = [
   ['feed_lag_seconds', 'Time since a segment was copied', ({ lagSec }) => lagSec],
-  ['feed_failing', '1 while copying fails', ({ fault }) => (fault ? 1 : 0)],
+  [
+    'feed_failing',
+    '1 while copying fails',
+    ({ feedMode, fault }) => (feedMode === 'copy' && fault ? 1 : 0),
+  ],
   ['guide_days_left', 'Until the last listed program ends', ({ guideDaysLeft }) => guideDaysLeft],
 ];
 

@@ -42,13 +42,12 @@ async function surveyChannels({ db, clock }: Storage) {
     .orderBy(channels.number);
 
   const now = clock.now();
-  return rows.map(({ heardAt, guideEnd, fault, ...channel }) => {
-    // A relayed feed is read only while it is watched, so nothing is known of it.
+  return rows.map(({ heardAt, guideEnd, ...channel }) => {
+    // A relayed feed is read only while it is watched, so it has no lag and its fault may be old.
     const isCopied = channel.feedMode === 'copy';
     return {
       ...channel,
       lagSec: isCopied && heardAt ? toTenths((now - heardAt) / SECOND) : null,
-      fault: isCopied ? fault : null,
       guideDaysLeft: toTenths((guideEnd.getTime() - now) / DAY),
     };
   });

@@ -10,10 +10,13 @@ import { importGuide } from '@afterglow/backend/guide/import/import-guide';
 import { programs } from '@afterglow/backend/guide/tables';
 import { listen } from '@afterglow/backend/platform/http/listen';
 import { expect, onTestFinished, test } from 'vitest';
+import { forThisFile } from '../../../test/support/backend';
+import { startFeed } from '../../../test/support/feed';
 import { m3u, programme, xmltv } from '../../../test/support/guide-files';
 import { at, useStorage } from '../guide/support';
 
 const storage = useStorage();
+const feed = forThisFile(startFeed);
 
 const entry = (id, name, more = '', host = 'old') => [
   `tvg-id="${id}" ${more}`,
@@ -42,7 +45,7 @@ test('a new channel is home-only, with three hours and restart', async () => {
 });
 
 test("a new host, name and order keep the channel and the operator's work", async () => {
-  await importLineup(storage, m3u(entry('one', 'One'), entry('two', 'Two')));
+  await importLineup(storage, m3u(['tvg-id="one"', 'One', `${feed.url}/one`], entry('two', 'Two')));
   const work = {
     number: 5,
     timeshiftHours: 1,
@@ -127,11 +130,18 @@ test('taking a number swaps it, and bad changes are refused', async () => {
   await expect(changeChannel(storage, 'nine', { number: 9 })).rejects.toThrow(/No channel/);
 });
 
-test('a UDP feed cannot be relayed, which would end its picture and discard its rewind', async () => {
-  await importLineup(storage, m3u(['tvg-id="cast"', 'Cast', 'udp://127.0.0.1:5000']));
-  await expect(changeChannel(storage, 'cast', { feedMode: 'relay' })).rejects.toThrow(/not HLS/);
-  expect((await findChannel(storage.db, 'cast')).feedMode).toBe('copy');
-});
+test.each(['udp', 'http'])(
+  'MPEG-TS over %s cannot be relayed, which would end its picture and discard its rewind',
+  async (protocol) => {
+    feed.files['/cast'] = (_request, response) => response.write(Buffer.alloc(188, 'G@\0'));
+    await importLineup(
+      storage,
+      m3u(['tvg-id="cast"', 'Cast', `${feed.url.replace('http', protocol)}/cast`]),
+    );
+    await expect(changeChannel(storage, 'cast', { feedMode: 'relay' })).rejects.toThrow(/not HLS/);
+    expect((await findChannel(storage.db, 'cast')).feedMode).toBe('copy');
+  },
+);
 
 test('logos are stored once, from the line-up or else the guide, unless turned off', async () => {
   const asked = [];

@@ -1,3 +1,4 @@
+import { readStatus } from '@afterglow/backend/status/status';
 import { HOUR, SECOND, toIso } from '@afterglow/core/time';
 import { expect, test } from 'vitest';
 import { mediaPlaylist } from '../../../test/support/feed';
@@ -83,6 +84,21 @@ test('a relayed feed that dies keeps its playlist and says that it has no signal
   await expect.poll(() => stream.media().then(() => backend.logLines.join())).toContain('dying');
   expect(await stream.media()).toEqual(segments);
   expect(await signal('dying')).toMatchObject({ live: false });
+});
+
+test('the status tells what is wrong with a relayed feed, until it is read again', async () => {
+  feed.files['/page/live.m3u8'] = '<h1>Log in</h1>';
+  const stream = await openChannel('page', { feedMode: 'relay' });
+  async function faultWhileWatched() {
+    await stream.media();
+    return (await readStatus(backend.platform)).channels.find(({ id }) => id === 'page').fault;
+  }
+
+  await expect.poll(faultWhileWatched).toBe('The feed sent something other than a playlist');
+  air('page');
+  await expect.poll(faultWhileWatched).toBeNull();
+  delete feed.files['/page/live.m3u8'];
+  await expect.poll(faultWhileWatched).toBe('The feed answered with status 404');
 });
 
 test('a dead feed is noticed just as soon while another rendition than the lowest is watched', async () => {

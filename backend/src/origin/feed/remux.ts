@@ -4,7 +4,7 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { SECOND } from '@afterglow/core/time';
 import { isWebAddress } from '../../imports/source';
-import { asFault, exchange, FeedFault, openFromFeed, type Feed } from './client';
+import { asFault, FeedFault, openFromFeed, type Feed } from './client';
 import { openRemuxShelf, SHELVED_SEGMENTS } from './remux-shelf';
 
 /** How long ffmpeg may go without finishing a segment. */
@@ -15,16 +15,6 @@ const PROTOCOLS = 'pipe,udp,rtp,srt,tcp,tls,rtmp,rtmps';
 const FORMATS = 'mpegts,rtp,rtsp,flv,live_flv,matroska,mp3,aac';
 
 const isHttp = ({ feedUrl }: Feed) => isWebAddress(feedUrl);
-
-/** Goes by what the address gives and not by its name: media is binary, and a playlist is text. */
-export async function needsRemux(feed: Feed, stopped: AbortSignal) {
-  if (!isHttp(feed)) return true;
-  return exchange(stopped, async (signal) => {
-    const { chunks } = await openFromFeed(feed, { uri: feed.feedUrl }, signal);
-    for await (const head of chunks) return head.includes(0);
-    return false;
-  });
-}
 
 /** These end an ffmpeg that has outlived both us and its feed. It refuses another protocol's. */
 const TIMEOUT_OPTIONS: Record<string, string[]> = {

@@ -8,16 +8,19 @@ import { LEAD_TRACK, readLayout, type Layout } from '../feed/layout';
 import { readMedia } from '../feed/media';
 import { readMediaPlaylist } from '../feed/playlist';
 import { keptFresh, keptFreshTimeline } from '../kept-fresh';
+import { createFaultReport } from './fault-report';
 import { adjoins, nameOf, reflect, type Mirror, type MirroredRun, type Shift } from './mirror';
 import { shiftOf, shiftPast } from './shifts';
 
 /** A channel whose feed holds the hours itself. Only a viewer's request makes us read it. */
 export function relayedBroadcast(
-  { db, clock, log }: Storage,
+  storage: Storage,
   channel: ChannelRow,
   stopped: AbortSignal,
 ): Broadcast {
+  const { db, clock, log } = storage;
   const client = createFeedClient(channel, stopped);
+  const reported = createFaultReport(storage, channel.id, stopped);
   let tracks = new Map<string, Track>();
   let layout: Layout;
   let shift: Shift;
@@ -26,7 +29,9 @@ export function relayedBroadcast(
     const source = layout.tracks.get(track);
     if (!source) throw new FeedFault('The feed has dropped the track');
     const query = asDelta ? `${source.uri.includes('?') ? '&' : '?'}_HLS_skip=YES` : '';
-    return readMediaPlaylist(client, { ...source, uri: source.uri + query });
+    const read = readMediaPlaylist(client, { ...source, uri: source.uri + query });
+    // Only the lead track is sure to be read again, and so to have its fault cleared.
+    return track === LEAD_TRACK ? reported(track, read) : read;
   }
 
   /** The signal is judged by when the lead track last grew, whichever tracks are being watched. */
@@ -66,7 +71,7 @@ export function relayedBroadcast(
   }
 
   return keptFresh(log, MINUTE, async () => {
-    layout = await readLayout(client, channel.feedUrl);
+    layout = await reported('master', readLayout(client, channel.feedUrl));
     shift = await shiftOf(db, channel.id);
     const names = [...layout.tracks.keys()];
     tracks = new Map(names.map((name) => [name, tracks.get(name) ?? relayedTrack(name)]));
