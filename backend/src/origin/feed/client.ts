@@ -6,6 +6,7 @@ import { createGunzip } from 'node:zlib';
 import { SECOND } from '@afterglow/core/time';
 import type { ChannelRow } from '../../channels/tables';
 import type { ByteRange } from '../../platform/media-store/media-store';
+import { createPacer, type Paced } from './pacing';
 
 const TIMEOUT_MS = 10 * SECOND;
 const MAX_REDIRECTS = 5;
@@ -111,6 +112,7 @@ export async function exchange<Result>(
 export interface FeedClient {
   /** `url` is where the bytes came from, after redirects. Throws nothing but a FeedFault. */
   read(resource: Resource, maxBytes: number): Promise<{ bytes: Buffer; url: string }>;
+  paced: Paced;
 }
 
 export const createFeedClient = (feed: Feed, stopped: AbortSignal): FeedClient => ({
@@ -126,4 +128,5 @@ export const createFeedClient = (feed: Feed, stopped: AbortSignal): FeedClient =
       }
       return { bytes: Buffer.concat(parts, size), url };
     }),
+  paced: createPacer(stopped),
 });

@@ -1,6 +1,6 @@
 import type { types } from 'hls-parser';
 import { FeedFault, type FeedClient, type Resource } from './client';
-import { parsePlaylist, readPlaylistText } from './playlist';
+import { parsePlaylist, readPlaylist } from './playlist';
 
 /** A master playlist must state a bandwidth, though with one rendition it decides nothing. */
 const NOMINAL_BANDWIDTH = 2_500_000;
@@ -112,7 +112,5 @@ export function parseLayout(text: string, base: string, feedUrl = base): Layout 
   return { master: [head, ...new Set(renditionLines), ...variantLines, ''].join('\n'), tracks };
 }
 
-export async function readLayout(client: FeedClient, feedUrl: string) {
-  const { text, url } = await readPlaylistText(client, { uri: feedUrl });
-  return parseLayout(text, url, feedUrl);
-}
+export const readLayout = (client: FeedClient, feedUrl: string) =>
+  readPlaylist(client, { uri: feedUrl }, (text, url) => parseLayout(text, url, feedUrl));

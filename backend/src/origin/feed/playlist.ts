@@ -143,12 +143,14 @@ export function parseMediaPlaylist(text: string, url: string): FeedPlaylist {
   };
 }
 
-export async function readPlaylistText(client: FeedClient, resource: Resource) {
+export async function readPlaylist<Parsed>(
+  client: FeedClient,
+  resource: Resource,
+  parseText: (text: string, url: string) => Parsed,
+) {
   const { bytes, url } = await client.read(resource, MAX_PLAYLIST_BYTES);
-  return { text: bytes.toString(), url };
+  return client.paced(() => parseText(bytes.toString(), url));
 }
 
-export async function readMediaPlaylist(client: FeedClient, resource: Resource) {
-  const { text, url } = await readPlaylistText(client, resource);
-  return parseMediaPlaylist(text, url);
-}
+export const readMediaPlaylist = (client: FeedClient, resource: Resource) =>
+  readPlaylist(client, resource, parseMediaPlaylist);
