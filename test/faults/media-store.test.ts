@@ -5,6 +5,7 @@ import { addHousehold } from '../support/households';
 import { S3_ENV } from '../support/s3';
 import { addTitle } from '../support/titles';
 import { addLiveChannel, expectListedWhole, expectWholeCopy } from './support/live-feed';
+import { startNginx } from './support/nginx';
 import { installService, lacksS3, startSingleNode } from './support/service';
 import { startBreakableLine } from './support/tcp';
 
@@ -57,3 +58,34 @@ test.skipIf(lacksS3)(
     expect(node.logLines.join()).not.toContain(S3_ENV.S3_SECRET_ACCESS_KEY);
   },
 );
+
+test.skipIf(lacksS3)(
+  'while S3 is silent media is refused before nginx gives up on the nodes, so the rest works',
+  async () => {
+    const service = await installService(S3_ENV);
+    const line = await startBreakableLine(S3_ENV.S3_ENDPOINT, 80);
+    const nodes = await Promise.all([1, 2].map(() => service.startNode({ S3_ENDPOINT: line.url })));
+    const nginx = await startNginx(service.scratch, nodes);
+    const { api, pin } = await addHousehold(
+      { ...service, ...nginx, clock: Date },
+      { address: '127.0.0.1' },
+    );
+    const title = await addTitle(service);
+    await api.post(`/titles/${title.id}/buy`, { pin });
+    const film = (await api.get(`/titles/${title.id}/stream`)).body.url;
+
+    line.freeze();
+    const viewers = Array.from({ length: 20 }, (_, n) => `127.0.1.${n + 1}`);
+    const statuses = async (url) =>
+      new Set(
+        await Promise.all(viewers.map(async (from) => (await nginx.getFrom(from, url)).status)),
+      );
+    expect(await statuses(film)).toEqual(new Set([503]));
+    expect(await statuses('/context')).toEqual(new Set([200]));
+  },
+);
+
+test.skipIf(lacksS3)('a node whose bucket does not exist is not ready', async () => {
+  const node = await startSingleNode({ ...S3_ENV, S3_BUCKET: 'misspelt' });
+  expect((await node.api().get('/ready')).status).toBe(503);
+});

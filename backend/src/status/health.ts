@@ -42,7 +42,8 @@ export const healthRoutes = ({ pool, media }: Storage) => [
   handle(getReadiness, async () => {
     await Promise.all([
       demandAnswer('database', pool.query('select')),
-      demandAnswer('media store', media.size('ready')),
+      // Only a read tells a missing bucket from a missing file.
+      demandAnswer('media store', media.read('ready')),
     ]);
     return OK;
   }),

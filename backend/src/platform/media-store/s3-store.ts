@@ -5,6 +5,23 @@ import { Upload } from '@aws-sdk/lib-storage';
 import type { S3Settings } from '../settings';
 import type { MediaStore } from './media-store';
 
+/** Well inside a proxy's timeout, after which it would take the whole node for dead. */
+const READ_PATIENCE_MS = 8 * SECOND;
+
+/** The client's own timeouts are for one attempt, and it makes three. */
+async function inTime<Result>(ask: (options: { abortSignal: AbortSignal }) => Promise<Result>) {
+  const call = new AbortController();
+  const timer = setTimeout(() => call.abort(), READ_PATIENCE_MS);
+  try {
+    return await ask({ abortSignal: call.signal });
+  } catch (error) {
+    if (!call.signal.aborted) throw error;
+    throw Object.assign(new Error('S3 did not answer in time'), { code: 'ETIMEDOUT' });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 function nullIfMissing(error: unknown): null {
   if (error instanceof NoSuchKey || error instanceof NotFound) return null;
   throw error;
@@ -36,18 +53,21 @@ export function createS3Store(settings: S3Settings): MediaStore {
     async put(Key, Body) {
       await new Upload({ client, params: { Bucket, Key, Body } }).done();
     },
-    async read(Key) {
-      const object = await client.getObject({ Bucket, Key }).catch(nullIfMissing);
-      return object?.Body ? Buffer.from(await object.Body.transformToByteArray()) : null;
-    },
-    async size(Key) {
-      const object = await client.headObject({ Bucket, Key }).catch(nullIfMissing);
-      return object?.ContentLength ?? null;
-    },
-    async stream(Key, range) {
-      const Range = range && `bytes=${range.start}-${range.end}`;
-      return (await client.getObject({ Bucket, Key, Range })).Body as Readable;
-    },
+    read: (Key) =>
+      inTime(async (options) => {
+        const object = await client.getObject({ Bucket, Key }, options).catch(nullIfMissing);
+        return object?.Body ? Buffer.from(await object.Body.transformToByteArray()) : null;
+      }),
+    size: (Key) =>
+      inTime(async (options) => {
+        const object = await client.headObject({ Bucket, Key }, options).catch(nullIfMissing);
+        return object?.ContentLength ?? null;
+      }),
+    stream: (Key, range) =>
+      inTime(async (options) => {
+        const Range = range && `bytes=${range.start}-${range.end}`;
+        return (await client.getObject({ Bucket, Key, Range }, options)).Body as Readable;
+      }),
     async removeFolder(folder) {
       for await (const page of paginateListObjectsV2(
         { client },
