@@ -38,7 +38,7 @@ export interface Backend {
 export async function startBackend(outside: Outside): Promise<Backend> {
   const { settings, clock, log } = outside;
   const storage = await openStorage(settings, clock, log);
-  const announcements = await listenForAnnouncements(settings.DATABASE_URL, log);
+  const announcements = await listenForAnnouncements(storage.pool, log);
   const rates = startRateCounts(storage, announcements);
   const platform: Platform = { ...outside, ...storage, announcements, rates };
 

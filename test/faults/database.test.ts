@@ -47,6 +47,19 @@ test.each(['cut', 'freeze'])(
   },
 );
 
+test('after a failover that leaves the old connections silent for good, all catches up', async () => {
+  const { line, node, household } = await startOnBreakableLine();
+  const { feed, stream } = await addLiveChannel(node, household.api);
+  const decoder = await connectDecoder(node, household.id);
+  const { state } = await switchSoon(node, household.api, decoder, 'live', 6);
+
+  line.strand();
+
+  await expect.poll(() => decoder.box.switches).toMatchObject([{ channelId: 'live' }]);
+  await expect.poll(state).toBe('fired');
+  await expectWholeCopy(stream, feed);
+});
+
 test('a job that loses the database is run again, and the backend lives on', async () => {
   const { line, node, household } = await startOnBreakableLine();
   await addChannels(node, { id: 'sport', guideId: 'sport' });

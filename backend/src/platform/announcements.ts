@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { SECOND } from '@afterglow/core/time';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Database } from './database';
+import { onlyRow, openConnectionsOf, type Database } from './database';
 import type { Logger } from './logger';
 import { startLoop } from './loop';
 
@@ -22,15 +22,14 @@ export interface Announcements {
   stop(): Promise<void>;
 }
 
-export async function listenForAnnouncements(
-  connectionString: string,
-  log: Logger,
-): Promise<Announcements> {
+/** Listens on a connection of its own, which also finds out when the pool's have gone dead. */
+export async function listenForAnnouncements(pool: pg.Pool, log: Logger): Promise<Announcements> {
   const topics = new EventEmitter();
+  const pooled = openConnectionsOf(pool);
 
   async function connect() {
     const client = new pg.Client({
-      connectionString,
+      connectionString: pool.options.connectionString,
       connectionTimeoutMillis: 5 * SECOND,
       query_timeout: 5 * SECOND,
     });
@@ -41,27 +40,43 @@ export async function listenForAnnouncements(
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
-    return client;
+    const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+    return { client, pid: onlyRow(rows).pid };
   }
 
-  let client = await connect();
+  let session = await connect();
+  let pooledAtLoss: pg.PoolClient[] | undefined;
+
+  /**
+   * A server that no longer knows our session has lost the pool's too. After a failover nobody
+   * says so, and their queries would wait until TCP gives up, a quarter of an hour later.
+   */
+  async function reconnect() {
+    const lost = session;
+    pooledAtLoss ??= [...pooled];
+    session = await connect();
+    for (const topic of topics.eventNames()) topics.emit(topic, null);
+    const { rowCount } = await session.client
+      .query('select from pg_stat_activity where pid = $1', [lost.pid])
+      .finally(() => void lost.client.end());
+    if (rowCount === 0) for (const { connection } of pooledAtLoss) connection.stream.destroy();
+  }
 
   // A connection that only listens would never notice that it had been cut.
   const watchdog = startLoop(log, 'announcements', SECOND, async () => {
     try {
-      await client.query('select');
+      await session.client.query('select');
     } catch {
-      void client.end();
-      client = await connect();
-      for (const topic of topics.eventNames()) topics.emit(topic, null);
+      await reconnect();
     }
+    pooledAtLoss = undefined;
   });
 
   return {
     on: (topic, listener) => void topics.on(topic, listener),
     async stop() {
       await watchdog.stop();
-      await client.end();
+      await session.client.end();
     },
   };
 }

@@ -32,6 +32,13 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
   return pool;
 }
 
+/** The pool's open connections, of those that are used from now on. */
+export function openConnectionsOf(pool: pg.Pool): ReadonlySet<pg.PoolClient> {
+  const open = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => open.add(client)).on('remove', (client) => open.delete(client));
+  return open;
+}
+
 export function queriesOn(client: pg.Pool | pg.PoolClient): Database {
   const db: Database = drizzle(client, { casing: 'snake_case' });
   if (client instanceof pg.Pool) {

@@ -15,7 +15,7 @@ const scratch = forThisFile(async () => {
 
 async function startNode() {
   const pool = createPool(scratch.url, log);
-  const announcements = await listenForAnnouncements(scratch.url, log);
+  const announcements = await listenForAnnouncements(pool, log);
   const rates = startRateCounts({ db: queriesOn(pool), log }, announcements);
   onTestFinished(() => rates.stop().then(() => Promise.all([announcements.stop(), pool.end()])));
   const calls = rates.perMinute('calls', 1000);

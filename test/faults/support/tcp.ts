@@ -19,6 +19,7 @@ export async function freePort() {
 export async function startBreakableLine(targetUrl, defaultPort) {
   const { hostname, port } = new URL(targetUrl);
   const sockets = new Set();
+  const serverSides = new Set();
   let isFrozen = false;
   let breaksOn = null;
 
@@ -39,6 +40,7 @@ export async function startBreakableLine(targetUrl, defaultPort) {
 
   const server = createServer({ noDelay: true }, (near) => {
     const far = connect({ host: hostname, port: Number(port || defaultPort), noDelay: true });
+    serverSides.add(far);
     carry(near, far);
     carry(far, near);
   });
@@ -56,6 +58,11 @@ export async function startBreakableLine(targetUrl, defaultPort) {
     freeze() {
       isFrozen = true;
       for (const socket of sockets) socket.pause();
+    },
+    /** As in a failover: the open connections are forgotten without a word, and new ones work. */
+    strand() {
+      for (const socket of sockets) socket.removeAllListeners('data').removeAllListeners('close');
+      for (const socket of serverSides) socket.destroy();
     },
     restore() {
       [isFrozen, breaksOn] = [false, null];
