@@ -1,16 +1,20 @@
 import Hls, { type ErrorData, type MediaPlaylist } from 'hls.js';
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { findTrack, tellApart } from '../../../mobile/src/platform/audioTracks';
+import { findTrack, tellApart } from '../../../mobile/src/platform/tracks';
 import type { VideoFailure, VideoProps } from '../../../mobile/src/platform/video';
 
 const tracksOf = (playlists: MediaPlaylist[]) =>
-  playlists.flatMap(({ lang, name }) => (lang ? { language: lang, name } : []));
-
-const audioOf = (hls: Hls) => tellApart(tracksOf(hls.allAudioTracks));
+  tellApart(playlists.flatMap(({ lang, name }) => (lang ? { language: lang, name } : [])));
 
 function chooseAudio(hls: Hls, language: string | null) {
-  const track = language && findTrack(audioOf(hls), language);
+  const track = findTrack(tracksOf(hls.allAudioTracks), language);
   hls.setAudioOption(track ? { name: track.name } : hls.audioTracks.find((each) => each.default));
+}
+
+function chooseSubtitles(hls: Hls, language: string | null) {
+  const track = findTrack(tracksOf(hls.allSubtitleTracks), language);
+  if (track) hls.setSubtitleOption({ name: track.name });
+  else hls.subtitleTrack = -1;
 }
 
 /** Null while hls.js is still dealing with the error itself. */
@@ -32,7 +36,10 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   const { audioLanguage, subtitleLanguage } = props;
   const onLoad = useEffectEvent(props.onLoad);
   const onFailure = useEffectEvent(props.onFailure);
-  const onAudioListed = useEffectEvent((hls: Hls) => chooseAudio(hls, audioLanguage));
+  const onTracksListed = useEffectEvent((hls: Hls) => {
+    chooseAudio(hls, audioLanguage);
+    chooseSubtitles(hls, subtitleLanguage);
+  });
 
   useImperativeHandle(ref, () => ({
     seek: (positionSec) => void (element.current!.currentTime = positionSec),
@@ -50,9 +57,9 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
       };
     }
     const hls = (player.current = new Hls({ startPosition: source.startSec ?? -1 }));
-    hls.once(Hls.Events.MANIFEST_PARSED, () => onAudioListed(hls));
+    hls.once(Hls.Events.MANIFEST_PARSED, () => onTracksListed(hls));
     hls.once(Hls.Events.FRAG_PARSED, () =>
-      onLoad({ audio: audioOf(hls), subtitles: tracksOf(hls.allSubtitleTracks) }),
+      onLoad({ audio: tracksOf(hls.allAudioTracks), subtitles: tracksOf(hls.allSubtitleTracks) }),
     );
     hls.on(Hls.Events.ERROR, (_event, error) => {
       const failure = failureOf(error);
@@ -72,10 +79,7 @@ export function BrowserVideo({ ref, source, paused, muted, maxBitRate, ...props 
   }, [audioLanguage]);
 
   useLayoutEffect(() => {
-    const hls = player.current;
-    if (!hls) return;
-    if (subtitleLanguage) hls.setSubtitleOption({ lang: subtitleLanguage });
-    else hls.subtitleTrack = -1;
+    if (player.current) chooseSubtitles(player.current, subtitleLanguage);
   }, [subtitleLanguage]);
 
   useLayoutEffect(() => {

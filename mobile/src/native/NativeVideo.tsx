@@ -2,7 +2,7 @@ import { SECOND } from '@afterglow/core/time';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { SelectedTrackType, type OnLoadData, type VideoRef } from 'react-native-video';
-import { findTrack, isAlternative } from '../platform/audioTracks';
+import { findTrack, isAlternative } from '../platform/tracks';
 import type { VideoProps, VideoTrack, VideoTracks } from '../platform/video';
 import { useInterruptions } from './useInterruptions';
 import { usePictureInPicture } from './usePictureInPicture';
@@ -10,7 +10,7 @@ import { readFailure, readProgress, readTracks } from './videoEvents';
 
 /** Asked for a language that the source lacks, the player would turn the sound off. */
 function trackIn(offered: VideoTrack[], language: string | null, otherwise: SelectedTrackType) {
-  const track = language && findTrack(offered, language);
+  const track = findTrack(offered, language);
   if (!track) return { type: otherwise };
   return isAlternative(track)
     ? { type: SelectedTrackType.TITLE, value: track.name }

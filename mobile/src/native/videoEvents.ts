@@ -1,7 +1,7 @@
 import { SECOND } from '@afterglow/core/time';
 import type { OnLoadData, OnProgressData, OnVideoErrorData } from 'react-native-video';
-import { tellApart } from '../platform/audioTracks';
-import type { VideoFailure, VideoProgress, VideoTrack, VideoTracks } from '../platform/video';
+import { tellApart } from '../platform/tracks';
+import type { VideoFailure, VideoProgress, VideoTracks } from '../platform/video';
 
 /** No date since 1973 is a smaller number of milliseconds. */
 const SMALLEST_EPOCH_MS = 1e11;
@@ -21,12 +21,16 @@ export const readProgress = (
   broadcastAt: broadcastTimeOf(event.currentPlaybackTime ?? 0),
 });
 
-const withLanguage = (tracks: { language?: string; title?: string }[]): VideoTrack[] =>
-  tracks.flatMap(({ language, title }) => (language ? { language, name: title || language } : []));
+const tracksOf = (listed: { language?: string; title?: string }[]) =>
+  tellApart(
+    listed.flatMap(({ language, title }) =>
+      language ? { language, name: title || language } : [],
+    ),
+  );
 
 export const readTracks = (event: Pick<OnLoadData, 'audioTracks' | 'textTracks'>): VideoTracks => ({
-  audio: tellApart(withLanguage(event.audioTracks)),
-  subtitles: withLanguage(event.textTracks),
+  audio: tracksOf(event.audioTracks),
+  subtitles: tracksOf(event.textTracks),
 });
 
 const FAILURES: [code: RegExp, failure: VideoFailure][] = [

@@ -5,6 +5,7 @@ import { Column } from '../components/layout';
 import { SectionLabel } from '../components/ListGroup';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { findTrack } from '../platform/tracks';
 import type { VideoTrack } from '../platform/video';
 import { useSettings } from '../store/settings';
 import { colors, space } from '../theme';
@@ -16,25 +17,20 @@ function TrackChoices({ kind, tracks }: { kind: keyof typeof SETTINGS; tracks: V
   const { t } = useTranslation('player');
   const wanted = useSettings((settings) => settings[SETTINGS[kind]]);
   const choose = (language: string | null) => useSettings.setState({ [SETTINGS[kind]]: language });
-  const firstIn = (wish: string | null) => tracks.find(({ language }) => language === wish);
-  const offered = tracks.filter((track) => track === firstIn(track.language));
-  const hasChoice = offered.length > (kind === 'audio' ? 1 : 0);
+  const chosen = findTrack(tracks, wanted);
+  const hasChoice = tracks.length > (kind === 'audio' ? 1 : 0);
 
   return (
     <Column>
       <SectionLabel>{t(`${kind}.heading`)}</SectionLabel>
       {hasChoice ? (
         <Column role="radiogroup" aria-label={t(`${kind}.heading`)}>
-          <Choice
-            label={t(`${kind}.unchosen`)}
-            selected={!firstIn(wanted)}
-            onPress={() => choose(null)}
-          />
-          {offered.map(({ language, name }) => (
+          <Choice label={t(`${kind}.unchosen`)} selected={!chosen} onPress={() => choose(null)} />
+          {tracks.map(({ language, name }) => (
             <Choice
               key={language}
               label={name}
-              selected={language === wanted}
+              selected={language === chosen?.language}
               onPress={() => choose(language)}
             />
           ))}

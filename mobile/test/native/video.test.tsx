@@ -187,6 +187,26 @@ test('audio description is chosen by name, and its language is heard where there
   expect(players[0].heard).toBe('en');
 });
 
+test('subtitles for the hard of hearing are chosen by name, and give way to the ordinary ones', async () => {
+  const playback = await watch();
+  const offer = (...titles) => {
+    const textTracks = titles.map((title) => ({ language: 'en', title }));
+    act(() => void players[0].emit('onVideoLoad', { audioTracks: [], textTracks }));
+  };
+  offer('English', 'English SDH', 'English', 'English SDH');
+  const { subtitles } = playback.state().tracks;
+  expect(subtitles.map(({ name }) => name)).toEqual(['English', 'English SDH']);
+
+  act(() => void useSettings.setState({ subtitleLanguage: 'en' }));
+  expect(players[0].props.selectedTextTrack).toEqual({ type: 'language', value: 'en' });
+  act(() => void useSettings.setState({ subtitleLanguage: subtitles[1].language }));
+  expect(players[0].props.selectedTextTrack).toEqual({ type: 'title', value: 'English SDH' });
+
+  await changeChannel(playback, tune('second'));
+  offer('English');
+  expect(players[0].props.selectedTextTrack).toEqual({ type: 'language', value: 'en' });
+});
+
 test('AirPlay follows the rights', async () => {
   const playback = await watch();
   expect(players[0].props.allowsExternalPlayback).toBe(true);
