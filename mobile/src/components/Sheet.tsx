@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
+import { NoticeFloor } from './NoticeFloor';
 import { Pinned, Text } from './Text';
 
 const RISE = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -71,7 +72,13 @@ export function SheetFrame({ title, header, footer, covered, onClose, children }
         >
           {children}
         </ScrollView>
-        {!!footer && <Column style={[styles.footer, end]}>{footer}</Column>}
+        {!!footer && (
+          <Column style={[styles.footer, end]}>
+            {footer}
+            <NoticeFloor />
+          </Column>
+        )}
+        <NoticeFloor />
       </Animated.View>
     </View>
   );

@@ -6,6 +6,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { NoticeFloor } from '../components/NoticeFloor';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useIsLowScreen } from '../hooks/useIsLowScreen';
@@ -72,6 +73,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           </Touchable>
         );
       })}
+      <NoticeFloor />
     </View>
   );
 }

@@ -2,10 +2,12 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { NoticeFloor } from '../components/NoticeFloor';
 import { Shade } from '../components/Shade';
 
 const HIDE_AFTER_MS = 3500;
 const FADE = { duration: 160 };
+const TOP_OF_PLAY_BUTTON = '40%';
 
 type Controls = ReturnType<typeof useControls>;
 
@@ -38,7 +40,7 @@ const SHADED_EDGES = [
 
 interface Props {
   controls: Controls;
-  /** Darkens the top and bottom, so that text can be read over any picture. */
+  /** For a full screen: darkens the top and bottom, so that text can be read over any picture. */
   shaded?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -75,6 +77,7 @@ export function ControlsOverlay({ controls, shaded, style, children }: Props) {
         {visible && (
           <View onStartShouldSetResponderCapture={keepShowing} style={[styles.layer, style]}>
             {children}
+            {shaded && <NoticeFloor top={TOP_OF_PLAY_BUTTON} />}
           </View>
         )}
       </Animated.View>
