@@ -69,15 +69,16 @@ export function LoadFailure({ query }: { query: FailedQuery }) {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  panel: { width: '100%', alignItems: 'center', padding: space.xl },
+  panel: { width: '100%', padding: space.xl },
   disc: {
     width: 54,
     height: 54,
     marginBottom: space.xs,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.emberTint,
   },
-  actions: { alignSelf: 'stretch', marginTop: space.sm, justifyContent: 'center' },
+  actions: { marginTop: space.sm, justifyContent: 'center' },
 });

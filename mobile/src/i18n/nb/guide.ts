@@ -6,7 +6,7 @@ export const guide: typeof english = {
   channel: 'Kanal',
   listView: 'Listevisning',
   scheduleOf: 'Sendeplan for {{channel}}',
-  noData: 'Ingen programinformasjon for denne perioden',
+  noData: 'Guiden er tom for denne perioden',
   noDataHint: 'Prøv en annen dag eller et annet tidspunkt.',
   gap: 'Ingen informasjon',
 

@@ -18,7 +18,7 @@ import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { colors, PINNED_TEXT_SCALE, radius, space, TOUCH_TARGET } from '../../theme';
 import { BrowseChips } from './BrowseChips';
 import { SkeletonCards } from './cards/CardGrid';
 import { PosterRow } from './cards/CardRow';
@@ -31,7 +31,12 @@ function SearchButton() {
   return (
     <Touchable onPress={() => navigate('TitleSearch')} style={styles.search}>
       <Search size={18} color={colors.dim} />
-      <Text color={colors.dim} numberOfLines={1} style={styles.searchLabel}>
+      <Text
+        color={colors.dim}
+        numberOfLines={1}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        style={styles.searchLabel}
+      >
         {t('search')}
       </Text>
     </Touchable>

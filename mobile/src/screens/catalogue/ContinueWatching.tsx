@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../api/entitlements';
 import { Artwork } from '../../components/Artwork';
+import { ClampedText } from '../../components/ClampedText';
 import { PlayDisc } from '../../components/PlayDisc';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatEpisode, formatTimeLeft, joinDetails } from '../../i18n/format';
 import { navigator } from '../../navigation/navigator';
@@ -23,12 +23,12 @@ function StillCard({ position }: { position: PlaybackPosition }) {
         <PlayDisc />
         <WatchedBar titleId={titleId} />
       </Artwork>
-      <Text variant="label" numberOfLines={1}>
+      <ClampedText variant="label" lines={1}>
         {title.name}
-      </Text>
-      <Text variant="caption" color={colors.muted} numberOfLines={1}>
+      </ClampedText>
+      <ClampedText variant="caption" color={colors.muted} lines={1}>
         {joinDetails(formatEpisode(title), positionSec > 0 ? timeLeft : t('upNext'))}
-      </Text>
+      </ClampedText>
     </Touchable>
   );
 }

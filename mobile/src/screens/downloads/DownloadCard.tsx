@@ -3,8 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ClampedText } from '../../components/ClampedText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Panel, Row } from '../../components/layout';
+import { PictureWithWords } from '../../components/PictureWithWords';
 import { PlayDisc } from '../../components/PlayDisc';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -81,25 +83,27 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
     if (await requireSignIn()) navigator.navigate('TitlePlayer', { titleId });
   }
 
+  const poster = (
+    <KeptArtwork titleId={titleId} title={title} kind="poster" style={styles.poster}>
+      {done && <PlayDisc locked={lock !== null} />}
+      <WatchedBar titleId={titleId} />
+    </KeptArtwork>
+  );
   return (
     <Panel gap={10} style={styles.card}>
       <Row gap={space.xs}>
         <Summary {...(done && { 'aria-label': spoken, onPress: play })} style={styles.summary}>
-          <KeptArtwork titleId={titleId} title={title} kind="poster" style={styles.poster}>
-            {done && <PlayDisc locked={lock !== null} />}
-            <WatchedBar titleId={titleId} />
-          </KeptArtwork>
-          <Column grow gap={space.xxs}>
-            <Text variant="strong" numberOfLines={2}>
+          <PictureWithWords picture={poster}>
+            <ClampedText variant="strong" lines={2}>
               {title.name}
-            </Text>
-            <Text variant="detail" color={colors.dim} numberOfLines={2}>
+            </ClampedText>
+            <ClampedText variant="detail" color={colors.dim} lines={2}>
               {about}
-            </Text>
+            </ClampedText>
             <Text variant="caption" color={colors.muted}>
               {facts}
             </Text>
-          </Column>
+          </PictureWithWords>
         </Summary>
         <IconButton
           look="bare"
@@ -121,7 +125,7 @@ export const DownloadCard = memo(function DownloadCard({ download, onDelete }: P
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  summary: { flex: 1 },
   poster: { width: 64, height: 96, borderRadius: radius.cell },
   spread: { justifyContent: 'space-between' },
 });

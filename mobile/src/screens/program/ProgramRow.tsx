@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useChannel } from '../../api/channels';
 import { Badge } from '../../components/Badge';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { ClampedText } from '../../components/ClampedText';
 import { Column, Row } from '../../components/layout';
 import { Ornament } from '../../components/Ornament';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -39,17 +40,17 @@ export function ProgramRow({ program, now, leading, detail, heading }: RowProps)
     <Touchable onPress={() => open(program)} style={styles.row}>
       {leading}
       <Column grow gap={space.xxs}>
-        <Text
+        <ClampedText
           variant="strong"
           color={phase === 'ended' ? colors.dim : colors.text}
-          numberOfLines={2}
+          lines={2}
         >
           {heading ?? program.title}
-        </Text>
+        </ClampedText>
         {!heading && episode !== '' && (
-          <Text variant="detail" color={colors.dim} numberOfLines={1}>
+          <ClampedText variant="detail" color={colors.dim} lines={1}>
             {episode}
-          </Text>
+          </ClampedText>
         )}
         <MarkIcons marks={marks}>
           <Text variant="detail" color={colors.muted} style={styles.detail}>

@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Tv from 'lucide-react-native/icons/tv';
 import { useTranslation } from 'react-i18next';
 import { useAllChannels } from '../../api/channels';
+import { ClampedText } from '../../components/ClampedText';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Column } from '../../components/layout';
 import { ListGroup, ListRow } from '../../components/ListGroup';
@@ -31,9 +32,9 @@ export function ConflictWays({ conflict, decoderName, now, onWayOut }: Props) {
       <InlineNotice tone="error" message={t('conflict.heading', { decoder: decoderName })}>
         {conflicts.map((held) => (
           <Column key={held.id} gap={0} style={{ marginTop: space.xs }}>
-            <Text variant="strong" numberOfLines={2}>
+            <ClampedText variant="strong" lines={2}>
               {held.title}
-            </Text>
+            </ClampedText>
             <Text variant="detail" color={colors.dim}>
               {joinDetails(formatTimeSpan(held), channelName(held.channelId))}
             </Text>

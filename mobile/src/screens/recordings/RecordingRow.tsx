@@ -4,6 +4,7 @@ import type { Recording } from '@afterglow/core/recordings/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ClampedText } from '../../components/ClampedText';
 import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -43,17 +44,17 @@ export function RecordingRow({
       <Touchable onPress={onPress} style={styles.body}>
         {leading}
         <Column grow gap={space.xxs}>
-          <Text
+          <ClampedText
             variant="strong"
             color={state === 'cancelled' ? colors.muted : colors.text}
-            numberOfLines={2}
+            lines={2}
           >
             {title}
-          </Text>
+          </ClampedText>
           {!!subtitle && (
-            <Text variant="detail" color={colors.dim} numberOfLines={1}>
+            <ClampedText variant="detail" color={colors.dim} lines={1}>
               {subtitle}
-            </Text>
+            </ClampedText>
           )}
           <Row wrap style={styles.facts}>
             <StatusBadge {...{ recording, decoder, now }} />

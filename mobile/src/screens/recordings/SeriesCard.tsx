@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useChannel } from '../../api/channels';
 import { Button } from '../../components/Button';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { ClampedText } from '../../components/ClampedText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { ListGroup } from '../../components/ListGroup';
@@ -37,9 +38,9 @@ export function SeriesCard({ rule, episodes, decoder, now }: Props) {
       <Row gap={space.md} style={styles.rule}>
         {channel && <ChannelLogo channel={channel} size={48} />}
         <Column grow gap={space.xxs}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <ClampedText role="heading" variant="heading" lines={2}>
             {rule.title}
-          </Text>
+          </ClampedText>
           <Text variant="detail" color={colors.dim}>
             {t('rule.episodes', { count })}
           </Text>

@@ -10,6 +10,7 @@ import { removeAutoSwitch } from '../../api/reminders';
 import { useServices } from '../../app/services';
 import { Badge } from '../../components/Badge';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { ClampedText } from '../../components/ClampedText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { showNotice } from '../../components/notices';
@@ -48,9 +49,9 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: numbe
       >
         <Ornament>{channel && <ChannelLogo channel={channel} size={48} />}</Ornament>
         <Column grow gap={space.xxs}>
-          <Text variant="strong" numberOfLines={2}>
+          <ClampedText variant="strong" lines={2}>
             {title}
-          </Text>
+          </ClampedText>
           <Text variant="detail" color={colors.dim}>
             {joinDetails(formatDayAndTime(reminder.start, now), (decoder ?? channel)?.name)}
           </Text>

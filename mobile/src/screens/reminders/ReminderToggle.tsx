@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Tv from 'lucide-react-native/icons/tv';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ClampedText } from '../../components/ClampedText';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -42,9 +43,9 @@ export function ReminderToggle({ type, setFor, busy, onPress }: Props) {
         <Text variant="strong" color={ink}>
           {t(type)}
         </Text>
-        <Text variant="caption" color={colors.dim} numberOfLines={1}>
+        <ClampedText variant="caption" color={colors.dim} lines={1}>
           {setFor ?? t(`hint.${type}`)}
-        </Text>
+        </ClampedText>
       </Column>
     </Touchable>
   );

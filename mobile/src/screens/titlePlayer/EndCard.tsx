@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { ClampedText } from '../../components/ClampedText';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { Playable } from '../../store/titleCard';
@@ -27,12 +28,12 @@ export function EndCard({ featured, onNext, onReplay }: Props) {
         <Text variant="overline" color={colors.emberRim}>
           {t(onNext ? 'upNext' : 'finished')}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <ClampedText role="heading" variant="title" lines={2}>
           {episodeLineOf(title) || title.name}
-        </Text>
-        <Text variant="detail" color={colors.dim} numberOfLines={3}>
+        </ClampedText>
+        <ClampedText variant="detail" color={colors.dim} lines={3}>
           {title.synopsis}
-        </Text>
+        </ClampedText>
         <Row wrap style={styles.actions}>
           {onNext && <Button compact icon={Play} label={t('nextEpisode')} onPress={onNext} />}
           <Button

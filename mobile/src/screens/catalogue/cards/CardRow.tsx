@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ClampedText } from '../../../components/ClampedText';
 import { Row } from '../../../components/layout';
 import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
@@ -33,9 +34,9 @@ export function CardRow<Item extends { id: string }>(props: Props<Item>) {
   return (
     <View role="group" aria-label={heading} style={styles.row}>
       <Row style={styles.header}>
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.heading}>
+        <ClampedText role="heading" variant="heading" lines={1} style={styles.heading}>
           {heading}
-        </Text>
+        </ClampedText>
         {onSeeAll && (
           <Touchable aria-label={t('seeAllOf', { heading })} onPress={onSeeAll} style={styles.all}>
             <Text variant="label" color={colors.dim}>

@@ -2,7 +2,7 @@ import type { Title } from '@afterglow/core/catalogue/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Artwork } from '../../../components/Artwork';
-import { Text } from '../../../components/Text';
+import { ClampedText } from '../../../components/ClampedText';
 import { Touchable } from '../../../components/Touchable';
 import { joinDetails } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -10,6 +10,8 @@ import { colors, radius, space } from '../../../theme';
 import { lengthOf } from '../wording';
 
 export const POSTER_RATIO = 2 / 3;
+/** Any larger, and a word of ten letters is wider than its card on a small phone. */
+const LARGEST_NAME_SCALE = 1.8;
 
 interface Props {
   title: Title;
@@ -32,13 +34,18 @@ export function PosterCard({ title, style, nameLines = 1, children }: CardProps)
   return (
     <Touchable style={style} onPress={() => navigation.push('Title', { titleId: title.id })}>
       <Poster title={title} />
-      <Text variant="label" numberOfLines={nameLines} style={styles.name}>
+      <ClampedText
+        variant="label"
+        lines={nameLines}
+        maxFontSizeMultiplier={LARGEST_NAME_SCALE}
+        style={styles.name}
+      >
         {title.name}
-      </Text>
+      </ClampedText>
       {children ?? (
-        <Text variant="caption" color={colors.muted} numberOfLines={1}>
+        <ClampedText variant="caption" color={colors.muted} lines={1}>
           {joinDetails(title.year, lengthOf(title))}
-        </Text>
+        </ClampedText>
       )}
     </Touchable>
   );

@@ -12,7 +12,7 @@ import { Column, Row } from '../../../components/layout';
 import { showNotice } from '../../../components/notices';
 import { Ornament } from '../../../components/Ornament';
 import { SheetFrame } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { Pinned, Text } from '../../../components/Text';
 import { formatPrice } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
 import { colors, radius, space } from '../../../theme';
@@ -67,49 +67,52 @@ export function SaleSheet({ route, navigation }: ScreenProps<'Sale'>) {
   const sideBySide = width > height;
   return (
     <SheetFrame title={t(`sale.title.${type}`, { name: title.name })} onClose={navigation.goBack}>
-      <Column gap={space.md} style={sideBySide && styles.sideBySide}>
-        <Column gap={space.md} style={sideBySide && styles.promptFirst}>
-          <Row gap={space.md} style={styles.summary}>
-            <Ornament>
-              <Poster title={title} style={styles.poster} />
-            </Ornament>
-            <Column grow gap={space.xxs}>
-              <Text variant="title">{price}</Text>
-              <Text variant="detail" color={colors.soft}>
-                {type === 'rent'
-                  ? t('sale.until', { end: formatRentalEnd(rentalEnd(now)) })
-                  : t('sale.forever')}
+      {/* The price, a refusal and the whole pad must be in view together. */}
+      <Pinned>
+        <Column gap={space.md} style={sideBySide && styles.sideBySide}>
+          <Column gap={space.md} style={sideBySide && styles.promptFirst}>
+            <Row gap={space.md} style={styles.summary}>
+              <Ornament>
+                <Poster title={title} style={styles.poster} />
+              </Ornament>
+              <Column grow gap={space.xxs}>
+                <Text variant="title">{price}</Text>
+                <Text variant="detail" color={colors.soft}>
+                  {type === 'rent'
+                    ? t('sale.until', { end: formatRentalEnd(rentalEnd(now)) })
+                    : t('sale.forever')}
+                </Text>
+                <Text variant="detail" color={colors.muted}>
+                  {t('sale.billed')}
+                </Text>
+              </Column>
+            </Row>
+            {setback ? (
+              <InlineNotice tone={setback.tone} message={setback.message} />
+            ) : (
+              <Text variant="strong" centered style={styles.prompt}>
+                {t(sale.isPending ? 'sale.paying' : 'sale.enterPin')}
               </Text>
-              <Text variant="detail" color={colors.muted}>
-                {t('sale.billed')}
-              </Text>
-            </Column>
-          </Row>
-          {setback ? (
-            <InlineNotice tone={setback.tone} message={setback.message} />
-          ) : (
-            <Text variant="strong" centered style={styles.prompt}>
-              {t(sale.isPending ? 'sale.paying' : 'sale.enterPin')}
-            </Text>
-          )}
+            )}
+          </Column>
+          <Column grow={sideBySide}>
+            {next === 'enterPin' && (
+              <PinPad
+                busy={sale.isPending || sale.isSuccess}
+                refused={refusalCodeOf(sale.error) === 'wrong_pin'}
+                onSubmit={pay}
+                onForgot={openPinScreen}
+              />
+            )}
+            {(next === 'choosePin' || next === 'resetPin') && (
+              <Button label={t(`sale.${next}`)} onPress={openPinScreen} />
+            )}
+            {next === 'close' && (
+              <Button look="secondary" label={t('sale.ok')} onPress={navigation.goBack} />
+            )}
+          </Column>
         </Column>
-        <Column grow={sideBySide}>
-          {next === 'enterPin' && (
-            <PinPad
-              busy={sale.isPending || sale.isSuccess}
-              refused={refusalCodeOf(sale.error) === 'wrong_pin'}
-              onSubmit={pay}
-              onForgot={openPinScreen}
-            />
-          )}
-          {(next === 'choosePin' || next === 'resetPin') && (
-            <Button label={t(`sale.${next}`)} onPress={openPinScreen} />
-          )}
-          {next === 'close' && (
-            <Button look="secondary" label={t('sale.ok')} onPress={navigation.goBack} />
-          )}
-        </Column>
-      </Column>
+      </Pinned>
     </SheetFrame>
   );
 }

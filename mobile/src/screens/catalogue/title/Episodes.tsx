@@ -7,8 +7,10 @@ import { entitlementFor, useLibrary } from '../../../api/entitlements';
 import { Artwork } from '../../../components/Artwork';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
+import { ClampedText } from '../../../components/ClampedText';
 import { Column, Row } from '../../../components/layout';
 import { showNotice } from '../../../components/notices';
+import { PictureWithWords } from '../../../components/PictureWithWords';
 import { PlayDisc } from '../../../components/PlayDisc';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -32,22 +34,24 @@ function EpisodeRow({ episode, series, held }: RowProps) {
     if (held) navigate('TitlePlayer', { titleId: episode.id });
     else showNotice('info', t('unlockEpisodes'));
   }
+  const still = (
+    <Artwork url={episode.backdropUrl} name="" style={styles.still}>
+      <PlayDisc locked={!held} />
+      <WatchedBar titleId={episode.id} />
+    </Artwork>
+  );
   return (
     <Column gap={6}>
       <Row>
         <Touchable onPress={open} style={styles.episode}>
-          <Artwork url={episode.backdropUrl} name="" style={styles.still}>
-            <PlayDisc locked={!held} />
-            <WatchedBar titleId={episode.id} />
-          </Artwork>
-          <Column grow gap={space.xxs}>
-            <Text variant="strong" numberOfLines={2}>
+          <PictureWithWords picture={still}>
+            <ClampedText variant="strong" lines={2}>
               {`${episode.episode}. ${episode.name}`}
-            </Text>
+            </ClampedText>
             <Text variant="detail" color={colors.muted}>
               {lengthOf(episode)}
             </Text>
-          </Column>
+          </PictureWithWords>
         </Touchable>
         {held && <DownloadButton title={episode} series={series} entitlement={held} />}
       </Row>
@@ -104,6 +108,6 @@ export function Episodes({ title }: { title: TitleDetail }) {
 
 const styles = StyleSheet.create({
   toTheEdges: { marginHorizontal: -space.gutter },
-  episode: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  episode: { flex: 1 },
   still: { width: 120, height: 68, borderRadius: radius.cell },
 });
