@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Choice } from '../components/Choice';
-import { Column } from '../components/layout';
-import { SectionLabel } from '../components/ListGroup';
+import { ChoiceGroup, ChoiceGroups } from '../components/ChoiceGroups';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { findTrack } from '../platform/tracks';
 import type { VideoTrack } from '../platform/video';
 import { useSettings } from '../store/settings';
-import { colors, space } from '../theme';
+import { colors } from '../theme';
 import type { Playback } from './playback';
 
 const SETTINGS = { subtitles: 'subtitleLanguage', audio: 'audioLanguage' } as const;
@@ -21,10 +20,9 @@ function TrackChoices({ kind, tracks }: { kind: keyof typeof SETTINGS; tracks: V
   const hasChoice = tracks.length > (kind === 'audio' ? 1 : 0);
 
   return (
-    <Column>
-      <SectionLabel>{t(`${kind}.heading`)}</SectionLabel>
+    <ChoiceGroup label={t(`${kind}.heading`)}>
       {hasChoice ? (
-        <Column role="radiogroup" aria-label={t(`${kind}.heading`)}>
+        <>
           <Choice label={t(`${kind}.unchosen`)} selected={!chosen} onPress={() => choose(null)} />
           {tracks.map(({ language, name }) => (
             <Choice
@@ -34,11 +32,11 @@ function TrackChoices({ kind, tracks }: { kind: keyof typeof SETTINGS; tracks: V
               onPress={() => choose(language)}
             />
           ))}
-        </Column>
+        </>
       ) : (
         <Text color={colors.dim}>{t(`${kind}.noChoice`)}</Text>
       )}
-    </Column>
+    </ChoiceGroup>
   );
 }
 
@@ -48,10 +46,10 @@ export function TrackSheet({ playback, onClose }: { playback: Playback; onClose(
   const { audio, subtitles } = useStore(playback.store, (state) => state.tracks);
   return (
     <Sheet title={t('tracks')} onClose={onClose}>
-      <Column gap={space.lg}>
+      <ChoiceGroups>
         <TrackChoices kind="subtitles" tracks={subtitles} />
         <TrackChoices kind="audio" tracks={audio} />
-      </Column>
+      </ChoiceGroups>
     </Sheet>
   );
 }

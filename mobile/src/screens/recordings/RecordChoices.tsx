@@ -4,18 +4,14 @@ import { phaseOf } from '@afterglow/core/guide/listings';
 import { RECORDING_KINDS, type Recording } from '@afterglow/core/recordings/contract';
 import { lacksRoom } from '@afterglow/core/recordings/storage';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useRecordings } from '../../api/recordings';
 import { Choice } from '../../components/Choice';
+import { ChoiceGroup, ChoiceGroups } from '../../components/ChoiceGroups';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column, Row } from '../../components/layout';
-import { SectionLabel } from '../../components/ListGroup';
+import { Column } from '../../components/layout';
 import { space } from '../../theme';
 import { DecoderDot } from './DecoderDot';
 import { describeDecoder } from './wording';
-
-/** The two groups stand side by side where each gets this much, as on a phone in landscape. */
-const NARROWEST_GROUP = 240;
 
 interface Props {
   program: Program;
@@ -30,12 +26,10 @@ interface Props {
 export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder, onKind }: Props) {
   const { t } = useTranslation('recordings');
   const { data: recordings = [] } = useRecordings();
-  const group = [styles.group, { flexBasis: NARROWEST_GROUP * useWindowDimensions().fontScale }];
   return (
     <Column gap={space.gutter} style={{ marginTop: space.xs }}>
-      <Row wrap gap={space.gutter} style={styles.groups}>
-        <Column role="radiogroup" aria-label={t('decoder.label')} style={group}>
-          <SectionLabel>{t('decoder.label')}</SectionLabel>
+      <ChoiceGroups>
+        <ChoiceGroup label={t('decoder.label')}>
           {decoders.map((option) => (
             <Choice
               key={option.id}
@@ -46,10 +40,9 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
               onPress={() => onDecoder(option.id)}
             />
           ))}
-        </Column>
+        </ChoiceGroup>
         {program.seriesId !== null && (
-          <Column role="radiogroup" aria-label={t('form.what')} style={group}>
-            <SectionLabel>{t('form.what')}</SectionLabel>
+          <ChoiceGroup label={t('form.what')}>
             {RECORDING_KINDS.map((option) => (
               <Choice
                 key={option}
@@ -59,9 +52,9 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
                 onPress={() => onKind(option)}
               />
             ))}
-          </Column>
+          </ChoiceGroup>
         )}
-      </Row>
+      </ChoiceGroups>
       {phaseOf(program, now) === 'airing' && (
         <InlineNotice tone="info" message={t('form.airing')} />
       )}
@@ -71,8 +64,3 @@ export function RecordChoices({ program, now, decoders, decoder, kind, onDecoder
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  groups: { alignItems: 'flex-start' },
-  group: { flexGrow: 1, maxWidth: '100%' },
-});
