@@ -2,13 +2,14 @@ import type { Title } from '@afterglow/core/catalogue/contract';
 import { mayDownload } from '@afterglow/core/catalogue/entitlements';
 import type { Entitlement } from '@afterglow/core/catalogue/sales-contract';
 import { useMutation } from '@tanstack/react-query';
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useServices } from '../../app/services';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -19,12 +20,13 @@ import { requireSignIn } from '../../session/requireSignIn';
 import { findDownload, useDownload } from '../../store/downloads';
 import { cardOf } from '../../store/titleCard';
 import { colors } from '../../theme';
-import { describeState, fullNameOf } from './wording';
+import { ProgressRing } from './ProgressRing';
+import { describeState, fractionOf, fullNameOf } from './wording';
 
 const LOOKS = {
   none: { icon: Download, color: colors.text },
   queued: { icon: Clock, color: colors.dim },
-  downloading: { icon: CircleArrowDown, color: colors.ember },
+  downloading: { icon: ArrowDown, color: colors.ember },
   paused: { icon: CirclePause, color: colors.dim },
   done: { icon: CircleCheck, color: colors.success },
   failed: { icon: TriangleAlert, color: colors.warning },
@@ -58,14 +60,17 @@ export function DownloadButton({ title, series, entitlement }: Props) {
   const label = download ? describeState(download) : t('download');
   const onPress = () => (download ? navigator.navigate('Downloads') : adding.mutate());
   return series ? (
-    <IconButton
-      look="bare"
-      icon={icon}
-      color={color}
-      label={`${label}, ${fullNameOf(card)}`}
-      disabled={adding.isPending}
-      onPress={onPress}
-    />
+    <View>
+      <IconButton
+        look="bare"
+        icon={icon}
+        color={color}
+        label={`${label}, ${fullNameOf(card)}`}
+        disabled={adding.isPending}
+        onPress={onPress}
+      />
+      {download?.state === 'downloading' && <ProgressRing fraction={fractionOf(download)} />}
+    </View>
   ) : (
     <Button look="secondary" icon={icon} label={label} busy={adding.isPending} onPress={onPress} />
   );
