@@ -78,7 +78,7 @@ export const account = {
   checkAgain: 'Check again',
   unchanged: {
     home: 'You are on your home network.',
-    away: 'This still is not your home network.',
+    away: 'This is still not your home network.',
     offline: 'You are still offline.',
     suspended: 'The subscription is still on hold.',
   },

@@ -53,7 +53,7 @@ export const catalogue = {
     title: { rent: 'Rent {{name}}', buy: 'Buy {{name}}' },
     until: 'Watch until {{end}}',
     forever: 'Yours to keep and download',
-    billed: 'Added to your TV bill',
+    billed: 'Will be added to your TV bill',
     enterPin: 'Enter your PIN to pay',
     paying: 'Paying…',
     digitsEntered: '{{count}} of {{length}} digits entered',

@@ -32,7 +32,7 @@ export const recordings = {
   },
   accepted: {
     single: 'Scheduled on {{decoder}}',
-    fromNow: 'Recording from now on {{decoder}}',
+    fromNow: 'Recording the rest on {{decoder}}',
     series: 'Series scheduled on {{decoder}}',
     queued: 'Decoder offline, will record when reachable',
     clashing_one: '1 episode clashes with other recordings and will not be recorded.',
@@ -46,8 +46,8 @@ export const recordings = {
     otherDecoder: 'Record on {{decoder}}',
     otherShowing: 'Record another showing',
     replace: 'Replace {{titles}}',
-    replaceDetail_one: 'That recording is cancelled',
-    replaceDetail_other: 'Those recordings are cancelled',
+    replaceDetail_one: 'Cancels that recording',
+    replaceDetail_other: 'Cancels those recordings',
   },
   refusal: {
     program_ended: 'This program has ended and cannot be recorded.',

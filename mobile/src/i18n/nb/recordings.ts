@@ -33,7 +33,7 @@ export const recordings: typeof english = {
   },
   accepted: {
     single: 'Planlagt på {{decoder}}',
-    fromNow: 'Tar opp fra nå på {{decoder}}',
+    fromNow: 'Tar opp resten på {{decoder}}',
     series: 'Serien er planlagt på {{decoder}}',
     queued: 'Dekoderen er frakoblet og tar opp når den kan nås',
     clashing_one: '1 episode kolliderer med andre opptak og blir ikke tatt opp.',
