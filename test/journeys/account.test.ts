@@ -5,6 +5,7 @@ import { NEWCOMER } from '../../dev/households/newcomer';
 import { devHouseholdIds } from '../../dev/households/seed';
 import { codeMailedAfter } from '../support/households';
 import { button, expectGone, expectVisible, openTab, useWorld } from '../support/journey';
+import { picture } from '../support/live';
 import {
   completeSignIn,
   field,
@@ -162,7 +163,7 @@ describe('launch', () => {
     await expectSignedIn(phone);
   });
 
-  test('with no network the app opens Downloads, at launch and later', async () => {
+  test('with no network the app opens Downloads, at launch and later, and other screens say why', async () => {
     const phone = await world.openPhone({
       prepare: (page) => page.addInitScript("localStorage.setItem('phone.connection', 'none')"),
     });
@@ -173,10 +174,26 @@ describe('launch', () => {
     await switchNetwork(phone, 'wifi');
     await expectGone(offlineNote);
     await button(phone, 'Back').click();
+    await expectVisible(picture(phone));
     await openTab(phone, 'Menu');
     await expectText(phone, 'At home');
 
     await phone.context().setOffline(true);
     await expectText(phone, 'No downloads yet');
+
+    await button(phone, 'Back').click();
+    await openTab(phone, 'Live TV');
+    await expectText(phone.getByRole('status'), 'You are offline');
+    await openFromMenu(phone, 'Settings');
+    await expectText(phone, /^Connect to watch TV, or to sign in/);
+    await button(phone, 'Back').click();
+
+    await openTab(phone, 'Film and Series');
+    await expectVisible(phone.getByRole('heading', { name: 'You are offline' }));
+    await button(phone, 'Open Downloads').click();
+    await expectVisible(offlineNote);
+    await button(phone, 'Back').click();
+    await phone.context().setOffline(false);
+    await expectText(phone, 'New releases');
   });
 });

@@ -198,6 +198,7 @@ test('signing out on a plane warns that it takes a connection to unlock the down
   await restartInAirplaneMode(phone);
   await button(phone, 'Back').click();
   await openFromMenu(phone, 'Settings');
+  await expectVisible(phone.getByText('There is no connection, so only your downloads play.'));
   await button(phone, 'Sign out').click();
   await expectVisible(phone.getByText('until you have a connection'));
 });

@@ -87,6 +87,11 @@ test('Auto-switch asks which to keep, and Reminders cancels it', async () => {
   await button(phone, /^Bedroom/).click();
   await expectVisible(phone.getByText(`Bedroom already switches to ${first.title}`));
   await button(phone, `Switch to ${second.title} instead`).click();
+  await phone.waitForFunction(() => {
+    const boxOf = (role) => document.querySelector(`[role=${role}]`)?.getBoundingClientRect();
+    const gapUnderNotice = boxOf('dialog')?.top - boxOf('alert')?.bottom;
+    return gapUnderNotice > 0 && gapUnderNotice < 24;
+  });
   await expectVisible(toggle(phone, 'Auto-switch', true));
 
   await openReminders(phone);

@@ -36,6 +36,7 @@ export async function startVisitor(world, { locale = 'en-GB', ...device }) {
   const visitor = {
     phone,
     locale,
+    words,
     control,
     // The topmost screen or sheet comes last.
     tap: (key, values) => control('button', key, values).last().click(),

@@ -1,13 +1,16 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeFailure } from '../i18n/describeFailure';
+import { hasNoNetwork, useSession } from '../store/session';
 import { colors, radius, space } from '../theme';
 import { Button } from './Button';
 import type { Icon } from './Icon';
 import { Panel, Row } from './layout';
+import { OpenDownloadsButton } from './OpenDownloadsButton';
 import { Text } from './Text';
 
 const PANEL_WIDTH = 420;
@@ -54,6 +57,13 @@ interface FailedQuery {
 
 export function LoadFailure({ query }: { query: FailedQuery }) {
   const { t } = useTranslation();
+  if (useSession(hasNoNetwork)) {
+    return (
+      <EmptyState icon={WifiOff} title={t('offline')} message={t('offlineHint')}>
+        <OpenDownloadsButton look="primary" />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState icon={CloudOff} title={t('loadFailed')} message={describeFailure(query.error)}>
       <Button

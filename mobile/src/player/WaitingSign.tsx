@@ -1,3 +1,4 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,12 +12,16 @@ import type { Playback } from './playback';
 /** Most waits are over before this, and a flash of a spinner would make them feel longer. */
 const NOTICEABLE_MS = 800;
 
-function LateSign({ label }: { label: string }) {
+function LateSign({ label, offline }: { label: string; offline?: boolean }) {
   const late = useElapsed(NOTICEABLE_MS);
   return (
     late && (
       <Row role="status" style={styles.sign}>
-        <ActivityIndicator aria-hidden color={colors.ember} />
+        {offline ? (
+          <WifiOff size={20} color={colors.ember} />
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.ember} />
+        )}
         <Text variant="label">{label}</Text>
       </Row>
     )
@@ -31,8 +36,12 @@ export function WaitingSign({ playback }: { playback: Playback }) {
     ({ status }) => status !== 'showing' && status !== 'stopped',
   );
   const recovering = useStore(playback.store, ({ faults }) => faults > 0);
-  const trouble = useSession(hasNoNetwork) ? t('offline') : t('reconnecting');
-  return waiting && <LateSign label={recovering ? trouble : t('common:loading')} />;
+  const streaming = useStore(playback.store, ({ opened }) => opened?.source.format === 'hls');
+  // A download may take a moment too, but not for want of a network.
+  const offline = useSession(hasNoNetwork) && (streaming || recovering);
+  if (!waiting) return null;
+  if (offline) return <LateSign offline label={t('common:offline')} />;
+  return <LateSign label={recovering ? t('reconnecting') : t('common:loading')} />;
 }
 
 const styles = StyleSheet.create({

@@ -48,4 +48,12 @@ export async function away(tour) {
   await openFromMenu('Library');
   await see('catalogue:library.signedOut');
   await stop('library');
+  await tap('back');
+
+  await tour.openTab('Live');
+  await phone.context().setOffline(true);
+  await see('downloads:offline');
+  await tap('back');
+  await phone.getByRole('status').getByText(tour.words('offline')).waitFor();
+  await stop('offline');
 }

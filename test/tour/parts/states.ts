@@ -43,4 +43,9 @@ export async function states(tour) {
   await stop('downloads-empty');
   await tap('back');
   await stop('menu-offline');
+  await openTab('Guide');
+  await tap('guide:search');
+  await tour.search('film');
+  await see('offlineHint');
+  await stop('offline');
 }

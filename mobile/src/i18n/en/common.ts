@@ -19,6 +19,8 @@ export const common = {
   tabs: { Live: 'Live TV', Guide: 'Guide', Catalogue: 'Film and Series', Menu: 'Menu' },
   openTab: { Guide: 'Open the guide', Catalogue: 'Browse Film and Series' },
   loadFailed: 'This could not be loaded',
+  offline: 'You are offline',
+  offlineHint: 'This loads by itself when you have a connection.',
   crash: {
     title: 'Something went wrong',
     hint: 'Your recordings and downloads are safe.',

@@ -29,7 +29,8 @@ export const menu = {
     },
     offline: {
       name: 'Offline',
-      meaning: 'Downloads play without a connection while you are signed in.',
+      meaning: 'There is no connection, so only your downloads play.',
+      signedOut: 'Connect to watch TV, or to sign in and unlock your downloads.',
     },
   },
 };

@@ -6,7 +6,6 @@ export const player = {
   showControls: 'Show controls',
   timeline: 'Timeline',
   reconnecting: 'Reconnecting…',
-  offline: 'You are offline',
   tracks: 'Subtitles and audio',
   subtitles: { heading: 'Subtitles', unchosen: 'Off', noChoice: 'There are no subtitles here.' },
   audio: {

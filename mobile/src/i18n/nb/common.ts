@@ -21,6 +21,8 @@ export const common: typeof english = {
   tabs: { Live: 'Direkte-TV', Guide: 'Guide', Catalogue: 'Film og serier', Menu: 'Meny' },
   openTab: { Guide: 'Åpne guiden', Catalogue: 'Utforsk Film og serier' },
   loadFailed: 'Dette kunne ikke lastes',
+  offline: 'Du er uten nett',
+  offlineHint: 'Dette lastes av seg selv når du er tilkoblet.',
   crash: {
     title: 'Noe gikk galt',
     hint: 'Opptakene og nedlastingene dine er trygge.',

@@ -31,7 +31,8 @@ export const menu: typeof english = {
     },
     offline: {
       name: 'Uten nett',
-      meaning: 'Nedlastinger kan spilles av uten nett så lenge du er logget inn.',
+      meaning: 'Du er ikke tilkoblet, så bare nedlastingene dine kan spilles av.',
+      signedOut: 'Koble til for å se TV, eller for å logge inn og låse opp nedlastingene dine.',
     },
   },
 };

@@ -8,7 +8,6 @@ export const player: typeof english = {
   showControls: 'Vis kontroller',
   timeline: 'Tidslinje',
   reconnecting: 'Kobler til igjen …',
-  offline: 'Du er uten nett',
   tracks: 'Undertekster og lyd',
   subtitles: {
     heading: 'Undertekster',

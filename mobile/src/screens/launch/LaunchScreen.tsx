@@ -10,10 +10,10 @@ import Animated, {
 import { BrandMark } from '../../components/BrandMark';
 import { Glow } from '../../components/Glow';
 import { Column } from '../../components/layout';
+import { OpenDownloadsButton } from '../../components/OpenDownloadsButton';
 import { Screen, usePageEndPadding } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../theme';
-import { OpenDownloadsButton } from './OpenDownloadsButton';
 
 const TRACK_WIDTH = 160;
 const SPARK_WIDTH = 56;

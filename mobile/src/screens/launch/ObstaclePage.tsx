@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/layout';
+import { OpenDownloadsButton } from '../../components/OpenDownloadsButton';
 import { PageScroll, Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { requireSignIn } from '../../session/requireSignIn';
 import { useSession } from '../../store/session';
 import { SignOutButton } from '../account/SignOutButton';
-import { OpenDownloadsButton } from './OpenDownloadsButton';
 
 /** Stands in for the tabs. A guest can sign in to get past it, and a member can sign out. */
 export function ObstaclePage({ children }: { children: ReactNode }) {

@@ -13,13 +13,18 @@ const ICONS = { home: House, away: MapPin, offline: WifiOff };
 export function PlaceSection() {
   const { t } = useTranslation(['menu', 'account']);
   const context = useSession((session) => session.context);
-  const meaning = t(`place.${context}.meaning`);
+  const signedIn = useSession((session) => session.signedIn);
+  const meanings = {
+    home: t('place.home.meaning'),
+    away: `${t('place.away.meaning')} ${t('account:vpnHint')}`,
+    offline: t(signedIn ? 'place.offline.meaning' : 'place.offline.signedOut'),
+  };
   return (
     <ListGroup label={t('place.title')}>
       <ListRow
         icon={ICONS[context]}
         label={t(`place.${context}.name`)}
-        detail={context === 'away' ? `${meaning} ${t('account:vpnHint')}` : meaning}
+        detail={meanings[context]}
       />
       <CheckAgainButton look="quiet" style={styles.check} />
     </ListGroup>

@@ -1,14 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { navigator } from '../../navigation/navigator';
+import { navigator } from '../navigation/navigator';
+import { Button } from './Button';
 
-export function OpenDownloadsButton() {
+export function OpenDownloadsButton({ look = 'quiet' }: { look?: 'quiet' | 'primary' }) {
   const { t } = useTranslation('account');
   return (
     <Button
       compact
-      look="quiet"
+      look={look}
       icon={Download}
       label={t('openDownloads')}
       onPress={() => navigator.navigate('Downloads')}
