@@ -18,9 +18,11 @@ const ICONS = { Live: Tv, Guide: CalendarRange, Catalogue: Clapperboard, Menu };
 const TabFace = memo(function TabFace({
   name,
   active,
+  low,
 }: {
   name: keyof TabRoutes;
   active: boolean;
+  low: boolean;
 }) {
   const { t } = useTranslation();
   const Glyph = ICONS[name];
@@ -33,7 +35,8 @@ const TabFace = memo(function TabFace({
         color={active ? colors.text : colors.muted}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
-        style={styles.label}
+        centered
+        style={[styles.label, !low && styles.widerThanTab]}
       >
         {t(`tabs.${name}`)}
       </Text>
@@ -69,7 +72,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             onPress={open}
             style={[styles.tab, low && styles.lowTab]}
           >
-            <TabFace name={name} active={active} />
+            <TabFace name={name} active={active} low={low} />
           </Touchable>
         );
       })}
@@ -88,6 +91,8 @@ const styles = StyleSheet.create({
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: space.xs },
   lowTab: { minHeight: TOUCH_TARGET, flexDirection: 'row', gap: space.sm },
   label: { fontSize: 10, fontFamily: fonts.semibold },
+  // The longest name borrows room from its short neighbours.
+  widerThanTab: { minWidth: '120%' },
   marker: {
     position: 'absolute',
     top: -1,
