@@ -88,3 +88,24 @@ test('ten bad feeds leave a good one whole, each with its cause shown and its ad
   expect(JSON.stringify(shown)).not.toContain(new URL(feed.url).host);
   expect(await peakMegabytes(node)).toBeLessThan(700);
 });
+
+test('endless segments in every rendition of a feed are refused in bounded memory', async () => {
+  const node = await startSingleNode(HEAP_CAP);
+  const { api } = await addHousehold(node);
+  const feed = await startLiveFeed();
+  const rendition = (_, n) => `#EXT-X-STREAM-INF:BANDWIDTH=${n + 1}\nindex.m3u8?${n}`;
+  feed.files['/flood/master.m3u8'] = ['#EXTM3U', ...Array.from({ length: 12 }, rendition)].join(
+    '\n',
+  );
+  feed.files['/flood/index.m3u8'] = mediaPlaylist({}).replace(/\d+\.ts/g, 'segment');
+  feed.files['/flood/segment'] = (_request, response) => sendEndless(response, '', PACKET);
+  const good = await importChannels(node, api, {
+    good: `${feed.url}/live.m3u8`,
+    flood: `${feed.url}/flood/master.m3u8`,
+  });
+
+  await expect.poll(node.metrics).toMatchObject({ 'afterglow_feed_failing{channel="flood"}': 1 });
+  await expectWholeCopy(good, feed);
+  // By the limit on each segment alone, they would take 1,800 MB.
+  expect(await peakMegabytes(node)).toBeLessThan(1000);
+});

@@ -12,6 +12,9 @@ const TIMEOUT_MS = 10 * SECOND;
 const MAX_REDIRECTS = 5;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
+/** Every track fetches several files at once, so a limit on each would not protect the node. */
+const MAX_UNFINISHED_BYTES = 200_000_000;
+
 /** These identify a player, not a customer, so they may go to any host that a feed names. */
 const HARMLESS_HEADERS = ['user-agent', 'referer', 'origin'];
 
@@ -115,18 +118,36 @@ export interface FeedClient {
   paced: Paced;
 }
 
-export const createFeedClient = (feed: Feed, stopped: AbortSignal): FeedClient => ({
-  read: (resource, maxBytes) =>
-    exchange(stopped, async (signal) => {
-      const { chunks, url } = await openFromFeed(feed, resource, signal);
-      const parts: Buffer[] = [];
-      let size = 0;
+export function createFeedClient(feed: Feed, stopped: AbortSignal): FeedClient {
+  let unfinishedBytes = 0;
+
+  async function gather(chunks: AsyncIterable<Buffer>, maxBytes: number) {
+    const parts: Buffer[] = [];
+    let size = 0;
+    try {
       for await (const chunk of chunks) {
         size += chunk.length;
+        unfinishedBytes += chunk.length;
         if (size > maxBytes) throw new FeedFault(`The feed sent a file of over ${maxBytes} bytes`);
+        if (unfinishedBytes > MAX_UNFINISHED_BYTES) {
+          throw new FeedFault(
+            `The feed sent over ${MAX_UNFINISHED_BYTES} bytes of unfinished files`,
+          );
+        }
         parts.push(chunk);
       }
-      return { bytes: Buffer.concat(parts, size), url };
-    }),
-  paced: createPacer(stopped),
-});
+      return Buffer.concat(parts, size);
+    } finally {
+      unfinishedBytes -= size;
+    }
+  }
+
+  return {
+    read: (resource, maxBytes) =>
+      exchange(stopped, async (signal) => {
+        const { chunks, url } = await openFromFeed(feed, resource, signal);
+        return { bytes: await gather(chunks, maxBytes), url };
+      }),
+    paced: createPacer(stopped),
+  };
+}
