@@ -72,9 +72,9 @@ const inStartingOrder = (variants: types.Variant[]) =>
       Number(isSoundOnly(one)) - Number(isSoundOnly(other)) || one.bandwidth - other.bandwidth,
   );
 
-/** Audio description, or subtitles for foreign speech alone. */
+/** Audio description, subtitles for the hard of hearing, or those for foreign speech alone. */
 const isSpecial = ({ forced, characteristics }: types.Rendition) =>
-  !!forced || !!characteristics?.includes('public.accessibility.describes-video');
+  !!forced || !!characteristics?.includes('public.accessibility.describes-');
 
 export function parseLayout(text: string, base: string, feedUrl = base): Layout {
   const playlist = parsePlaylist(text);
