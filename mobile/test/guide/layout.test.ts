@@ -1,7 +1,7 @@
 import { MINUTE, toIso } from '@afterglow/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { slotsOf } from '../../src/screens/guide/slots';
+import { slotsOf, withPlaceholders } from '../../src/screens/guide/slots';
 import { contains, guideDays, spanOfAll, ticksIn } from '../../src/screens/guide/timeAxis';
 
 const program = (title, from, to) => ({
@@ -72,4 +72,11 @@ test('listings from different guides still give an unbroken row with no overlap'
       expect(slots.at(-1).to).toBe(480 * MINUTE);
     }),
   );
+});
+
+test('what is loading is cut into the shapes of programs, differently in each row', () => {
+  const slots = slotsOf([listing(0, 10, [program('News', 0, 20)]), listing(10, 200, undefined)]);
+  const endsIn = (row) => withPlaceholders(slots, row).map(({ to }) => to / MINUTE);
+  expect(endsIn(0)).toEqual([20, 30, 90, 180, 200]);
+  expect(endsIn(1)).toEqual([20, 60, 150, 180, 200]);
 });

@@ -1,6 +1,6 @@
 import type { Program } from '@afterglow/core/guide/contract';
 import { endOf, startOf } from '@afterglow/core/guide/listings';
-import type { Span } from './timeAxis';
+import { TICK_MS, type Span } from './timeAxis';
 
 /** One channel's programs for a stretch of time; undefined until they have arrived. */
 export interface Listing extends Span {
@@ -39,6 +39,20 @@ export function slotsOf(listings: Listing[]): Slot[] {
   }
   return slots;
 }
+
+/** Of every six half hours, these begin a placeholder: one of 30, one of 60 and one of 90 minutes. */
+const PLACEHOLDER_STARTS = [0, 1, 3];
+
+/** Cuts what is loading into the shapes of programs, differently in each row. */
+export const withPlaceholders = (slots: Slot[], row: number) =>
+  slots.flatMap((slot) => {
+    if (slot.content !== 'loading') return slot;
+    const starts = [slot.from];
+    for (let tick = Math.floor(slot.from / TICK_MS) + 1; tick * TICK_MS < slot.to; tick++) {
+      if (PLACEHOLDER_STARTS.includes((tick + row) % 6)) starts.push(tick * TICK_MS);
+    }
+    return starts.map((from, index) => ({ ...slot, from, to: starts[index + 1] ?? slot.to }));
+  });
 
 export const slotsIn = (slots: Slot[], span: Span) =>
   slots.filter((slot) => slot.to > span.from && slot.from < span.to);

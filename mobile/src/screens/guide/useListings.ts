@@ -6,7 +6,7 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { guideTileQuery } from '../../api/guide';
 import { useServices } from '../../app/services';
-import { slotsOf, type Slot } from './slots';
+import { slotsOf, withPlaceholders, type Slot } from './slots';
 import type { Span } from './timeAxis';
 
 // Fetching by tile keeps the cost of a screenful the same, however long the line-up.
@@ -55,7 +55,7 @@ export function useListings(
         );
       const failed = tiles.filter((tile) => tile.isLoadingError);
       return {
-        slotsOfRow: (row: number) => (laidOut[row] ??= layOut(row)),
+        slotsOfRow: (row: number) => (laidOut[row] ??= withPlaceholders(layOut(row), row)),
         failure: failed[0] && {
           error: failed[0].error,
           isFetching: false,
