@@ -168,7 +168,7 @@ test('the channel, the favourites and the choice of tracks are remembered', asyn
   const logo = ({ name }) => strip.getByRole('radio', { name, exact: true });
   await logo(second).click();
   // The panel with the star follows the picture, a moment later.
-  await expectVisible(phone.getByText(`${second.name} · `));
+  await expectVisible(button(phone, new RegExp(`^Now: .*${second.name} · `)));
   await button(phone, 'Add to favourites').click();
 
   await phone.reload();

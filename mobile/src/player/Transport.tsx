@@ -48,7 +48,7 @@ export function Transport({ paused, overVideo, onPause, onSkip, ...can }: Props)
   }
 
   return (
-    <Row style={overVideo && styles.spread}>
+    <Row gap={0} style={[styles.spread, { width: overVideo ? 256 : 152 }]}>
       {skipButton('skipBack', can.canSkipBack)}
       <IconButton
         filled
@@ -66,7 +66,7 @@ export function Transport({ paused, overVideo, onPause, onSkip, ...can }: Props)
 }
 
 const styles = StyleSheet.create({
-  spread: { width: 256, flexShrink: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  spread: { flexShrink: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   light: { backgroundColor: colors.text },
   skip: {
     width: TOUCH_TARGET,

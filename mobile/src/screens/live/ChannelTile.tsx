@@ -4,6 +4,7 @@ import { progressOf } from '@afterglow/core/guide/listings';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { ClampedText } from '../../components/ClampedText';
 import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -33,12 +34,12 @@ export const ChannelTile = memo(function ChannelTile({ channel, program, now }: 
         </Text>
       </Row>
       <Column gap={0} style={styles.words}>
-        <Text variant="caption" color={colors.dim} numberOfLines={1}>
+        <ClampedText variant="caption" color={colors.dim} lines={1}>
           {channel.name}
-        </Text>
-        <Text variant="label" numberOfLines={2}>
+        </ClampedText>
+        <ClampedText variant="label" lines={2}>
           {program?.title}
-        </Text>
+        </ClampedText>
       </Column>
       <ProgressBar fraction={program ? progressOf(program, now) : 0} />
     </ChannelButton>

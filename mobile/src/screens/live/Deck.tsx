@@ -15,11 +15,11 @@ export function Deck({ viewing }: { viewing: Viewing }) {
       <Timeline viewing={viewing} picture={picture} />
       <AfterPicture>
         <Row gap={0} style={styles.buttons}>
-          <Row grow>
+          <Row grow style={styles.side}>
             <RestartButton viewing={viewing} picture={picture} />
           </Row>
           <LiveTransport viewing={viewing} picture={picture} />
-          <Row grow style={styles.end}>
+          <Row grow style={[styles.side, styles.end]}>
             <LiveButton viewing={viewing} picture={picture} />
           </Row>
         </Row>
@@ -30,5 +30,6 @@ export function Deck({ viewing }: { viewing: Viewing }) {
 
 const styles = StyleSheet.create({
   buttons: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+  side: { minWidth: 76 },
   end: { justifyContent: 'flex-end' },
 });

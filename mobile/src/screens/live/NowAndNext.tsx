@@ -2,6 +2,7 @@ import type { Program } from '@afterglow/core/guide/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ClampedText } from '../../components/ClampedText';
 import { Panel, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -35,13 +36,13 @@ function Next({ program }: { program: Program }) {
         <Text variant="detail" color={colors.dim}>
           {time}
         </Text>
-        <Text
+        <ClampedText
           variant="label"
-          numberOfLines={1}
+          lines={1}
           style={{ flexGrow: 1, flexBasis: NARROWEST_TITLE * fontScale }}
         >
           {program.title}
-        </Text>
+        </ClampedText>
       </Row>
       <ChevronRight size={16} color={colors.muted} />
     </Touchable>

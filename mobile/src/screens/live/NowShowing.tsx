@@ -2,10 +2,12 @@ import { endOf } from '@afterglow/core/guide/listings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChannelLogo } from '../../components/ChannelLogo';
+import { ClampedText } from '../../components/ClampedText';
 import { Column, Row } from '../../components/layout';
 import { Ornament } from '../../components/Ornament';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWordsNeedWholeLine } from '../../hooks/useWordsNeedWholeLine';
 import { formatTimeLeft, joinDetails } from '../../i18n/format';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { useOpenProgram } from '../program/useOpenProgram';
@@ -13,8 +15,8 @@ import type { Picture } from './usePicture';
 
 function useDetails({ channel, program, moment }: Picture) {
   const { t } = useTranslation('live');
-  if (!program) return t('channelNumber', { number: channel.number });
-  return joinDetails(channel.name, formatTimeLeft(endOf(program) - moment));
+  if (!program) return { name: t('channelNumber', { number: channel.number }) };
+  return { name: channel.name, timeLeft: formatTimeLeft(endOf(program) - moment) };
 }
 
 interface Props {
@@ -23,20 +25,44 @@ interface Props {
   overVideo?: boolean;
 }
 
+/** A long channel name gives way to the time left. */
+function Details({ picture, overVideo }: Props) {
+  const { name, timeLeft } = useDetails(picture);
+  const stacked = useWordsNeedWholeLine() && !overVideo;
+  const Arrangement = stacked ? Column : Row;
+  return (
+    <Arrangement gap={0}>
+      <Text variant="detail" color={colors.dim} numberOfLines={1} style={styles.shrinking}>
+        {name}
+      </Text>
+      {!!timeLeft && (
+        <Text variant="detail" color={colors.dim} style={styles.whole}>
+          {stacked ? timeLeft : ` · ${timeLeft}`}
+        </Text>
+      )}
+    </Arrangement>
+  );
+}
+
 export function NowShowing({ picture, overVideo }: Props) {
   const { channel, program } = picture;
+  const title = program?.title ?? channel.name;
   return (
     <Row gap={space.md}>
       <Ornament>
         <ChannelLogo channel={channel} size={48} />
       </Ornament>
       <Column gap={space.xxs} style={styles.shrinking}>
-        <Text variant="heading" numberOfLines={overVideo ? 1 : 2}>
-          {program?.title ?? channel.name}
-        </Text>
-        <Text variant="detail" color={colors.dim} numberOfLines={1}>
-          {useDetails(picture)}
-        </Text>
+        {overVideo ? (
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          <ClampedText variant="heading" lines={2}>
+            {title}
+          </ClampedText>
+        )}
+        <Details picture={picture} overVideo={overVideo} />
       </Column>
     </Row>
   );
@@ -47,7 +73,8 @@ export function NowLink({ picture, overVideo }: Props) {
   const { t } = useTranslation('live');
   const { program } = picture;
   const open = useOpenProgram();
-  const details = useDetails(picture);
+  const { name, timeLeft } = useDetails(picture);
+  const details = joinDetails(name, timeLeft);
   const showing = <NowShowing picture={picture} overVideo={overVideo} />;
   return program ? (
     <Touchable
@@ -65,4 +92,5 @@ export function NowLink({ picture, overVideo }: Props) {
 const styles = StyleSheet.create({
   growing: { flex: 1, minHeight: TOUCH_TARGET },
   shrinking: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
 });
