@@ -1,5 +1,6 @@
 import type { Equipment } from '@afterglow/core/context/contract';
 import { sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { announce } from '../platform/announcements';
 import { takeTurn, type Database } from '../platform/database';
 import { createNetworkIndex } from './network-index';
@@ -43,7 +44,15 @@ export function createHouseholdDirectory(db: Database) {
   const index = createNetworkIndex();
   const suspended = new Set<string>();
   const onOtherEquipment = new Set<string>();
+  // A viewer calls from the same address every second, so it is looked up only once.
+  const located = new LRUCache<string, { householdId: string | null }>({ max: 20_000 });
   let revision = '0';
+
+  function householdAt(address: string) {
+    let place = located.get(address);
+    if (!place) located.set(address, (place = { householdId: index.householdAt(address) }));
+    return place.householdId;
+  }
 
   function apply(change: Change) {
     suspended[change.suspended ? 'add' : 'delete'](change.id);
@@ -55,7 +64,7 @@ export function createHouseholdDirectory(db: Database) {
   }
 
   return {
-    householdAt: index.householdAt,
+    householdAt,
     isSuspended: (id: string) => suspended.has(id),
     equipmentOf: (id: string): Equipment =>
       onOtherEquipment.has(id) ? 'silver-button' : 'printed-logo',
@@ -66,6 +75,7 @@ export function createHouseholdDirectory(db: Database) {
       do {
         changes = await changesAfter(db, revision);
         changes.forEach(apply);
+        if (changes.length > 0) located.clear();
       } while (changes.length === BATCH_SIZE);
     },
   };

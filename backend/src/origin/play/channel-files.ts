@@ -1,4 +1,4 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { MINUTE, type Clock } from '@afterglow/core/time';
 import { LRUCache } from 'lru-cache';
 import type { ChannelRow } from '../../channels/tables';
@@ -9,14 +9,21 @@ import { writePlaylist } from '../timeline/playlist';
 import { runHolding } from '../timeline/runs';
 import { firstServed, listedRange } from '../timeline/window';
 import type { Broadcasts } from './broadcasts';
+import { createRecentAnswers } from './recent-answers';
 import { fileHeaders, pack, sendPlaylist, writeFileHead, type PackedPlaylist } from './send';
 
 const MEDIA_CACHE_BYTES = 128 * 2 ** 20;
 
 export const noSignal = () => new Refusal('no_signal', 'The channel has no signal');
 
+const playlistAnswer =
+  (playlist: PackedPlaylist): RequestListener =>
+  (request, response) =>
+    sendPlaylist(request, response, playlist);
+
 /** Serves a channel's playlists and segments, each from one buffer that its viewers share. */
 export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
+  const recent = createRecentAnswers(clock);
   const masters = new LRUCache<string, PackedPlaylist>({ max: 1000, memoMethod: pack });
   const playlists = new WeakMap<
     Track,
@@ -62,21 +69,21 @@ export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
     return track.file(orNotFound(run, 'file'), 'init');
   }
 
-  return async function serveChannelFile(
+  async function answerFor(
     channel: ChannelRow,
-    path: string,
-    request: IncomingMessage,
-    response: ServerResponse,
-  ) {
+    method: string | undefined,
+    address: string,
+  ): Promise<RequestListener> {
     const { master, tracks } = await broadcasts.of(channel);
-    if (path === MASTER_PLAYLIST) return sendPlaylist(request, response, masters.memo(master));
+    const [path = ''] = address.split('?', 1);
+    if (path === MASTER_PLAYLIST) return playlistAnswer(masters.memo(master));
 
     const [, trackName = '', name = '', extension = ''] =
       /^([^/]+)\/([\w-]+)\.(\w+)$/.exec(path) ?? [];
     const track = orNotFound(tracks.get(trackName), 'track');
     if (name === 'index' && extension === 'm3u8') {
-      const kind = /[?&]_HLS_skip=(YES|v2)/.test(request.url ?? '') ? 'delta' : 'whole';
-      return sendPlaylist(request, response, await playlistOf(channel, track, kind));
+      const kind = /[?&]_HLS_skip=(YES|v2)/.test(address) ? 'delta' : 'whole';
+      return playlistAnswer(await playlistOf(channel, track, kind));
     }
 
     const file = await (extension === 'mp4'
@@ -84,9 +91,27 @@ export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
       : segmentOf(channel, track, name, extension));
     const facts = { extension, id: file.id };
     // A caching proxy asks this way whether it may serve its copy, so nothing is read for it.
-    if (request.method === 'HEAD') return void response.writeHead(200, fileHeaders(facts)).end();
-    const bytes = media.get(file.id) ?? (await media.forceFetch(file.id, { context: file }));
-    const range = writeFileHead(request, response, facts, bytes.length);
-    response.end(range ? bytes.subarray(range.start, range.end + 1) : undefined);
+    if (method === 'HEAD')
+      return (_, response) => response.writeHead(200, fileHeaders(facts)).end();
+    const bytes = await media.forceFetch(file.id, { context: file });
+    return (request, response) => {
+      const range = writeFileHead(request, response, facts, bytes.length);
+      response.end(range ? bytes.subarray(range.start, range.end + 1) : undefined);
+    };
+  }
+
+  /** `address` is relative to the channel's folder, and may have a query. */
+  return function serveChannelFile(
+    channel: ChannelRow,
+    address: string,
+    request: IncomingMessage,
+    response: ServerResponse,
+  ) {
+    const key = `${request.method} ${channel.id}/${address}`;
+    const known = recent.get(key);
+    if (known) return known(request, response);
+    return answerFor(channel, request.method, address).then((answer) =>
+      recent.keep(key, answer)(request, response),
+    );
   };
 }

@@ -27,8 +27,8 @@ export function createPlayListener(
   const serveChannelFile = createChannelFiles(clock, broadcasts);
 
   async function serve(request: IncomingMessage, response: ServerResponse) {
-    const address = /^\/play\/([^/?]+)\/([^?]+)/.exec(request.url ?? '');
-    const [, token = '', path = ''] = orNotFound(address, 'file');
+    const address = /^\/play\/([^/?]+)\/([^?]+)(.*)/.exec(request.url ?? '');
+    const [, token = '', path = '', query = ''] = orNotFound(address, 'file');
     const grant = grants.open(token);
     if (!grant) throw refuseGrant('is not valid');
     if (grant.expiresAt <= clock.now()) throw refuseGrant('has expired');
@@ -41,7 +41,7 @@ export function createPlayListener(
     }
     if (!path.startsWith(`${grant.subject}/`)) throw refuseGrant('is for another channel');
     const channel = allowedChannel(lineup, grant.subject, viewer);
-    return serveChannelFile(channel, path.slice(channel.id.length + 1), request, response);
+    return serveChannelFile(channel, path.slice(channel.id.length + 1) + query, request, response);
   }
 
   function asRefusal(err: unknown) {
