@@ -23,7 +23,7 @@ const playlistAnswer =
 
 /** Serves a channel's playlists and segments, each from one buffer that its viewers share. */
 export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
-  const recent = createRecentAnswers(clock);
+  const [recentHeads, recentBodies] = [createRecentAnswers(clock), createRecentAnswers(clock)];
   const masters = new LRUCache<string, PackedPlaylist>({ max: 1000, memoMethod: pack });
   const playlists = new WeakMap<
     Track,
@@ -75,7 +75,7 @@ export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
     address: string,
   ): Promise<RequestListener> {
     const { master, tracks } = await broadcasts.of(channel);
-    const [path = ''] = address.split('?', 1);
+    const [path = ''] = address.slice(channel.id.length + 1).split('?', 1);
     if (path === MASTER_PLAYLIST) return playlistAnswer(masters.memo(master));
 
     const [, trackName = '', name = '', extension = ''] =
@@ -100,18 +100,18 @@ export function createChannelFiles(clock: Clock, broadcasts: Broadcasts) {
     };
   }
 
-  /** `address` is relative to the channel's folder, and may have a query. */
+  /** `address` starts with the channel's id, and may have a query. */
   return function serveChannelFile(
     channel: ChannelRow,
     address: string,
     request: IncomingMessage,
     response: ServerResponse,
   ) {
-    const key = `${request.method} ${channel.id}/${address}`;
-    const known = recent.get(key);
-    if (known) return known(request, response);
+    const recent = request.method === 'HEAD' ? recentHeads : recentBodies;
+    const known = recent.get(address);
+    if (known) return void known(request, response);
     return answerFor(channel, request.method, address).then((answer) =>
-      recent.keep(key, answer)(request, response),
+      recent.keep(address, answer)(request, response),
     );
   };
 }

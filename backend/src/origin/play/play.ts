@@ -11,8 +11,10 @@ import { allowedChannel } from './rights';
 import { sendRefusal } from './send';
 import { serveStoredFile } from './stored-files';
 
+const PREFIX = '/play/';
+
 export const isPlayRequest = ({ method, url }: IncomingMessage) =>
-  (method === 'GET' || method === 'HEAD') && url?.startsWith('/play/');
+  (method === 'GET' || method === 'HEAD') && url?.startsWith(PREFIX);
 
 const refuseGrant = (why: string) => new Refusal('grant_refused', `This address ${why}`);
 
@@ -26,10 +28,12 @@ export function createPlayListener(
 ): RequestListener {
   const serveChannelFile = createChannelFiles(clock, broadcasts);
 
-  async function serve(request: IncomingMessage, response: ServerResponse) {
-    const address = /^\/play\/([^/?]+)\/([^?]+)(.*)/.exec(request.url ?? '');
-    const [, token = '', path = '', query = ''] = orNotFound(address, 'file');
-    const grant = grants.open(token);
+  /** Gives a promise only if it must wait, since most answers are at hand. */
+  function serve(request: IncomingMessage, response: ServerResponse) {
+    const { url = '' } = request;
+    const grantEnd = url.indexOf('/', PREFIX.length);
+    const address = orNotFound(grantEnd < 0 ? null : url.slice(grantEnd + 1), 'file');
+    const grant = grants.open(url.slice(PREFIX.length, grantEnd));
     if (!grant) throw refuseGrant('is not valid');
     if (grant.expiresAt <= clock.now()) throw refuseGrant('has expired');
     const viewer = admission.readmit(request, grant);
@@ -37,11 +41,11 @@ export function createPlayListener(
 
     if (grant.kind === 'stored') {
       if (viewer.householdId === null) throw refuseGrant('works only at home');
-      return serveStoredFile(media, grant.subject, path, request, response);
+      return serveStoredFile(media, grant.subject, address.replace(/\?.*/, ''), request, response);
     }
-    if (!path.startsWith(`${grant.subject}/`)) throw refuseGrant('is for another channel');
+    if (!address.startsWith(`${grant.subject}/`)) throw refuseGrant('is for another channel');
     const channel = allowedChannel(lineup, grant.subject, viewer);
-    return serveChannelFile(channel, path.slice(channel.id.length + 1) + query, request, response);
+    return serveChannelFile(channel, address, request, response);
   }
 
   function asRefusal(err: unknown) {
@@ -54,6 +58,11 @@ export function createPlayListener(
   }
 
   return (request, response) => {
-    serve(request, response).catch((error: unknown) => sendRefusal(response, asRefusal(error)));
+    const refuse = (error: unknown) => sendRefusal(response, asRefusal(error));
+    try {
+      serve(request, response)?.catch(refuse);
+    } catch (error) {
+      refuse(error);
+    }
   };
 }
