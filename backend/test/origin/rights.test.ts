@@ -152,6 +152,21 @@ describe("a channel's address", () => {
     expect(read).not.toHaveBeenCalled();
   });
 
+  test("gets an answer of its own just after another viewer's request for the same segment", async () => {
+    const ask = async (url, from, method, headers) => {
+      const answer = await fetch(url, { method, headers: { 'x-forwarded-for': from, ...headers } });
+      return [answer.status, (await answer.arrayBuffer()).byteLength];
+    };
+    const [signedIn, signedOut] = await Promise.all(
+      [home.api, home.atHome].map(async (api) => (await tuneIn(api, 'members')).urlOf('v0/0.ts')),
+    );
+
+    expect(await ask(signedIn, AWAY, 'HEAD')).toEqual([200, 0]);
+    expect(await ask(signedIn, AWAY, 'GET', { range: 'bytes=0-9' })).toEqual([206, 10]);
+    expect(await ask(signedOut, home.address, 'GET', { range: 'bytes=0-4' })).toEqual([206, 5]);
+    expect((await ask(signedOut, AWAY, 'GET'))[0]).toBe(403);
+  });
+
   test('lasts twelve hours', async () => {
     const stream = await tuneIn(home.atHome, 'other');
     clock.advance(12 * HOUR - SECOND);
