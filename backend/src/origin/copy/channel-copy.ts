@@ -18,6 +18,8 @@ export type ChannelCopy = ReturnType<typeof startChannelCopy>;
 export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
   const { db, log, lease, inTurn } = context;
   const { signal, faults, repeat, stop } = createSupervisor(log);
+  // One for the whole copy, since it keeps count of the time and memory that the feed takes.
+  const feedClient = createFeedClient(channel, signal);
   const siblings = createSiblings();
   const copies = new Map<string, TrackCopy>();
   let sources = new Map<string, TrackSource>();
@@ -44,8 +46,7 @@ export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
   }
 
   /** Copies the tracks that an HLS feed has now, in place of any that it had before. */
-  async function follow(hls: Feed) {
-    const client = createFeedClient(hls, signal);
+  async function follow(hls: Feed, client = createFeedClient(hls, signal)) {
     const { master, tracks } = await readLayout(client, hls.feedUrl);
     const feed = digestOf(hls.feedUrl);
     sources = new Map([...tracks].map(([track, playlist]) => [track, { client, playlist, feed }]));
@@ -65,7 +66,8 @@ export function startChannelCopy(context: CopyContext, channel: ChannelRow) {
       });
     }
     // A track that fails may have moved, which only the master playlist can tell.
-    if (faults.size > 0 || performance.now() - followedAt > MINUTE) await follow(channel);
+    if (faults.size > 0 || performance.now() - followedAt > MINUTE)
+      await follow(channel, feedClient);
     return 2 * SECOND;
   });
 
