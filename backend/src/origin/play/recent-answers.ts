@@ -14,7 +14,7 @@ export function createRecentAnswers(clock: Clock) {
       return recent && Math.abs(clock.now() - recent.madeAt) < KEPT_MS ? recent.answer : undefined;
     },
     keep(key: string, answer: RequestListener) {
-      if (answers.size === 0) setTimeout(() => answers.clear(), KEPT_MS).unref();
+      if (answers.size === 0) setTimeout(() => answers.clear(), KEPT_MS);
       answers.set(key, { answer, madeAt: clock.now() });
       return answer;
     },
