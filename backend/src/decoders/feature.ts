@@ -14,7 +14,7 @@ const TUNES_KEPT_MS = 30 * DAY;
 
 const pruneTunes = defineJob({ name: 'prune_tunes', payload: z.unknown(), schedule: '20 3 * * *' });
 
-/** `isWithheld` picks out the tune commands that must not be sent although they are due. */
+/** `isWithheld` picks out the tune commands that are neither sent nor given up, although due. */
 export function decodersFeature(platform: Platform, link: DecoderLink, isWithheld: SQL): Feature {
   const { db, clock } = platform;
   return {

@@ -83,7 +83,7 @@ export function startTuneDelivery(
     const overdue = db
       .select({ id: tunes.id })
       .from(tunes)
-      .where(and(isNull(tunes.outcome), lte(tunes.expiresAt, settledAt)))
+      .where(and(isNull(tunes.outcome), lte(tunes.expiresAt, settledAt), not(isWithheld)))
       .for('update', { skipLocked: true });
     await db.update(tunes).set({ outcome: 'expired', settledAt }).where(inArray(tunes.id, overdue));
   }

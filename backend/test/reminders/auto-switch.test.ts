@@ -123,12 +123,12 @@ describe('a guide change in the last second', () => {
     expect(decoder.box.switches).toMatchObject([{ channelId: 'one' }]);
   });
 
-  test('keeps the old time from firing, even if it is followed only afterwards', async () => {
+  test.for([0, 3])('counts even if followed only %i min after the old time', async (minutes) => {
     const { quiz, tune, expectListed, channelsShown, runFrom } = await atLastSecond();
     const start = +quiz.start + 20 * MINUTE;
     await moveProgram(quiz, start, { followUps: false });
 
-    runFrom(quiz.start);
+    runFrom(+quiz.start + minutes * MINUTE);
     await tune({ channelId: 'two' });
     expect(channelsShown()).toEqual(['two']);
 
