@@ -11,7 +11,7 @@ const SHORTEST_PREFIX = { ipv4: 8, ipv6: 32 };
 
 /** An IPv4 address in IPv6 form is read as IPv4. Null for anything that is not an address. */
 export function parseAddress(text: string): Address | null {
-  // The library's parser takes microseconds, which the usual forms need not pay on every segment.
+  // The library's parser takes microseconds, which the usual forms need not pay for every network.
   const dotted = text.replace(/^::ffff:/, '');
   if (isIPv4(dotted)) return new ipaddr.IPv4(dotted.split('.').map(Number));
   return isIPv6(text) ? ipaddr.process(text.replace(/%.*/, '')) : null;
